@@ -1,0 +1,39 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const [untransformedPackagesPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
+
+const sharedConfig = {
+  testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
+  transformIgnorePatterns: [
+    untransformedPackagesPattern.replace('(?!(', '(?!(@gorhom|'),
+    ...otherIgnorePatterns,
+  ],
+};
+
+function createScreenProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    // Metro resolves the sheet library to its source, so the tests do too.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreenTests.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    // Rules, storage and services (*.test.ts) contain no platform code, so they run once.
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};

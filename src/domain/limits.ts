@@ -1,0 +1,5 @@
+export const MAX_SERVING_MG = 20_000;
+export const MIN_TARGET_MG = 100;
+export const MAX_TARGET_MG = 20_000;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_SERVING_TEXT_LENGTH = 40;
