@@ -1,0 +1,24 @@
+import type { DateRange } from './calendarDate';
+import type { Entry } from './entry';
+import type { Settings } from './settings';
+import type { Target } from './target';
+import type { UserFood } from './userFood';
+
+/** Everything that a diary stores. */
+export interface DiarySnapshot {
+  entries: Entry[];
+  userFoods: UserFood[];
+  targets: Target[];
+  /** Only the settings that have been written; the others have their default values. */
+  settings: Partial<Settings>;
+}
+
+/** The records of a snapshot that the diary does not have. */
+export interface MergeSummary {
+  entryCount: number;
+  /** The dates of those entries; null if `entryCount` is 0. */
+  entryDateRange: DateRange | null;
+  userFoodCount: number;
+  targetCount: number;
+  settingCount: number;
+}

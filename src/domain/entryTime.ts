@@ -1,0 +1,55 @@
+import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import { toCalendarDate, type CalendarDate } from './calendarDate';
+
+/** A wall-clock time as HH:mm. */
+export type TimeOfDay = string;
+
+export interface EntryTime {
+  date: CalendarDate;
+  time: TimeOfDay;
+}
+
+export function toTimeOfDay(date: Date): TimeOfDay {
+  return lightFormat(date, 'HH:mm');
+}
+
+export function formatLoggedAt(date: Date): string {
+  return format(date, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+}
+
+/** Returns the wall-clock date and time at which the entry was logged, in any device time zone. */
+export function getEntryTime(loggedAt: string): EntryTime {
+  return { date: loggedAt.slice(0, 10), time: loggedAt.slice(11, 16) };
+}
+
+export function parseEntryTime({ date, time }: EntryTime): Date {
+  return parseISO(`${date}T${time}`);
+}
+
+/** Fills the fields that `selection` omits from `now`. */
+export function resolveEntryTime(selection: Partial<EntryTime>, now: Date): EntryTime {
+  return { date: selection.date ?? toCalendarDate(now), time: selection.time ?? toTimeOfDay(now) };
+}
+
+/** Returns `loggedAt` for a new entry. The seconds of `now` order entries within one minute. */
+export function createLoggedAt(selection: Partial<EntryTime>, now: Date): string {
+  if (selection.date === undefined && selection.time === undefined) return formatLoggedAt(now);
+  const instant = parseEntryTime(resolveEntryTime(selection, now));
+  instant.setSeconds(now.getSeconds(), now.getMilliseconds());
+  return formatLoggedAt(instant);
+}
+
+/**
+ * Returns `loggedAt` moved to `entryTime`. Within one date the stored UTC offset is kept, so an
+ * entry that is edited after travel stays in order with the other entries of its day.
+ */
+export function moveLoggedAt(loggedAt: string, entryTime: EntryTime): string {
+  if (entryTime.date !== getEntryTime(loggedAt).date) {
+    return formatLoggedAt(parseEntryTime(entryTime));
+  }
+  const secondsAndOffset = loggedAt.slice(16);
+  return `${entryTime.date}T${entryTime.time}${secondsAndOffset}`;
+}

@@ -1,0 +1,23 @@
+import type { DaySummary } from './daySummary';
+
+export interface PeriodSummary {
+  totalMg: number;
+  loggedDayCount: number;
+  /** The rounded mean of the logged days; 0 if `loggedDayCount` is 0. */
+  averageMg: number;
+  /** The number of logged days that had a target. */
+  judgedDayCount: number;
+  metDayCount: number;
+}
+
+export function summarizePeriod(days: DaySummary[]): PeriodSummary {
+  const loggedDays = days.filter((day) => day.state !== 'empty');
+  const totalMg = loggedDays.reduce((sum, day) => sum + day.totalMg, 0);
+  return {
+    totalMg,
+    loggedDayCount: loggedDays.length,
+    averageMg: loggedDays.length === 0 ? 0 : Math.round(totalMg / loggedDays.length),
+    judgedDayCount: loggedDays.filter((day) => day.target !== null).length,
+    metDayCount: loggedDays.filter((day) => day.state === 'met').length,
+  };
+}

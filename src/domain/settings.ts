@@ -1,0 +1,20 @@
+import type { CalendarDate } from './calendarDate';
+
+export const WEEK_STARTS = ['mon', 'sun'] as const;
+
+export type WeekStart = (typeof WEEK_STARTS)[number];
+
+export interface Settings {
+  weekStart: WeekStart;
+  isTargetBannerDismissed: boolean;
+  /** The date on which a backup file was last created. */
+  lastBackupDate: CalendarDate | null;
+  backupPromptDismissedDate: CalendarDate | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  weekStart: 'mon',
+  isTargetBannerDismissed: false,
+  lastBackupDate: null,
+  backupPromptDismissedDate: null,
+};

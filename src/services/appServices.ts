@@ -1,0 +1,56 @@
+import type { ComponentType } from 'react';
+
+import type { DiaryRepository } from '@/repositories/diaryRepository';
+
+export interface TextFile {
+  fileName: string;
+  mimeType: 'text/csv' | 'application/json';
+  text: string;
+}
+
+export interface PrintableDocument {
+  fileName: string;
+  html: string;
+}
+
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+/** A share resolves when the share sheet closes, whether or not the file was sent. */
+export interface FileService {
+  shareTextFile(file: TextFile): Promise<void>;
+  sharePdf(document: PrintableDocument): Promise<void>;
+  /** Resolves to null if the picker is cancelled. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
+export interface Clock {
+  getCurrentTime(): Date;
+  uses24HourClock(): boolean;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  maximumDate?: Date;
+  is24Hour: boolean;
+  firstDayOfWeek: 0 | 1;
+  onValueChange(value: Date): void;
+  onDismiss(): void;
+}
+
+/** Everything that differs between a phone, the browser preview and a test. */
+export interface AppServices {
+  repository: DiaryRepository;
+  clock: Clock;
+  files: FileService;
+  generateId(): string;
+  openLink(url: string): Promise<void>;
+  playHaptic(): void;
+  /** A hook that returns the system's text size factor. */
+  useFontScale(): number;
+  /** Opens its own dialog on Android and renders inline elsewhere. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
