@@ -1,0 +1,86 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'com.sodiary.app';
+
+// Expo evaluates this file without the app's module resolver, so these tokens are repeated from
+// src/constants/colors.ts. A test keeps the two equal.
+const LIGHT_COLORS = { background: '#F6F8FA', accent: '#1F5BD8' };
+const DARK_COLORS = { background: '#0D1117', accent: '#64B5F6' };
+
+/** Apple's required-reason APIs, as declared by React Native and the linked Expo modules. */
+const REQUIRED_REASON_APIS = {
+  NSPrivacyAccessedAPICategoryDiskSpace: ['85F4.1', 'E174.1'],
+  NSPrivacyAccessedAPICategoryFileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+  NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
+  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
+};
+
+const config: ExpoConfig = {
+  name: 'Sodiary',
+  slug: 'sodiary',
+  scheme: 'sodiary',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
+    supportsTablet: false,
+    // backgroundColor takes one colour for both schemes, which would flash in dark mode. Unset,
+    // the root view follows the system scheme until the app sets its token through expo-system-ui.
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_REASON_APIS).map(([type, reasons]) => ({
+        NSPrivacyAccessedAPIType: type,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: 1,
+    backgroundColor: LIGHT_COLORS.background,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+    },
+    // React Native forwards predictive back to BackHandler only from Android 16. On Android 13 to
+    // 15, enabling it would bypass BackHandler, and with it the router and usePreventRemove.
+    predictiveBackGestureEnabled: false,
+    allowBackup: false,
+    // The native template and expo-file-system request these.
+    blockedPermissions: [
+      'android.permission.INTERNET',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    // The interface is in English only, so a right-to-left device language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: LIGHT_COLORS.background,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_COLORS.background },
+      },
+    ],
+    ['./plugins/withAndroidThemeColors', { light: LIGHT_COLORS, dark: DARK_COLORS }],
+    './plugins/withAndroidDebugInternet',
+    './plugins/withAndroidBackupExclusion',
+    './plugins/withIosBackupExclusion',
+  ],
+};
+
+export default config;
