@@ -1,0 +1,62 @@
+import {
+  formatBundledFoodId,
+  type BundledFood,
+  type BundledFoodCatalog,
+} from '@/domain/bundledFood';
+import { estimateReportCount } from '@/services/foodSearch/rankingSignals';
+
+import { getFoodCategory, isInfantFood } from './categories';
+import { selectDefaultServing } from './defaultServing';
+import { createWeightEstimator } from './expectedWeight';
+import { summarizeRecipes } from './recipes';
+import { rewordSynonyms } from './rewording';
+import { listServings } from './servings';
+import { assignUniqueNames } from './uniqueNames';
+import type { UnsaltedPair } from './unsaltedPairs';
+import type { UsdaRecord } from './usdaRecord';
+import { validateUnsaltedPairs } from './validateUnsaltedPairs';
+
+const DATA_VERSION = 'FNDDS 2021-2023 (October 2024), SR Legacy (April 2018)';
+
+export function createCatalog(
+  records: UsdaRecord[],
+  unsaltedPairs: UnsaltedPair[],
+): BundledFoodCatalog {
+  const usableRecords = records.filter(
+    (record) => !isInfantFood(record) && listServings(record).length > 0,
+  );
+  const unsaltedFdcIdBySalted = new Map(unsaltedPairs);
+  const names = assignUniqueNames(usableRecords, new Set(unsaltedFdcIdBySalted.values()));
+  const { saltedFdcIds, reportCountByIngredientCode } = summarizeRecipes(records);
+  const estimateGrams = createWeightEstimator(usableRecords);
+
+  const foods = [...names].map(([record, name]): BundledFood => {
+    const servings = listServings(record);
+    const defaultServing = selectDefaultServing(servings, record, estimateGrams(record));
+    const synonyms = rewordSynonyms(record.additionalDescriptions, name);
+    const ingredientReportCount =
+      record.dataset === 'srLegacy' && reportCountByIngredientCode.get(record.ingredientCode);
+
+    // JSON omits the fields that are undefined.
+    return {
+      id: formatBundledFoodId(record.fdcId),
+      fdcId: record.fdcId,
+      name,
+      category: getFoodCategory(record),
+      ...defaultServing,
+      reportCount: record.reportCount || undefined,
+      ingredientReportCount: ingredientReportCount || undefined,
+      hasAddedSalt: saltedFdcIds.has(record.fdcId) || undefined,
+      unsaltedFdcId: unsaltedFdcIdBySalted.get(record.fdcId),
+      alternateServings: servings.filter((serving) => serving !== defaultServing),
+      synonyms: synonyms.length > 0 ? synonyms : undefined,
+    };
+  });
+  validateUnsaltedPairs(unsaltedPairs, foods);
+
+  foods.sort(
+    (first, second) =>
+      estimateReportCount(second) - estimateReportCount(first) || second.fdcId - first.fdcId,
+  );
+  return { dataVersion: DATA_VERSION, foods };
+}

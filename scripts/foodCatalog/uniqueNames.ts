@@ -1,0 +1,51 @@
+import { groupBy } from './groupBy';
+import { rewordName, rewordNameInFull } from './rewording';
+import type { UsdaRecord } from './usdaRecord';
+
+const MATERIAL_DIFFERENCE_MG = 40;
+const MATERIAL_DIFFERENCE_RATIO = 1.25;
+const SR_LEGACY_SUFFIX = ' (2018 data)';
+const UNSALTED_SUFFIX = ', no salt added';
+
+function differsMaterially(first: UsdaRecord, second: UsdaRecord): boolean {
+  const amounts = [first.sodiumMgPer100Grams ?? 0, second.sodiumMgPer100Grams ?? 0];
+  const [lowerMg, higherMg] = [Math.min(...amounts), Math.max(...amounts)];
+  return (
+    higherMg - lowerMg >= MATERIAL_DIFFERENCE_MG && higherMg >= lowerMg * MATERIAL_DIFFERENCE_RATIO
+  );
+}
+
+/**
+ * Returns a distinct name for each record to keep. An SR Legacy record that repeats the name of an
+ * earlier record, with much the same sodium, gets none. `records` must list Survey first.
+ */
+export function assignUniqueNames(
+  records: UsdaRecord[],
+  unsaltedFdcIds: ReadonlySet<number>,
+): Map<UsdaRecord, string> {
+  const surveyRecordsByShortName = groupBy(
+    records.filter((record) => record.dataset === 'survey'),
+    (record) => rewordName(record.description),
+  );
+  const recordByLowerCaseName = new Map<string, UsdaRecord>();
+  const names = new Map<UsdaRecord, string>();
+
+  for (const record of records) {
+    let name = rewordName(record.description);
+    if ((surveyRecordsByShortName.get(name)?.length ?? 0) > 1) {
+      name = rewordNameInFull(record.description);
+    }
+
+    const namesake = recordByLowerCaseName.get(name.toLowerCase());
+    if (namesake && record.dataset === 'srLegacy') {
+      if (!differsMaterially(record, namesake)) continue;
+      name += unsaltedFdcIds.has(record.fdcId) ? UNSALTED_SUFFIX : SR_LEGACY_SUFFIX;
+    }
+    if (recordByLowerCaseName.has(name.toLowerCase())) {
+      throw new Error(`fdcId ${record.fdcId} repeats the name "${name}"`);
+    }
+    recordByLowerCaseName.set(name.toLowerCase(), record);
+    names.set(record, name);
+  }
+  return names;
+}

@@ -1,0 +1,9 @@
+export { findBundledFood, loadFoodCatalog, type FoodCatalog } from './foodCatalog';
+export {
+  queryFoodCatalog,
+  type BundledMatch,
+  type FoodQuery,
+  type FoodSearchResults,
+} from './queryFoodCatalog';
+export { splitMatchedText, type TextSegment } from './splitMatchedText';
+export { filterUserFoods } from './userFoodSearch';

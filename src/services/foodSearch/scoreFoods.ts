@@ -1,0 +1,89 @@
+import type { QueryReading } from './queryReadings';
+import {
+  findWordMatches,
+  POINTS_BIT_COUNT,
+  POINTS_MASK,
+  POINTS_OFFSET,
+  type SearchIndex,
+  type WordMatch,
+} from './searchIndex';
+
+/** The foods that matched. `scores` is indexed by food index, and is NO_MATCH for the others. */
+export interface ScoredFoods {
+  foodIndexes: number[];
+  scores: Int16Array;
+}
+
+const NO_MATCH = -(2 ** 15);
+
+function createScoredFoods(foodCount: number): ScoredFoods {
+  return { foodIndexes: [], scores: new Int16Array(foodCount).fill(NO_MATCH) };
+}
+
+/**
+ * Keeps the foods of `previousScores` that have one of the words, and adds the best word's points.
+ * This loop is most of a keystroke's work, so it decodes postings without a function call.
+ */
+function applyTerm(previousScores: ArrayLike<number>, wordMatches: WordMatch[]): ScoredFoods {
+  const { foodIndexes, scores } = createScoredFoods(previousScores.length);
+  for (const { postings, penalty } of wordMatches) {
+    const adjustment = POINTS_OFFSET + penalty;
+    for (let postingIndex = 0; postingIndex < postings.length; postingIndex++) {
+      const posting = postings[postingIndex]!;
+      const foodIndex = posting >> POINTS_BIT_COUNT;
+      const previousScore = previousScores[foodIndex]!;
+      if (previousScore === NO_MATCH) continue;
+
+      const score = previousScore + (posting & POINTS_MASK) - adjustment;
+      const bestScore = scores[foodIndex]!;
+      if (bestScore === NO_MATCH) foodIndexes.push(foodIndex);
+      if (score > bestScore) scores[foodIndex] = score;
+    }
+  }
+  return { foodIndexes, scores };
+}
+
+function scoreTerms(index: SearchIndex, terms: string[]): ScoredFoods | null {
+  const matchesByTerm: WordMatch[][] = [];
+  for (const term of new Set(terms)) {
+    const wordMatches = findWordMatches(index, term);
+    if (wordMatches.length === 0) return null;
+    matchesByTerm.push(wordMatches);
+  }
+
+  let scored: ScoredFoods | null = null;
+  for (const wordMatches of matchesByTerm) {
+    scored = applyTerm(scored?.scores ?? index.baseScores, wordMatches);
+    if (scored.foodIndexes.length === 0) return null;
+  }
+  return scored;
+}
+
+/** Gives each food the score of the reading that suits it best. */
+export function scoreFoods(index: SearchIndex, readings: QueryReading[]): ScoredFoods {
+  const best = createScoredFoods(index.baseScores.length);
+  for (const { terms, penalty } of readings) {
+    const scored = scoreTerms(index, terms);
+    scored?.foodIndexes.forEach((foodIndex) => {
+      const score = scored.scores[foodIndex]! - penalty;
+      const bestScore = best.scores[foodIndex]!;
+      if (bestScore === NO_MATCH) best.foodIndexes.push(foodIndex);
+      if (score > bestScore) best.scores[foodIndex] = score;
+    });
+  }
+  return best;
+}
+
+export function addBonus({ scores }: ScoredFoods, foodIndex: number, points: number): void {
+  if (scores[foodIndex] !== NO_MATCH) scores[foodIndex]! += points;
+}
+
+/** Returns the indexes of the `limit` best foods, best first. Ties keep the order of the list. */
+export function selectBest({ foodIndexes, scores }: ScoredFoods, limit: number): number[] {
+  // One number for each food lets the engine sort natively, without a comparison callback.
+  const foodCount = scores.length;
+  const sortKeys = new Float64Array(foodIndexes).map(
+    (foodIndex) => (-NO_MATCH - scores[foodIndex]!) * foodCount + foodIndex,
+  );
+  return Array.from(sortKeys.sort().subarray(0, limit), (sortKey) => sortKey % foodCount);
+}

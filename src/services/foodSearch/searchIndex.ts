@@ -1,0 +1,65 @@
+import { INFLECTION_MATCH_PENALTY, PREFIX_MATCH_PENALTY } from './rankingSignals';
+import { listInflections } from './words';
+
+/** An inverted index over a list of foods, which it refers to by their index in that list. */
+export interface SearchIndex {
+  /** Every word of every name and synonym, sorted. */
+  words: string[];
+  /** For each word, one posting for each food that has the word. */
+  postings: number[][];
+  /** For each food, its score before any word is matched. */
+  baseScores: number[];
+}
+
+// A posting packs a food index and the signed points that the word earns into one integer, because
+// the bundled index has 100,000 of them and each object would cost bundle size and load time.
+export const POINTS_BIT_COUNT = 8;
+export const POINTS_MASK = 2 ** POINTS_BIT_COUNT - 1;
+export const POINTS_OFFSET = 2 ** (POINTS_BIT_COUNT - 1);
+
+export function encodePosting(foodIndex: number, points: number): number {
+  return (foodIndex << POINTS_BIT_COUNT) + Math.min(points + POINTS_OFFSET, POINTS_MASK);
+}
+
+export interface WordMatch {
+  postings: number[];
+  penalty: number;
+}
+
+/** Returns the index of the first of the sorted `words` that is not less than `target`. */
+function findLowerBound(words: string[], target: string): number {
+  let [low, high] = [0, words.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (words[middle]! < target) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function findPostings({ words, postings }: SearchIndex, word: string): number[] | undefined {
+  const wordIndex = findLowerBound(words, word);
+  return words[wordIndex] === word ? postings[wordIndex] : undefined;
+}
+
+/** Finds the indexed words that equal `term`, are its singular or plural, or start with it. */
+export function findWordMatches(index: SearchIndex, term: string): WordMatch[] {
+  const inflections = listInflections(term);
+  const matches: WordMatch[] = [];
+  for (const form of inflections) {
+    const postings = findPostings(index, form);
+    if (postings) matches.push({ postings, penalty: form === term ? 0 : INFLECTION_MATCH_PENALTY });
+  }
+
+  const { words, postings } = index;
+  for (
+    let wordIndex = findLowerBound(words, term);
+    words[wordIndex]?.startsWith(term);
+    wordIndex++
+  ) {
+    if (!inflections.includes(words[wordIndex]!)) {
+      matches.push({ postings: postings[wordIndex]!, penalty: PREFIX_MATCH_PENALTY });
+    }
+  }
+  return matches;
+}
