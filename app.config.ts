@@ -23,8 +23,8 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: LIGHT_COLORS.accent,
   icon: './assets/icon.png',
-  updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
@@ -71,7 +71,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: './assets/splash-light.png',
-        imageWidth: 200,
+        imageWidth: 160,
         backgroundColor: LIGHT_COLORS.background,
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_COLORS.background },
       },
