@@ -1,0 +1,72 @@
+import { AndroidConfig } from 'expo/config-plugins';
+
+import type { AndroidManifest, AndroidProject } from './nativeProjects';
+import type { ReleaseCheck } from './releaseCheck';
+import { findUnreviewedPackages } from './reviewedPackages';
+
+const ALLOWED_PERMISSION = 'android.permission.VIBRATE';
+const INTERNET_PERMISSION = 'android.permission.INTERNET';
+const EXTRACTION_SECTIONS = ['cloud-backup', 'device-transfer'] as const;
+const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+
+function listPermissions({ manifest }: AndroidManifest) {
+  return [
+    ...(manifest['uses-permission'] ?? []),
+    ...(manifest['uses-permission-sdk-23'] ?? []),
+  ].map(({ $ }) => ({ name: $['android:name'], mergeRule: $['tools:node'] }));
+}
+
+/** Follows Gradle's manifest merger: "remove" in the main manifest wins, except over "replace". */
+export function findReleasePermissions({ mainManifest, mergedManifests }: AndroidProject) {
+  const blockedNames = listPermissions(mainManifest)
+    .filter(({ mergeRule }) => mergeRule === 'remove')
+    .map(({ name }) => name);
+
+  return [{ name: 'The main manifest', content: mainManifest }, ...mergedManifests].flatMap(
+    (file) =>
+      listPermissions(file.content)
+        .filter(({ name, mergeRule }) => name !== ALLOWED_PERMISSION && mergeRule !== 'remove')
+        .filter(({ name, mergeRule }) => !blockedNames.includes(name) || mergeRule === 'replace')
+        .map(({ name }) => `${file.name} requests ${name}`),
+  );
+}
+
+export function findOfflineDebugBuilds({ debugManifests }: AndroidProject) {
+  if (debugManifests.length === 0) {
+    return ['The project has no debug manifest'];
+  }
+  return debugManifests
+    .filter(
+      ({ content }) =>
+        !listPermissions(content).some(
+          ({ name, mergeRule }) => name === INTERNET_PERMISSION && mergeRule === 'replace',
+        ),
+    )
+    .map(({ name }) => `${name} does not restore ${INTERNET_PERMISSION}`);
+}
+
+export function findEnabledBackup({ mainManifest }: AndroidProject) {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mainManifest);
+  const allowBackup = application.$['android:allowBackup'];
+  return allowBackup === 'false' ? [] : [`android:allowBackup is ${allowBackup}, expected false`];
+}
+
+export function findExtractableDomains({ extractionRules }: AndroidProject) {
+  if (extractionRules === null) {
+    return ['The main manifest has no android:dataExtractionRules'];
+  }
+  return EXTRACTION_SECTIONS.flatMap((section) => {
+    const exclusions = extractionRules[section]?.[0]?.exclude ?? [];
+    return STORAGE_DOMAINS.filter(
+      (domain) => !exclusions.some(({ $ }) => $.domain === domain && $.path === '.'),
+    ).map((domain) => `<${section}> does not exclude the domain ${domain}`);
+  });
+}
+
+export const ANDROID_CHECKS: ReleaseCheck<AndroidProject>[] = [
+  { name: 'Android: a release requests only VIBRATE', findViolations: findReleasePermissions },
+  { name: 'Android: debug builds can reach Metro', findViolations: findOfflineDebugBuilds },
+  { name: 'Android: allowBackup is false', findViolations: findEnabledBackup },
+  { name: 'Android: extraction rules exclude all data', findViolations: findExtractableDomains },
+  { name: 'Android: only reviewed packages are linked', findViolations: findUnreviewedPackages },
+];

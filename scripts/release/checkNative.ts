@@ -1,0 +1,11 @@
+import { ANDROID_CHECKS } from './androidChecks';
+import { IOS_CHECKS } from './iosChecks';
+import { generateNativeProjects, readAndroidProject, readIosProject } from './nativeProjects';
+import { runChecks } from './releaseCheck';
+import { runInTemporaryDirectory } from './temporaryDirectory';
+
+void runInTemporaryDirectory(async (outputDirectory) => {
+  await generateNativeProjects(outputDirectory);
+  runChecks(ANDROID_CHECKS, await readAndroidProject(outputDirectory));
+  runChecks(IOS_CHECKS, await readIosProject(outputDirectory));
+});
