@@ -1,0 +1,83 @@
+import type { SqlDatabase, SqlValue } from './sqlDatabase';
+
+/** 250 rows stay far below SQLite's limit of 32,766 parameters in one statement. */
+const ROWS_PER_INSERT = 250;
+
+export interface Table<Row> {
+  name: string;
+  /** The column that stores each field of `Row`. */
+  columnByField: Record<keyof Row, string>;
+}
+
+type SqlRow<Row> = Record<keyof Row, SqlValue>;
+
+/** Returns a SELECT statement whose rows have the field names of `Row`. */
+export function buildSelectSql<Row>({ name, columnByField }: Table<Row>): string {
+  const columns = Object.entries(columnByField).map(([field, column]) => `${column} AS ${field}`);
+  return `SELECT ${columns.join(', ')} FROM ${name}`;
+}
+
+/** Inserts `rows` in order. `onInserted` receives the number of rows inserted so far. */
+export async function insertRows<Row extends SqlRow<Row>>(
+  database: SqlDatabase,
+  table: Table<Row>,
+  rows: Row[],
+  onInserted?: (rowCount: number) => void,
+): Promise<void> {
+  const { columns, placeholders } = buildRowSql(table);
+  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_INSERT) {
+    const batch = rows.slice(startIndex, startIndex + ROWS_PER_INSERT);
+    await database.runAsync(
+      `INSERT INTO ${table.name} ${columns} VALUES ${batch.map(() => placeholders).join(', ')}`,
+      batch.flatMap((row) => listValues(table, row)),
+    );
+    onInserted?.(startIndex + batch.length);
+  }
+}
+
+/** Inserts `row`, or replaces the row that has its primary key. */
+export async function replaceRow<Row extends SqlRow<Row>>(
+  database: SqlDatabase,
+  table: Table<Row>,
+  row: Row,
+): Promise<void> {
+  const { columns, placeholders } = buildRowSql(table);
+  await database.runAsync(
+    `REPLACE INTO ${table.name} ${columns} VALUES ${placeholders}`,
+    listValues(table, row),
+  );
+}
+
+/** Rejects if no row has `row.id`. */
+export async function updateRow<Row extends SqlRow<Row> & { id: string }>(
+  database: SqlDatabase,
+  table: Table<Row>,
+  row: Row,
+): Promise<void> {
+  const { columns, placeholders } = buildRowSql(table);
+  const { changes } = await database.runAsync(
+    `UPDATE ${table.name} SET ${columns} = ${placeholders} WHERE id = ?`,
+    [...listValues(table, row), row.id],
+  );
+  if (changes === 0) throw new Error(`Table ${table.name} has no row with id ${row.id}`);
+}
+
+export async function deleteRow<Row extends { id: string }>(
+  database: SqlDatabase,
+  table: Table<Row>,
+  id: string,
+): Promise<void> {
+  await database.runAsync(`DELETE FROM ${table.name} WHERE id = ?`, [id]);
+}
+
+function buildRowSql<Row>({ columnByField }: Table<Row>) {
+  const columns = Object.values(columnByField);
+  return {
+    columns: `(${columns.join(', ')})`,
+    placeholders: `(${columns.map(() => '?').join(', ')})`,
+  };
+}
+
+function listValues<Row extends SqlRow<Row>>({ columnByField }: Table<Row>, row: Row): SqlValue[] {
+  return Object.keys(columnByField).map((field) => row[field as keyof Row]);
+}

@@ -1,0 +1,3 @@
+export type { BackupResult } from './backupFormat';
+export { createBackupFile } from './createBackupFile';
+export { readBackupFile } from './readBackupFile';

@@ -1,0 +1,7 @@
+/** A file that cannot be restored. `message` is shown to the diarist. */
+export class InvalidBackupError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'InvalidBackupError';
+  }
+}

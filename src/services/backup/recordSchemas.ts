@@ -1,0 +1,102 @@
+import * as v from 'valibot';
+
+import { isCalendarDate } from '@/domain/calendarDate';
+import { calculateEntrySodiumMg, ENTRY_SOURCES, MULTIPLIERS } from '@/domain/entry';
+import { getEntryTime } from '@/domain/entryTime';
+import { FOOD_CATEGORIES } from '@/domain/foodCategory';
+import {
+  MAX_NAME_LENGTH,
+  MAX_SERVING_MG,
+  MAX_SERVING_TEXT_LENGTH,
+  MAX_TARGET_MG,
+  MIN_TARGET_MG,
+} from '@/domain/limits';
+import { WEEK_STARTS } from '@/domain/settings';
+import { ACTIVE_TARGET_MODES } from '@/domain/target';
+
+// These schemas mirror the database's constraints, so a file that passes them can be merged.
+
+const MAX_ID_LENGTH = 100;
+const MAX_SNAPSHOT_LENGTH = 500;
+const TIMESTAMP_PATTERN =
+  /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,3})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+
+/** SQLite measures text in code points and ends it at a NUL character. */
+function createTextSchema(maxLength: number) {
+  return v.pipe(
+    v.string(),
+    v.check((text) => text.trim() !== '' && !text.includes('\0')),
+    v.check((text) => text.length <= maxLength || Array.from(text).length <= maxLength),
+  );
+}
+
+function createIntegerSchema(minimum: number, maximum: number) {
+  return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
+}
+
+const idSchema = createTextSchema(MAX_ID_LENGTH);
+const dateSchema = v.pipe(v.string(), v.check(isCalendarDate));
+const categorySchema = v.nullable(v.picklist(FOOD_CATEGORIES));
+const servingMgSchema = createIntegerSchema(0, MAX_SERVING_MG);
+
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.regex(TIMESTAMP_PATTERN),
+  v.check((timestamp) => isCalendarDate(getEntryTime(timestamp).date)),
+);
+
+export const entrySchema = v.pipe(
+  v.object({
+    id: idSchema,
+    date: v.string(),
+    loggedAt: timestampSchema,
+    source: v.picklist(ENTRY_SOURCES),
+    foodRef: v.nullable(idSchema),
+    nameSnapshot: createTextSchema(MAX_SNAPSHOT_LENGTH),
+    servingTextSnapshot: v.nullable(createTextSchema(MAX_SNAPSHOT_LENGTH)),
+    categorySnapshot: categorySchema,
+    baseMg: servingMgSchema,
+    multiplier: v.picklist(MULTIPLIERS),
+    sodiumMg: v.number(),
+  }),
+  v.forward(
+    v.check((entry) => entry.date === getEntryTime(entry.loggedAt).date),
+    ['date'],
+  ),
+  v.forward(
+    v.check((entry) => entry.source !== 'quick' || entry.multiplier === 1),
+    ['multiplier'],
+  ),
+  v.forward(
+    v.check((entry) => entry.sodiumMg === calculateEntrySodiumMg(entry.baseMg, entry.multiplier)),
+    ['sodiumMg'],
+  ),
+);
+
+export const userFoodSchema = v.object({
+  id: idSchema,
+  name: createTextSchema(MAX_NAME_LENGTH),
+  category: categorySchema,
+  servingText: createTextSchema(MAX_SERVING_TEXT_LENGTH),
+  sodiumMgPerServing: servingMgSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export const targetSchema = v.variant('mode', [
+  v.object({ effectiveFrom: dateSchema, mode: v.literal('none'), valueMg: v.null() }),
+  v.object({
+    effectiveFrom: dateSchema,
+    mode: v.picklist(ACTIVE_TARGET_MODES),
+    valueMg: createIntegerSchema(MIN_TARGET_MG, MAX_TARGET_MG),
+  }),
+]);
+
+export const settingsSchema = v.partial(
+  v.object({
+    weekStart: v.picklist(WEEK_STARTS),
+    isTargetBannerDismissed: v.boolean(),
+    lastBackupDate: v.nullable(dateSchema),
+    backupPromptDismissedDate: v.nullable(dateSchema),
+  }),
+);

@@ -1,0 +1,2 @@
+export { CSV_COLUMNS } from './buildDiaryCsv';
+export { createCsvFile } from './createCsvFile';
