@@ -1,0 +1,119 @@
+import { formatInteger } from '@/domain/amountText';
+import { countDaysBetween, DAYS_PER_WEEK } from '@/domain/calendarDate';
+import { calculateChartAxis } from '@/domain/chartAxis';
+import { formatDate } from '@/domain/dateText';
+import type { DayState, DaySummary } from '@/domain/daySummary';
+import type { TargetSpan } from '@/domain/target';
+
+import { DAY_STATE_LABELS } from './dayStateLabels';
+import { html, type Html } from './html';
+import type { ReportData } from './reportData';
+
+const WIDTH = 700;
+const HEIGHT = 236;
+const PLOT = { left: 46, right: WIDTH - 14, top: 16, bottom: HEIGHT - 22 };
+const BAR_WIDTH_FRACTION = 0.64;
+/** Keeps a logged day of 0 mg visible. */
+const MIN_BAR_HEIGHT = 1.5;
+const MAX_DATE_LABEL_COUNT = 7;
+const DAY_STATES: DayState[] = ['met', 'notMet', 'noTarget', 'empty'];
+
+interface Scale {
+  dayWidth: number;
+  /** Returns the left edge of the day at `dayIndex`. */
+  getX(dayIndex: number): number;
+  getY(valueMg: number): number;
+}
+
+export function renderChart({ range, days, targetSpans }: ReportData): Html {
+  const valuesMg = [...days.map((day) => day.totalMg), ...targetSpans.map((span) => span.valueMg)];
+  const { maximum, ticks } = calculateChartAxis([0, ...valuesMg]);
+  const dayWidth = (PLOT.right - PLOT.left) / days.length;
+  const scale: Scale = {
+    dayWidth,
+    getX: (dayIndex) => PLOT.left + dayIndex * dayWidth,
+    getY: (valueMg) => PLOT.bottom - (valueMg / maximum) * (PLOT.bottom - PLOT.top),
+  };
+  const targetPath = buildTargetPath(targetSpans, range.startDate, scale);
+  return html`<section class="chart">
+    <div class="heading">
+      <h2>Sodium per day <span class="muted">(mg)</span></h2>
+      ${renderLegend(days, targetSpans.length > 0)}
+    </div>
+    <svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="Bar chart of daily totals">
+      ${ticks.map((tick) => renderGridLine(tick, scale))}
+      ${days.map((day, index) => renderDay(day, index, scale))}
+      <path class="halo" d="${targetPath}" />
+      <path class="target" d="${targetPath}" />
+      ${days.map((_, index) => renderDayLabels(days, index, scale))}
+    </svg>
+  </section>`;
+}
+
+function renderGridLine(valueMg: number, { getY }: Scale): Html {
+  const y = getY(valueMg);
+  return html`<path
+      class="${valueMg === 0 ? 'axis' : 'grid'}"
+      d="M${PLOT.left} ${y}H${PLOT.right}"
+    />
+    <text x="${PLOT.left - 7}" y="${y + 4}" text-anchor="end">${formatInteger(valueMg)}</text>`;
+}
+
+function renderDay({ state, totalMg }: DaySummary, index: number, scale: Scale): Html {
+  const width = scale.dayWidth * BAR_WIDTH_FRACTION;
+  const height = Math.max(PLOT.bottom - scale.getY(totalMg), MIN_BAR_HEIGHT);
+  return renderMark(state, scale.getX(index + 0.5), PLOT.bottom, width, height);
+}
+
+/** A day that is not logged gets a cross, because a missing bar would read as 0 mg. */
+function renderMark(state: DayState, x: number, bottom: number, width: number, height: number) {
+  if (state === 'empty') {
+    const size = Math.min(width, 7);
+    const path = `M${x - size / 2} ${bottom - 3}l${size} ${-size}m${-size} 0l${size} ${size}`;
+    return html`<path class="empty" d="${path}" />`;
+  }
+  return html`<path
+    class="${state}"
+    d="M${x - width / 2} ${bottom}v${-height}h${width}v${height}z"
+  />`;
+}
+
+/** One week has room for each day's date and total. A longer period is labelled in whole weeks. */
+function renderDayLabels(days: DaySummary[], index: number, { getX, getY }: Scale): Html | false {
+  const day = days[index];
+  const isOneWeek = days.length <= DAYS_PER_WEEK;
+  const weeksPerLabel = Math.ceil(days.length / DAYS_PER_WEEK / MAX_DATE_LABEL_COUNT);
+  if (!day || (!isOneWeek && index % (weeksPerLabel * DAYS_PER_WEEK) !== 0)) return false;
+
+  const x = getX(index + 0.5);
+  const dateText = formatDate(day.date, isOneWeek ? 'shortWeekdayMonthDay' : 'monthDay');
+  const [totalText, totalY] =
+    day.state === 'empty'
+      ? [DAY_STATE_LABELS.empty, PLOT.bottom - 16]
+      : [formatInteger(day.totalMg), getY(day.totalMg) - 6];
+  return html`<path class="axis" d="M${x} ${PLOT.bottom}v4" />
+    <text x="${x}" y="${HEIGHT - 5}" text-anchor="middle">${dateText}</text>
+    ${isOneWeek && html`<text class="total" x="${x}" y="${totalY}">${totalText}</text>`}`;
+}
+
+/** Adjacent spans are joined by a vertical step. The line breaks where there was no target. */
+function buildTargetPath(spans: TargetSpan[], firstDate: string, { getX, getY }: Scale): string {
+  const segments = spans.map(({ startDate, endDate, valueMg }, index) => {
+    const previousSpan = spans[index - 1];
+    const isJoined = previousSpan && countDaysBetween(previousSpan.endDate, startDate) === 1;
+    const startX = getX(countDaysBetween(firstDate, startDate));
+    const endX = getX(countDaysBetween(firstDate, endDate) + 1);
+    return `${isJoined ? 'L' : 'M'}${startX} ${getY(valueMg)}H${endX}`;
+  });
+  return segments.join('');
+}
+
+function renderLegend(days: DaySummary[], hasTarget: boolean): Html {
+  const renderItem = (mark: Html, label: string) =>
+    html`<span><svg viewBox="0 0 16 12">${mark}</svg>${label}</span>`;
+  const stateItems = DAY_STATES.filter((state) => days.some((day) => day.state === state)).map(
+    (state) => renderItem(renderMark(state, 10, 11.5, 10, 10), DAY_STATE_LABELS[state]),
+  );
+  const targetItem = hasTarget && renderItem(html`<path class="target" d="M0 7h16" />`, 'target');
+  return html`<p class="legend">${stateItems}${targetItem}</p>`;
+}
