@@ -1,0 +1,58 @@
+import type { DiarySnapshot } from '@/domain/diarySnapshot';
+
+import { buildDemoDiary } from './buildDemoDiary';
+import { createMeal, EVERYDAY_ENTRY_COUNT } from './demoMeals';
+import {
+  addTodayMeal,
+  createAtLeastPlan,
+  createUnderPlan,
+  createUninterruptedPlan,
+} from './demoPlans';
+import { createExtremesPlan } from './extremesPlan';
+
+export const DEMO_DIARY_NAMES = [
+  'under',
+  'under-exceeded',
+  'at-least',
+  'at-least-reached',
+  'no-target',
+  'ten-years',
+  'extremes',
+  'first-week',
+] as const;
+
+export type DemoDiaryName = (typeof DEMO_DIARY_NAMES)[number];
+
+/** The same `name` and `now` always give the same diary. No entry is later than `now`. */
+export function createDemoDiary(name: DemoDiaryName, now: Date): DiarySnapshot {
+  switch (name) {
+    case 'under':
+      return buildDemoDiary(createUnderPlan(), now);
+    case 'under-exceeded': {
+      const meal = createMeal(13, 0, ['chickenSoup', 'pretzels']);
+      return buildDemoDiary(addTodayMeal(createUnderPlan(), meal), now);
+    }
+    case 'at-least':
+      return buildDemoDiary(createAtLeastPlan(), now);
+    case 'at-least-reached': {
+      const meal = createMeal(13, 0, ['broth', ['pretzels', 2]]);
+      return buildDemoDiary(addTodayMeal(createAtLeastPlan(), meal), now);
+    }
+    case 'no-target': {
+      const diary = buildDemoDiary({ ...createUnderPlan(), targets: [] }, now);
+      return { ...diary, settings: { ...diary.settings, isTargetBannerDismissed: true } };
+    }
+    case 'ten-years':
+      return createUninterruptedDiary(3650, now);
+    case 'extremes':
+      return buildDemoDiary(createExtremesPlan(), now);
+    case 'first-week':
+      return buildDemoDiary({ ...createUninterruptedPlan(2), targets: [] }, now);
+  }
+}
+
+/** Returns exactly ten entries for each of `dayCount` days, counted back from today's lunch. */
+export function createUninterruptedDiary(dayCount: number, now: Date): DiarySnapshot {
+  const diary = buildDemoDiary(createUninterruptedPlan(dayCount), now);
+  return { ...diary, entries: diary.entries.slice(-dayCount * EVERYDAY_ENTRY_COUNT) };
+}

@@ -1,0 +1,101 @@
+import {
+  createBundledFoodDraft,
+  createUserFoodDraft,
+  type EntryDraft,
+  type Multiplier,
+} from '@/domain/entry';
+import type { FoodCategory } from '@/domain/foodCategory';
+import type { UserFood } from '@/domain/userFood';
+import { findBundledFood, loadFoodCatalog } from '@/services/foodSearch';
+
+const FDC_IDS = {
+  almonds: 2707489,
+  apple: 2709215,
+  bacon: 2705887,
+  bagel: 2707684,
+  bakedPotato: 2709524,
+  banana: 2709224,
+  blueberries: 2709275,
+  broccoli: 2709645,
+  broth: 2707132,
+  burritoBowl: 2708563,
+  carrots: 2709660,
+  cheddar: 2705709,
+  chickenBreast: 2705956,
+  chickenSoup: 2709149,
+  chili: 2706375,
+  coffee: 2710375,
+  cookie: 2707909,
+  creamCheese: 2705760,
+  egg: 2707154,
+  granola: 2708461,
+  greens: 2709792,
+  guacamole: 2709307,
+  hamSandwich: 2706965,
+  hummus: 2707402,
+  italianDressing: 2710203,
+  loMein: 2708803,
+  milk: 2705386,
+  oatmeal: 2708383,
+  orange: 2709171,
+  pasta: 2708838,
+  peanutButter: 2707537,
+  pickle: 2710078,
+  pretzels: 2708249,
+  rice: 2708408,
+  salmon: 2706286,
+  saltines: 2708167,
+  tea: 2710488,
+  toast: 2707710,
+  tortillaChips: 2708202,
+  tunaSandwich: 2707036,
+  turkeySandwich: 2706983,
+  whiteBread: 2707598,
+  yogurt: 2705424,
+};
+
+const CREATED_AT = '2015-01-01T12:00:00.000Z';
+
+/** Foods that a demo diarist typed in. Their figures are examples, not USDA's. */
+const USER_FOODS = {
+  lentilSoup: buildUserFood('lentil-soup', "Mom's lentil soup", 'Soups', '1 bowl', 340),
+  saltTablet: buildUserFood('salt-tablet', 'Salt tablet', 'Salt & spices', '1 tablet (1 g)', 400),
+  electrolytes: buildUserFood('electrolytes', 'Electrolyte drink', 'Drinks', '1 sachet', 1000),
+  longName: buildUserFood(
+    'long-name',
+    "Grandmother's slow-cooked New Year's Day ham hock and black-eyed pea stew, spicy",
+    'Meals',
+    '1 very large bowl with cornbread on side',
+    4850,
+  ),
+};
+
+type FoodKey = keyof typeof FDC_IDS | keyof typeof USER_FOODS;
+
+/** A food at its default serving, with a multiplier if it is not 1. */
+export type Portion = FoodKey | [FoodKey, Multiplier];
+
+export const DEMO_USER_FOODS = Object.values(USER_FOODS);
+
+export function createPortionDraft(portion: Portion): EntryDraft {
+  const [key, multiplier] = typeof portion === 'string' ? ([portion, 1] as const) : portion;
+  if (isUserFoodKey(key)) return createUserFoodDraft(USER_FOODS[key], multiplier);
+  const food = findBundledFood(loadFoodCatalog(), FDC_IDS[key]);
+  if (!food) throw new Error(`The catalog has no food with fdcId ${FDC_IDS[key]} (${key})`);
+  return createBundledFoodDraft(food, food, multiplier);
+}
+
+function isUserFoodKey(key: FoodKey): key is keyof typeof USER_FOODS {
+  return key in USER_FOODS;
+}
+
+function buildUserFood(
+  id: string,
+  name: string,
+  category: FoodCategory,
+  servingText: string,
+  sodiumMgPerServing: number,
+): UserFood {
+  const timestamps = { createdAt: CREATED_AT, updatedAt: CREATED_AT };
+  return { id: `demo-${id}`, name, category, servingText, sodiumMgPerServing, ...timestamps };
+}
