@@ -3,9 +3,6 @@ import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
-export const PLATFORMS = ['ios', 'android'] as const;
-export type Platform = (typeof PLATFORMS)[number];
-
 /** Runs a command of the expo package without network access and returns its standard output. */
 export function runExpoCommand(
   command: 'cli' | 'autolinking',

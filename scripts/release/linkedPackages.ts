@@ -1,6 +1,7 @@
 import path from 'node:path';
 
-import { type Platform, PROJECT_DIRECTORY, runExpoCommand } from './expoCli';
+import { PROJECT_DIRECTORY, runExpoCommand } from './expoCli';
+import type { Platform } from './platforms';
 
 export interface LinkedPackage {
   name: string;

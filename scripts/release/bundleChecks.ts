@@ -1,0 +1,46 @@
+import path from 'node:path';
+
+import type { ProductionBundle } from './productionBundles';
+import type { ReleaseCheck } from './releaseCheck';
+
+const MAX_BYTECODE_BYTE_COUNT = 8_000_000;
+const ENTRY_MODULE_PATH = '/index.ts';
+const DEVELOPMENT_PATH_PATTERN = /^\/(dev|test)\//;
+const FONT_PATH_PATTERN = /\.(ttf|otf|woff2?)$/;
+const USED_FONT_FILE_NAMES = [
+  'Inter_400Regular.ttf',
+  'Inter_500Medium.ttf',
+  'Inter_600SemiBold.ttf',
+  'Inter_700Bold.ttf',
+  'Ionicons.ttf',
+  'MaterialDesignIcons.ttf',
+];
+
+export function findDevelopmentModules({ modulePaths }: ProductionBundle) {
+  // If source maps changed their path format, the pattern would match nothing and always pass.
+  if (!modulePaths.includes(ENTRY_MODULE_PATH)) {
+    return [`The source map does not list the entry module as ${ENTRY_MODULE_PATH}`];
+  }
+  return modulePaths
+    .filter((modulePath) => DEVELOPMENT_PATH_PATTERN.test(modulePath))
+    .map((modulePath) => `${modulePath} is bundled`);
+}
+
+export function findOversizedBytecode({ bytecodeByteCount }: ProductionBundle) {
+  return bytecodeByteCount > MAX_BYTECODE_BYTE_COUNT
+    ? [`The bytecode has ${bytecodeByteCount} bytes, above the limit of ${MAX_BYTECODE_BYTE_COUNT}`]
+    : [];
+}
+
+export function findUnusedFonts({ modulePaths }: ProductionBundle) {
+  return modulePaths
+    .filter((modulePath) => FONT_PATH_PATTERN.test(modulePath))
+    .filter((fontPath) => !USED_FONT_FILE_NAMES.includes(path.posix.basename(fontPath)))
+    .map((fontPath) => `${fontPath} is bundled`);
+}
+
+export const BUNDLE_CHECKS: ReleaseCheck<ProductionBundle>[] = [
+  { name: 'Nothing from dev/ or test/ is bundled', findViolations: findDevelopmentModules },
+  { name: 'The bytecode is at most 8 MB', findViolations: findOversizedBytecode },
+  { name: 'Only the fonts in use are bundled', findViolations: findUnusedFonts },
+];
