@@ -1,0 +1,83 @@
+import {
+  findEnabledBackup,
+  findExtractableDomains,
+  findOfflineDebugBuilds,
+  findReleasePermissions,
+} from '../../scripts/release/androidChecks';
+
+function createManifest(permissionName, mergeRule, tagName = 'uses-permission') {
+  const attributes = {
+    'android:name': `android.permission.${permissionName}`,
+    'tools:node': mergeRule,
+  };
+  return { manifest: { [tagName]: [{ $: attributes }] } };
+}
+
+function findPermissions(mainManifest, ...otherManifests) {
+  const mergedManifests = otherManifests.map((content) => ({ name: 'library', content }));
+  return findReleasePermissions({ mainManifest, mergedManifests });
+}
+
+describe('release permissions', () => {
+  test('accepts VIBRATE', () => {
+    expect(findPermissions(createManifest('VIBRATE'))).toEqual([]);
+  });
+
+  test('reports another permission in the main manifest', () => {
+    expect(findPermissions(createManifest('INTERNET'))).toEqual([
+      'The main manifest requests android.permission.INTERNET',
+    ]);
+  });
+
+  test.each(['uses-permission', 'uses-permission-sdk-23'])(
+    "reports a library's <%s>",
+    (tagName) => {
+      expect(
+        findPermissions(createManifest('VIBRATE'), createManifest('CAMERA', undefined, tagName)),
+      ).toEqual(['library requests android.permission.CAMERA']);
+    },
+  );
+
+  test("accepts a library's permission that the main manifest removes", () => {
+    expect(findPermissions(createManifest('CAMERA', 'remove'), createManifest('CAMERA'))).toEqual(
+      [],
+    );
+  });
+
+  test('reports a removed permission that another manifest restores', () => {
+    expect(
+      findPermissions(createManifest('INTERNET', 'remove'), createManifest('INTERNET', 'replace')),
+    ).toHaveLength(1);
+  });
+});
+
+test('reports a debug manifest that does not restore INTERNET', () => {
+  const debugManifests = [{ name: 'debug', content: createManifest('VIBRATE') }];
+
+  expect(findOfflineDebugBuilds({ debugManifests })).toEqual([
+    'debug does not restore android.permission.INTERNET',
+  ]);
+});
+
+test('reports a project without a debug manifest', () => {
+  expect(findOfflineDebugBuilds({ debugManifests: [] })).toHaveLength(1);
+});
+
+test.each(['true', undefined])('reports allowBackup=%s', (allowBackup) => {
+  const attributes = { 'android:name': '.MainApplication', 'android:allowBackup': allowBackup };
+  const mainManifest = { manifest: { application: [{ $: attributes }] } };
+
+  expect(findEnabledBackup({ mainManifest })).toHaveLength(1);
+});
+
+test('reports missing extraction rules', () => {
+  expect(findExtractableDomains({ extractionRules: null })).toHaveLength(1);
+});
+
+test('reports a storage domain that is only partly excluded', () => {
+  const exclude = [{ $: { domain: 'file', path: 'notes.txt' } }];
+
+  expect(findExtractableDomains({ extractionRules: { 'cloud-backup': [{ exclude }] } })).toContain(
+    '<cloud-backup> does not exclude the domain file',
+  );
+});
