@@ -66,6 +66,7 @@ const NAME_RULES: [usdaCategoryIds: number[], pattern: RegExp, category: FoodCat
   [[1], /^(beverage|nutritional|protein)/i, 'Drinks'],
   [[2], /^(mustard|vinegar|horseradish|capers)/i, 'Sauces & fats'],
   [[6], /^(?!soup).*\b(sauce|gravy|dip)\b/i, 'Sauces & fats'],
+  [[9], /^(avocados|olives|plantains)/i, 'Vegetables'],
   [[9, 11], /^[^,]*\b(juice|nectar)\b/i, 'Drinks'],
   [[11], /^(catsup|ketchup|pickle relish)/i, 'Sauces & fats'],
   [[16], /^(soy sauce|miso)/i, 'Sauces & fats'],

@@ -9,8 +9,8 @@ import { getFoodCategory, isInfantFood } from './categories';
 import { selectDefaultServing } from './defaultServing';
 import { createWeightEstimator } from './expectedWeight';
 import { summarizeRecipes } from './recipes';
-import { rewordSynonyms } from './rewording';
 import { listServings } from './servings';
+import { listSynonyms, listUnsaltedSynonyms } from './synonyms';
 import { assignUniqueNames } from './uniqueNames';
 import type { UnsaltedPair } from './unsaltedPairs';
 import type { UsdaRecord } from './usdaRecord';
@@ -26,14 +26,17 @@ export function createCatalog(
     (record) => !isInfantFood(record) && listServings(record).length > 0,
   );
   const unsaltedFdcIdBySalted = new Map(unsaltedPairs);
-  const names = assignUniqueNames(usableRecords, new Set(unsaltedFdcIdBySalted.values()));
+  const unsaltedFdcIds = new Set(unsaltedFdcIdBySalted.values());
+  const names = assignUniqueNames(usableRecords, unsaltedFdcIds);
   const { saltedFdcIds, reportCountByIngredientCode } = summarizeRecipes(records);
-  const estimateGrams = createWeightEstimator(usableRecords);
+  const estimateGrams = createWeightEstimator(usableRecords, unsaltedPairs);
 
   const foods = [...names].map(([record, name]): BundledFood => {
     const servings = listServings(record);
     const defaultServing = selectDefaultServing(servings, record, estimateGrams(record));
-    const synonyms = rewordSynonyms(record.additionalDescriptions, name);
+    const synonyms = unsaltedFdcIds.has(record.fdcId)
+      ? listUnsaltedSynonyms(name)
+      : listSynonyms(record.additionalDescriptions, name);
     const ingredientReportCount =
       record.dataset === 'srLegacy' && reportCountByIngredientCode.get(record.ingredientCode);
 

@@ -1,30 +1,38 @@
 import type { Serving } from '@/domain/bundledFood';
+import { listInflections, splitWords } from '@/services/foodSearch/words';
 
+import { getFoodCategory } from './categories';
 import { getTypicalGrams } from './servings';
 import type { UsdaRecord } from './usdaRecord';
 
 /** How readily a person picks each kind of unit. The first pattern that matches applies. */
 const UNIT_SCORES: [pattern: RegExp, score: number][] = [
-  [/(cubic|surface|linear) inch|^1 (lb|roast|quart|recipe)\b|from 1 lb|^(skin|topping) /i, -9],
-  [/^1 (personal size|small|medium|large|extra-large) pizza/, -6],
+  [
+    /(cubic|surface|linear) inch|^1 (roast|quart|liter|recipe)\b|^[\d/.]+ lb|from 1 lb|^(skin|topping) /i,
+    -9,
+  ],
+  [/^1 (?!piece|slice).*\bpizza \(|^1 (pie|cake)\b.*across/, -6],
   [/^1 fl oz|as prepared|^1 oz,? (raw|dry)|crust not eaten|100 calorie|school|child/, -3],
-  [/^1 cup,? (melted|mashed|crushed|pureed|whipped|ice)/, -1],
-  [/\b(medium|regular)\b(?! (single|microwave|pot))/, 3],
-  [/^1 (egg|serving|piece \(\d+ g)/, 3],
-  [/mini|bite size|extra.large|snack.size|king size|sharing|package|container|pouch|sleeve/, 0],
-  [/\b(small|large|thin|thick|bag|packet|box)\b/, 0.75],
+  [/cup,? (melted|mashed|crushed|pureed|whipped|ice)|^1 mini|^1 bite size/, -1],
+  [/single serving|^1 bottle|^1 \w+ drink|microwave bag/, 0.75],
+  [/\b(medium|regular)\b|^1 (fruit|piece|serving) \(/, 3],
+  [/extra.large|snack.size|king size|sharing|package|container|pouch|sleeve|^1 [A-Z]/, 0],
+  [/\b(small|large|thin|thick|bag|packet|box|half|leaf|ring|sprig)\b/, 0.75],
   [/^(1 (cup|tablespoon|tbsp|teaspoon|tsp|can|glass|slice)|3 oz)\b/, 2.5],
 ];
 const OTHER_UNIT_SCORE = 2;
 const TYPICAL_AMOUNT_SCORE = 1;
 const HANDFUL_TYPICAL_AMOUNT_SCORE = 4;
+/** For a unit that is the food itself: "1 egg", "1 medium cookie". */
+const OWN_UNIT_BONUS = 1;
+const UNUSUAL_MEASURE_PENALTY = 2;
 const TYPICAL_WEIGHT_BONUS = 2;
-const TYPICAL_WEIGHT_TOLERANCE = 0.04;
+const TYPICAL_WEIGHT_TOLERANCE = 0.06;
 /** Subtracted each time that a serving halves or doubles the expected weight. */
 const WEIGHT_DOUBLING_PENALTY = 1.2;
 
-/** WWEIA's nuggets, nuts, chips, popcorn, pretzels, crackers, dried fruit and fries. */
-const HANDFUL_CATEGORY_IDS = [2204, 2804, 5002, 5004, 5006, 5008, 5202, 5204, 6016, 6804];
+/** WWEIA's nuggets, nuts, chips, popcorn, pretzels, crackers, dried fruit, fries and olives. */
+const HANDFUL_CATEGORY_IDS = [2204, 2804, 5002, 5004, 5006, 5008, 5202, 5204, 6016, 6804, 8408];
 
 function scoreUnit({ servingText }: Serving, record: UsdaRecord): number {
   if (servingText.startsWith('Typical amount')) {
@@ -33,6 +41,21 @@ function scoreUnit({ servingText }: Serving, record: UsdaRecord): number {
     return isEatenByHandful ? HANDFUL_TYPICAL_AMOUNT_SCORE : TYPICAL_AMOUNT_SCORE;
   }
   return UNIT_SCORES.find(([pattern]) => pattern.test(servingText))?.[1] ?? OTHER_UNIT_SCORE;
+}
+
+function scoreFit({ servingText }: Serving, record: UsdaRecord): number {
+  const [firstWord = ''] = splitWords(record.description);
+  const isOwnUnit = listInflections(firstWord).includes(
+    /^1 (?:\w+ )?(\w+) \(/.exec(servingText)?.[1] ?? '',
+  );
+  const isSpoonOfCookedFood =
+    /^1 (tbsp|tablespoon)/.test(servingText) &&
+    /\b(cooked|boiled|prepared)\b/.test(record.description);
+  const isCupOfMeat =
+    servingText.startsWith('1 cup') && ['Meat', 'Seafood'].includes(getFoodCategory(record));
+
+  if (isSpoonOfCookedFood || isCupOfMeat) return -UNUSUAL_MEASURE_PENALTY;
+  return isOwnUnit ? OWN_UNIT_BONUS : 0;
 }
 
 function scoreWeight(serving: Serving, record: UsdaRecord, expectedGrams: number): number {
@@ -53,7 +76,9 @@ export function selectDefaultServing(
   expectedGrams: number,
 ): Serving {
   const scoreServing = (serving: Serving) =>
-    scoreUnit(serving, record) + scoreWeight(serving, record, expectedGrams);
+    scoreUnit(serving, record) +
+    scoreFit(serving, record) +
+    scoreWeight(serving, record, expectedGrams);
   return servings.reduce((best, serving) =>
     scoreServing(serving) > scoreServing(best) ? serving : best,
   );

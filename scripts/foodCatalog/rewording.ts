@@ -9,7 +9,7 @@ const SPACING: Replacement[] = [
 ];
 
 /** "NS as to" runs to the next comma, except over a list such as "fresh, smoked or cured". */
-const UNSPECIFIED_DETAIL = /,? \(?NS as to (\w+, \w+,? or [^,]+|[^,)]+)\)?/g;
+const UNSPECIFIED_DETAIL = /,? \(?NS (?:as )?to ((?:fresh|light), \w+,? or [^,]+|[^,)]+)\)?/g;
 const UNSPECIFIED_TYPE = /,? (or )?\(?NFS\b\)?/g;
 
 const UNSPECIFIED_REMOVED: Replacement[] = [
@@ -25,14 +25,21 @@ const UNSPECIFIED_SPELLED_OUT: Replacement[] = [
 const NAME_JARGON: Replacement[] = [
   [/ ?\(Includes foods for USDA's Food Distribution Program\)/gi, ''],
   [/NFS \(.*\)/, 'NFS'],
+  [/, NFSMI Recipe No\. .*/, ''],
   [/for use (on|with|in)\b/, '$1'],
   [/, broilers? or fryers/, ''],
   [/separable (lean|fat)/, '$1'],
-  [/, all (grades|classes)/, ''],
+  [/, variety meats and by-products/, ''],
+  [/, (all grades|all classes|imported)/g, ''],
+  [/composite of trimmed retail cuts/, 'mixed cuts'],
 ];
 
 const PORTION_JARGON: Replacement[] = [
   [/^Quantity not specified/, 'Typical amount'],
+  [/^0\.08 (?!oz)/, '1/12 '],
+  [/^0\.12 (?!oz)/, '1/8 '],
+  [/^0\.16 (?!oz)/, '1/6 '],
+  [/^0\.2 (?!oz)/, '1/5 '],
   [/^0\.25 /, '1/4 '],
   [/^0\.33 /, '1/3 '],
   [/^0\.5 /, '1/2 '],
@@ -43,12 +50,16 @@ const PORTION_JARGON: Replacement[] = [
   [/ ?\(\d{3} x \d{3}\)/, ''],
   [/^1 serving,? (\d[^()]*)$/, '1 serving ($1)'],
   [/^(\d+ oz) \(\1\)/, '$1'],
+  [/^1 ([\d.]+ (?:fl )?oz) (\w+)$/, '1 $2 ($1)'],
+  [/ 1 serving$/, ''],
+  [/\b([a-z]+) \1\b/, '$1'],
   [/^(\d+) (\d+)?inch sub/, '$1-inch sub'],
   [/ \(yield after cooking\)|,? yield after cooking$/, ', after cooking'],
   [/\(yield after (cooking, )?/, '('],
   [/,? yields?$/, ', as prepared'],
-  [/(without|excluding) refuse/, 'edible part'],
-  [/with refuse/, 'as bought'],
+  [/\(yield from /, '(from '],
+  [/,? (without|excluding) refuse/, ''],
+  [/,? with refuse,?/, ''],
   [/\bFO\b/g, 'fl oz'],
   [/\bdia\b\.?/g, 'across'],
   [/\btbsp\b/gi, 'tbsp'],
@@ -72,16 +83,4 @@ export function rewordNameInFull(description: string): string {
 
 export function rewordPortion(description: string): string {
   return applyReplacements(description, SPACING, PORTION_JARGON, UNSPECIFIED_REMOVED, SPACING);
-}
-
-/** Descriptions that state what a record covers, and name no food. */
-const SCOPE_NOTE = /^(NS as to|NFS$|all |any |other |with or without|store brand|excludes)/i;
-
-/** Returns the additional descriptions that add something to `name`, reworded and sorted. */
-export function rewordSynonyms(additionalDescriptions: string[], name: string): string[] {
-  const synonyms = additionalDescriptions
-    .filter((description) => !SCOPE_NOTE.test(description))
-    .map((description) => rewordName(description).replace(/, all (flavors|types|varieties)$/, ''))
-    .filter((synonym) => !name.toLowerCase().includes(synonym.toLowerCase()));
-  return [...new Set(synonyms)].sort();
 }

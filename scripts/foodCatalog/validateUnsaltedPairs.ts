@@ -5,6 +5,8 @@ import type { UnsaltedPair } from './unsaltedPairs';
 /** Meat and leafy greens hold up to about 130 mg per 100 g of their own. */
 const MAX_UNSALTED_MG_PER_100_GRAMS = 135;
 const SALTED_OR_UNCOOKED_NAME = /\b(with (added )?salt|added solution|canned|raw|unprepared)\b/i;
+const PREPARATION_WORDS =
+  /\b(added|and|baked|boiled|broiled|cooked|eaten|fat|fresh|frozen|grilled|lean|only|regular|roasted|salt|skin|water|with|without)\b/g;
 
 /** Uses the heaviest serving, whose figure has the least rounding error. */
 function calculateMgPer100Grams(food: BundledFood): number {
@@ -15,8 +17,13 @@ function calculateMgPer100Grams(food: BundledFood): number {
   return (serving.sodiumMgPerServing / serving.servingGrams) * 100;
 }
 
+/** Returns the start of each word that names the food, so that "oats" equals "oatmeal". */
 function listFoodWords({ name }: BundledFood): string[] {
-  const words = name.toLowerCase().match(/[a-z]{3,}/g) ?? [];
+  const words =
+    name
+      .toLowerCase()
+      .replace(PREPARATION_WORDS, '')
+      .match(/[a-z]{3,}/g) ?? [];
   return words.map((word) => word.slice(0, 3));
 }
 
@@ -27,7 +34,7 @@ function findPairProblem(salted?: BundledFood, unsalted?: BundledFood): string |
     return `"${unsalted.name}" is salted or uncooked`;
   }
   if (salted.category !== unsalted.category) return 'the records are in different categories';
-  if (!listFoodWords(unsalted).includes(listFoodWords(salted)[0] ?? '')) {
+  if (!listFoodWords(salted).some((word) => listFoodWords(unsalted).includes(word))) {
     return `"${salted.name}" and "${unsalted.name}" name different foods`;
   }
   const maxMg = Math.min(calculateMgPer100Grams(salted), MAX_UNSALTED_MG_PER_100_GRAMS);

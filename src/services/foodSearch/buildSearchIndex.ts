@@ -2,14 +2,15 @@ import type { BundledFood } from '@/domain/bundledFood';
 
 import { assignWordRoles, type NameWord } from './nameRoles';
 import {
-  NEGATED_MATCH_PENALTY,
-  OMISSION_PENALTIES,
+  calculateOmissionPenalty,
+  scoreMatchedRole,
   scorePopularity,
-  SYNONYM_WORD_PENALTY,
-  WHOLE_SYNONYM_BONUS,
+  scoreSynonymWord,
 } from './rankingSignals';
-import { encodePosting, type SearchIndex } from './searchIndex';
+import { encodePosting } from './scoreFoods';
+import type { SearchIndex } from './searchIndex';
 import { findGroupPhrases } from './synonyms';
+import { createVariantReportCounter } from './variantReports';
 import { isStopWord, listInflections, splitWords } from './words';
 
 export type SearchableFood = Pick<
@@ -20,46 +21,75 @@ export type SearchableFood = Pick<
 type WordPoints = [word: string, points: number];
 
 function sumOmissionPenalties(nameWords: NameWord[]): number {
-  return nameWords.reduce((sum, { role }) => sum + OMISSION_PENALTIES[role], 0);
+  return nameWords.reduce((sum, nameWord) => sum + calculateOmissionPenalty(nameWord), 0);
+}
+
+/** A Map keeps the last entry for a word, which the sort makes the highest. */
+function keepHighestPoints(wordPoints: WordPoints[]): Map<string, number> {
+  return new Map(wordPoints.sort((first, second) => first[1] - second[1]));
 }
 
 /** The base score counts every word of the name as omitted, so a match refunds that penalty. */
-function scoreNameWords(nameWords: NameWord[]): WordPoints[] {
-  const wordPoints = nameWords.map(({ word, role }): WordPoints => {
-    const occurrences = nameWords.filter((other) => other.word === word);
-    return [word, role === 'negated' ? -NEGATED_MATCH_PENALTY : sumOmissionPenalties(occurrences)];
-  });
+function scoreNameWords(nameWords: NameWord[]): Map<string, number> {
+  const wordPoints = nameWords
+    .filter(({ word }) => !isStopWord(word))
+    .map((nameWord): WordPoints => {
+      const occurrences = nameWords.filter(({ word }) => word === nameWord.word);
+      return [nameWord.word, sumOmissionPenalties(occurrences) + scoreMatchedRole(nameWord)];
+    });
   const phrasePoints = findGroupPhrases(nameWords.map(({ word }) => word)).map(
     ({ key, start, end }): WordPoints => [key, sumOmissionPenalties(nameWords.slice(start, end))],
   );
-  return [...wordPoints, ...phrasePoints];
+  return keepHighestPoints([...wordPoints, ...phrasePoints]);
 }
 
-function scoreSynonymWords(synonym: string, indexedWords: ReadonlySet<string>): WordPoints[] {
+function scoreSynonymWords(
+  synonym: string,
+  pointsByNameWord: ReadonlyMap<string, number>,
+  getNameUsage: (word: string) => number,
+): WordPoints[] {
+  const isNew = (word: string) => !listInflections(word).some((form) => pointsByNameWord.has(form));
   const words = splitWords(synonym);
-  const isNew = (word: string) => !listInflections(word).some((form) => indexedWords.has(form));
   const newWords = words.filter((word) => !isStopWord(word) && isNew(word));
-  const points = Math.round(WHOLE_SYNONYM_BONUS / (newWords.length || 1)) - SYNONYM_WORD_PENALTY;
   const groupKeys = findGroupPhrases(words).map(({ key }) => key);
-  return [...newWords, ...groupKeys.filter(isNew)].map((word) => [word, points]);
-}
-
-function scoreFoodWords(nameWords: NameWord[], synonyms: string[]): Map<string, number> {
-  const namePoints = scoreNameWords(nameWords);
-  const indexedWords = new Set(namePoints.map(([word]) => word));
-  const synonymPoints = synonyms.flatMap((synonym) => scoreSynonymWords(synonym, indexedWords));
-  // A Map keeps the last entry for a word, which the sort makes the highest.
-  return new Map([...namePoints, ...synonymPoints].sort((first, second) => first[1] - second[1]));
+  return [
+    ...newWords.map((word): WordPoints => [
+      word,
+      scoreSynonymWord(synonym, newWords.length, getNameUsage(word)),
+    ]),
+    ...groupKeys.filter(isNew).map((key): WordPoints => [key, 0]),
+  ];
 }
 
 export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex {
-  const postingsByWord = new Map<string, number[]>();
-  const baseScores: number[] = [];
-
-  foods.forEach((food, foodIndex) => {
+  const countVariantReports = createVariantReportCounter(foods);
+  const analyses = foods.map((food) => {
     const nameWords = assignWordRoles(food.name);
-    baseScores.push(scorePopularity(food) - sumOmissionPenalties(nameWords));
-    for (const [word, points] of scoreFoodWords(nameWords, food.synonyms ?? [])) {
+    return {
+      synonyms: food.synonyms ?? [],
+      reportCount: food.reportCount ?? 0,
+      baseScore:
+        scorePopularity(food, countVariantReports(food)) -
+        sumOmissionPenalties(nameWords.filter(({ isAlternative }) => !isAlternative)),
+      pointsByNameWord: scoreNameWords(nameWords),
+    };
+  });
+
+  const usageByWord = new Map<string, number>();
+  for (const { pointsByNameWord, reportCount } of analyses) {
+    for (const word of pointsByNameWord.keys()) {
+      usageByWord.set(word, (usageByWord.get(word) ?? 0) + 1 + reportCount);
+    }
+  }
+  const getNameUsage = (word: string) =>
+    listInflections(word).reduce((sum, form) => sum + (usageByWord.get(form) ?? 0), 0);
+
+  const postingsByWord = new Map<string, number[]>();
+  analyses.forEach(({ synonyms, pointsByNameWord }, foodIndex) => {
+    const synonymPoints = synonyms.flatMap((synonym) =>
+      scoreSynonymWords(synonym, pointsByNameWord, getNameUsage),
+    );
+    for (const [word, points] of keepHighestPoints([...pointsByNameWord, ...synonymPoints])) {
       const postings = postingsByWord.get(word) ?? [];
       postings.push(encodePosting(foodIndex, points));
       postingsByWord.set(word, postings);
@@ -67,5 +97,9 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex 
   });
 
   const words = [...postingsByWord.keys()].sort();
-  return { words, postings: words.map((word) => postingsByWord.get(word)!), baseScores };
+  return {
+    words,
+    postings: words.map((word) => postingsByWord.get(word)!),
+    baseScores: analyses.map(({ baseScore }) => baseScore),
+  };
 }

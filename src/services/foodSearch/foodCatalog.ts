@@ -21,12 +21,11 @@ export function createFoodCatalog(
 let loadedCatalog: FoodCatalog | undefined;
 
 export function loadFoodCatalog(): FoodCatalog {
-  /* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate the JSON at app start. */
+  // An import would evaluate the JSON at app start.
   loadedCatalog ??= createFoodCatalog(
     require('../../data/bundledFoods.json'),
     require('../../data/searchIndex.json'),
   );
-  /* eslint-enable @typescript-eslint/no-require-imports */
   return loadedCatalog;
 }
 

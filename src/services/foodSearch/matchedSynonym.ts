@@ -1,40 +1,45 @@
 import type { BundledFood } from '@/domain/bundledFood';
 
 import type { QueryReading } from './queryReadings';
-import { findGroupPhrases } from './synonyms';
-import { listInflections, splitWords } from './words';
+import { createTermMatcher, listMatchableWords } from './termMatcher';
+
+type TermMatcher = ReturnType<typeof createTermMatcher>;
+
+/** The same rows come back on keystroke after keystroke. Only catalog texts are keys. */
+const wordsByText = new Map<string, string[]>();
+
+function listUnmatchedTerms(text: string, matchers: TermMatcher[]): TermMatcher[] {
+  const words = wordsByText.get(text) ?? listMatchableWords(text);
+  wordsByText.set(text, words);
+  return matchers.filter((matcher) => !words.some(matcher));
+}
+
+/** Returns the synonym that matches most of `matchers`, and among equals the shortest. */
+function selectSynonym(synonyms: string[], matchers: TermMatcher[]): string | null {
+  let best = { synonym: '', unmatchedCount: matchers.length };
+  for (const synonym of synonyms) {
+    const unmatchedCount = listUnmatchedTerms(synonym, matchers).length;
+    const difference = unmatchedCount - best.unmatchedCount || synonym.length - best.synonym.length;
+    if (difference < 0) best = { synonym, unmatchedCount };
+  }
+  return best.synonym || null;
+}
 
 /** Returns a function that gives the synonym through which a food matched, or null for its name. */
 export function createSynonymFinder(readings: QueryReading[]) {
-  const termsByReading = readings.map(({ terms }) =>
-    terms.map((term) => ({ term, inflections: listInflections(term) })),
-  );
-  type Term = (typeof termsByReading)[number][number];
-
-  function listUnmatchedTerms(text: string, terms: Term[]): Term[] {
-    const words = splitWords(text);
-    words.push(...findGroupPhrases(words).map(({ key }) => key));
-    return terms.filter(
-      ({ term, inflections }) =>
-        !words.some((word) => word.startsWith(term) || inflections.includes(word)),
-    );
-  }
+  const matchersByReading = readings.map((terms) => terms.map(createTermMatcher));
 
   return ({ name, synonyms }: BundledFood): string | null => {
     if (!synonyms) return null;
-    const unmatchedByReading = termsByReading.map((terms) => listUnmatchedTerms(name, terms));
-    if (unmatchedByReading.some((terms) => terms.length === 0)) return null;
+    const unmatchedByReading = matchersByReading.map((matchers) =>
+      listUnmatchedTerms(name, matchers),
+    );
+    if (unmatchedByReading.some((matchers) => matchers.length === 0)) return null;
 
-    let best: { synonym: string; unmatchedCount: number } | null = null;
-    for (const synonym of [...synonyms].sort((first, second) => first.length - second.length)) {
-      for (const terms of unmatchedByReading) {
-        const unmatchedCount = listUnmatchedTerms(synonym, terms).length;
-        if (unmatchedCount === 0) return synonym;
-        if (unmatchedCount < Math.min(terms.length, best?.unmatchedCount ?? Infinity)) {
-          best = { synonym, unmatchedCount };
-        }
-      }
+    for (const matchers of unmatchedByReading) {
+      const synonym = selectSynonym(synonyms, matchers);
+      if (synonym) return synonym;
     }
-    return best?.synonym ?? null;
+    return null;
   };
 }

@@ -2,14 +2,16 @@ import { isStopWord, splitWords } from './words';
 
 /**
  * In "Chicken noodle soup, canned, with rice (Campbell's)", soup is the head noun, chicken and
- * noodle are head modifiers, canned is a qualifier, rice is an ingredient and the brand is a note.
+ * noodle are head modifiers, canned is a qualifier, rice is an ingredient and Campbell's a brand.
  */
 export type WordRole =
   | 'headNoun'
   | 'headModifier'
   | 'foodClass'
   | 'qualifier'
+  | 'specialForm'
   | 'ingredient'
+  | 'brand'
   | 'note'
   | 'default'
   | 'negated';
@@ -17,47 +19,62 @@ export type WordRole =
 export interface NameWord {
   word: string;
   role: WordRole;
+  /** How many words share the role in this part of the name. */
+  phraseLength: number;
+  /** Set for the "cupcake" of "Cake or cupcake", which can stand in for the word before it. */
+  isAlternative: boolean;
 }
 
 /** USDA files some foods under a class that people leave out: "Fish, salmon" is salmon. */
 const FOOD_CLASS =
-  /^(alcoholic beverages?|beverages|candies|cereals( ready-to-eat)?|crustaceans|fast foods?|fish|game meat|leavening agents|mollusks|nuts|restaurant|seeds|snacks|spices),/i;
+  /^(alcoholic beverages?|beverages|candies|cereals( ready-to-eat)?|crustaceans|fast foods?|fish|game meat|leavening agents|mollusks|nuts|restaurant|seeds|snacks|soft drink|spices),/i;
 
 /** Words for the form that a person means when they name a food and nothing else. */
 const DEFAULT_WORDS = new Set(
-  'cooked eaten fresh from made not plain raw regular specified type'.split(' '),
+  'cooked eaten enriched fresh plain raw regular specified type'.split(' '),
+);
+
+/** Words for a form that a person would name if they meant it. */
+const SPECIAL_FORM_WORDS = new Set(
+  'dehydrated dry imitation meatless powder school substitute unprepared vegetarian'.split(' '),
 );
 
 const INGREDIENT_MARKERS = new Set(['with', 'on', 'in']);
 const NEGATION_MARKERS = new Set(['no', 'not', 'without', 'excluding']);
+const BRAND_NOTE = /^\([A-Z]/;
 const NOTE = /\([^)]*\)/g;
 
-function assignSegmentRoles(segment: string, isHead: boolean): NameWord[] {
-  let role: WordRole = isHead ? 'headModifier' : 'qualifier';
-  const nameWords: NameWord[] = [];
-  for (const word of splitWords(segment)) {
-    if (INGREDIENT_MARKERS.has(word)) role = 'ingredient';
+function assignSegmentRoles(segment: string, initialRole: WordRole): NameWord[] {
+  let role = initialRole;
+  const words = splitWords(segment);
+  const roles = words.map((word): WordRole => {
     const isNegation = NEGATION_MARKERS.has(word);
-    const isDefault = isNegation || isStopWord(word) || DEFAULT_WORDS.has(word);
-    nameWords.push({ word, role: isDefault ? 'default' : role });
     if (isNegation) role = 'negated';
-  }
+    else if (INGREDIENT_MARKERS.has(word)) role = 'ingredient';
+    if (role === 'qualifier' && SPECIAL_FORM_WORDS.has(word)) return 'specialForm';
+    return isNegation || isStopWord(word) || DEFAULT_WORDS.has(word) ? 'default' : role;
+  });
 
-  const headNoun = nameWords.filter((nameWord) => nameWord.role === 'headModifier').pop();
-  if (headNoun) headNoun.role = 'headNoun';
-  return nameWords;
-}
+  const isAlternative = (index: number) => words[index - 1] === 'or' && index >= 2;
+  const primaryRoles = roles.map((wordRole, index) => (isAlternative(index) ? null : wordRole));
+  const headNounIndex = primaryRoles.lastIndexOf('headModifier');
+  if (headNounIndex >= 0) primaryRoles[headNounIndex] = 'headNoun';
 
-function assignRole(text: string, role: WordRole): NameWord[] {
-  return splitWords(text).map((word) => ({ word, role: isStopWord(word) ? 'default' : role }));
+  return words.map((word, index) => {
+    const wordRole = primaryRoles[index] ?? primaryRoles[index - 2] ?? roles[index]!;
+    const phraseLength = Math.max(1, primaryRoles.filter((other) => other === wordRole).length);
+    return { word, role: wordRole, phraseLength, isAlternative: isAlternative(index) };
+  });
 }
 
 export function assignWordRoles(name: string): NameWord[] {
   const foodClass = FOOD_CLASS.exec(name)?.[0] ?? '';
-  const segments = name.slice(foodClass.length).replace(NOTE, '').split(',');
+  const [head = '', ...qualifiers] = name.slice(foodClass.length).replace(NOTE, ' ').split(',');
+  const notes = name.match(NOTE) ?? [];
   return [
-    ...assignRole(foodClass, 'foodClass'),
-    ...segments.flatMap((segment, index) => assignSegmentRoles(segment, index === 0)),
-    ...(name.match(NOTE) ?? []).flatMap((note) => assignRole(note, 'note')),
+    ...assignSegmentRoles(foodClass, 'foodClass'),
+    ...assignSegmentRoles(head, 'headModifier'),
+    ...qualifiers.flatMap((qualifier) => assignSegmentRoles(qualifier, 'qualifier')),
+    ...notes.flatMap((note) => assignSegmentRoles(note, BRAND_NOTE.test(note) ? 'brand' : 'note')),
   ];
 }

@@ -6,7 +6,7 @@ import type { FoodCatalog } from './foodCatalog';
 import { findFoodById } from './foodCollection';
 import { createSynonymFinder } from './matchedSynonym';
 import { searchCollection, type CollectionQuery } from './searchCollection';
-import { listSpellings } from './spelling';
+import { listCorrections } from './spelling';
 import { getUserFoodCollection } from './userFoodSearch';
 
 export interface FoodQuery extends CollectionQuery {
@@ -64,7 +64,7 @@ export function queryFoodCatalog(catalog: FoodCatalog, query: FoodQuery): FoodSe
   if (hasMatches(results)) return results;
 
   const indexes = [getUserFoodCollection(query.userFoods).index, catalog.index];
-  for (const correctedText of listSpellings(indexes, query.text)) {
+  for (const correctedText of listCorrections(indexes, query.text)) {
     const correctedResults = findMatches(catalog, { ...query, text: correctedText });
     if (hasMatches(correctedResults)) return { ...correctedResults, correctedText };
   }

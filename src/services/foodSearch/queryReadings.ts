@@ -1,12 +1,8 @@
-import { REWRITTEN_QUERY_PENALTY } from './rankingSignals';
-import { findGroupPhrases, USDA_WORDS_BY_TERM } from './synonyms';
+import { findGroupPhrases, USDA_WORDS_BY_PHRASE } from './synonyms';
 import { isStopWord, listInflections, splitWords } from './words';
 
-/** One interpretation of the typed text. A food matches it by matching every term. */
-export interface QueryReading {
-  terms: string[];
-  penalty: number;
-}
+/** The terms of one interpretation of the typed text. A food matches by matching every term. */
+export type QueryReading = string[];
 
 const MIN_COMPOUND_PART_LENGTH = 3;
 
@@ -31,11 +27,15 @@ function replaceGroupPhrases(words: string[]): string[] {
 
 /** "bbq sauce" gives "barbecue sauce". */
 function listUsdaWordings(terms: string[]): string[][] {
-  return terms.flatMap((term, index) =>
-    listInflections(term)
-      .flatMap((form) => USDA_WORDS_BY_TERM.get(form) ?? [])
-      .map((usdaWords) => replaceTerms(terms, index, index + 1, usdaWords)),
-  );
+  const rewordPhrase = (start: number, end: number) =>
+    listInflections(terms.slice(start, end).join(' '))
+      .flatMap((phrase) => USDA_WORDS_BY_PHRASE.get(phrase) ?? [])
+      .map((usdaWords) => replaceTerms(terms, start, end, usdaWords));
+
+  return terms.flatMap((_, index) => [
+    ...rewordPhrase(index, index + 1),
+    ...(index > 0 ? rewordPhrase(index - 1, index + 1) : []),
+  ]);
 }
 
 /** "corn bread" gives "cornbread". */
@@ -58,6 +58,7 @@ function listSplitForms(terms: string[], isKnownWord: (word: string) => boolean)
   });
 }
 
+/** Returns the text as typed, and then its rewritten forms. */
 export function listQueryReadings(
   text: string,
   isKnownWord: (word: string) => boolean,
@@ -66,13 +67,10 @@ export function listQueryReadings(
   if (words.length === 0) return [];
 
   const terms = removeStopWords(replaceGroupPhrases(words));
-  const rewrittenForms = [
+  return [
+    terms,
     ...listUsdaWordings(terms),
     ...listJoinedForms(terms),
     ...listSplitForms(terms, isKnownWord),
-  ];
-  return [
-    { terms, penalty: 0 },
-    ...rewrittenForms.map((form) => ({ terms: form, penalty: REWRITTEN_QUERY_PENALTY })),
   ];
 }

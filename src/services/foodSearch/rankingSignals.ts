@@ -1,51 +1,84 @@
 import type { BundledFood } from '@/domain/bundledFood';
 
-import type { WordRole } from './nameRoles';
+import type { NameWord, WordRole } from './nameRoles';
 
-// All signals are integer points that add up to a food's score. The catalog build applies the ones
-// that do not depend on the query, so run it again after changing those.
+// Every signal is a whole number of points, and a food's score is their sum.
 
 type ReportCounts = Pick<BundledFood, 'reportCount' | 'ingredientReportCount'>;
 
-/** What a food loses when the query leaves a word of its name unmatched. */
-export const OMISSION_PENALTIES: Record<WordRole, number> = {
+// Signals that the search index stores. Rebuild the catalog after changing one.
+
+const POPULARITY_WEIGHT = 10;
+/** Being an ingredient orders the records that the survey never counted, below the common foods. */
+const INGREDIENT_POPULARITY_EXPONENT = 0.25;
+/** "Cheeseburger" is rarely reported, but it stands for every "Cheeseburger, …" that is. */
+const VARIANT_POPULARITY_SHARE = 0.2;
+
+const OMISSION_PENALTIES: Record<WordRole, number> = {
   headNoun: 36,
   headModifier: 20,
   foodClass: 2,
-  qualifier: 7,
-  ingredient: 7,
+  qualifier: 10,
+  specialForm: 25,
+  ingredient: 14,
+  brand: 14,
   note: 2,
   default: 0,
   negated: 1,
 };
 
-/** A query for "cheese" does not ask for "no cheese". */
-export const NEGATED_MATCH_PENALTY = 30;
+/** A brand identifies a food. A query for "cheese" asks less for "with cheese", least for "no cheese". */
+const MATCH_BONUSES: Partial<Record<WordRole, number>> = {
+  brand: 40,
+  ingredient: -20,
+  negated: -50,
+};
 
-/** Shared among the words that a synonym adds to the name, so a whole synonym earns all of it. */
-export const WHOLE_SYNONYM_BONUS = 24;
-export const SYNONYM_WORD_PENALTY = 10;
-
-export const PREFIX_MATCH_PENALTY = 22;
-export const INFLECTION_MATCH_PENALTY = 1;
-
-/** For a reading of the query that joins, splits or replaces a word. */
-export const REWRITTEN_QUERY_PENALTY = 8;
-
-const POPULARITY_WEIGHT = 10;
-/** Being an ingredient orders the records that the survey never counted, below the common foods. */
-const INGREDIENT_POPULARITY_EXPONENT = 0.25;
-
-const LOGGED_FOOD_BONUS = 30;
-const LOG_COUNT_WEIGHT = 15;
+const WHOLE_SYNONYM_BONUS = 12;
+const WHOLE_BRAND_SYNONYM_BONUS = 30;
+const COMMON_SYNONYM_WORD_WEIGHT = 5;
 
 export function estimateReportCount(food: ReportCounts): number {
   return food.reportCount ?? (food.ingredientReportCount ?? 0) ** INGREDIENT_POPULARITY_EXPONENT;
 }
 
-export function scorePopularity(food: ReportCounts): number {
-  return Math.round(POPULARITY_WEIGHT * Math.log1p(estimateReportCount(food)));
+export function scorePopularity(food: ReportCounts, variantReportCount: number): number {
+  const reportCount = estimateReportCount(food) + VARIANT_POPULARITY_SHARE * variantReportCount;
+  return Math.round(POPULARITY_WEIGHT * Math.log1p(reportCount));
 }
+
+/**
+ * What a food loses when the query leaves a word of its name unmatched. The words of a phrase such
+ * as "restaurant or fast food" state one detail, so together they cost less than separate ones.
+ */
+export function calculateOmissionPenalty({ role, phraseLength }: NameWord): number {
+  return Math.round(OMISSION_PENALTIES[role] / Math.sqrt(phraseLength));
+}
+
+export function scoreMatchedRole({ role, phraseLength }: NameWord): number {
+  const bonus = MATCH_BONUSES[role] ?? 0;
+  return bonus > 0 ? Math.round(bonus / phraseLength) : bonus;
+}
+
+/**
+ * Scores one of the `newWordCount` words that a synonym adds to a name. "Oreo" identifies a food,
+ * while the "pizza" of "pizza cheese" names many others. `nameUsage` counts the foods that have the
+ * word in their name, plus their reports.
+ */
+export function scoreSynonymWord(synonym: string, newWordCount: number, nameUsage: number): number {
+  const bonus = /^[A-Z\d]/.test(synonym) ? WHOLE_BRAND_SYNONYM_BONUS : WHOLE_SYNONYM_BONUS;
+  return Math.round(bonus / newWordCount - COMMON_SYNONYM_WORD_WEIGHT * Math.log1p(nameUsage));
+}
+
+// Signals applied to each query.
+
+export const PREFIX_MATCH_PENALTY = 25;
+export const INFLECTION_MATCH_PENALTY = 1;
+/** For a reading of the query that joins, splits or replaces a word. */
+export const REWRITTEN_QUERY_PENALTY = 8;
+
+const LOGGED_FOOD_BONUS = 30;
+const LOG_COUNT_WEIGHT = 15;
 
 export function scoreDiaristHistory(logCount: number): number {
   return logCount > 0 ? Math.round(LOGGED_FOOD_BONUS + LOG_COUNT_WEIGHT * Math.log1p(logCount)) : 0;

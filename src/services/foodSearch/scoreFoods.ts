@@ -1,12 +1,6 @@
 import type { QueryReading } from './queryReadings';
-import {
-  findWordMatches,
-  POINTS_BIT_COUNT,
-  POINTS_MASK,
-  POINTS_OFFSET,
-  type SearchIndex,
-  type WordMatch,
-} from './searchIndex';
+import { REWRITTEN_QUERY_PENALTY } from './rankingSignals';
+import { findWordMatches, type SearchIndex, type WordMatch } from './searchIndex';
 
 /** The foods that matched. `scores` is indexed by food index, and is NO_MATCH for the others. */
 export interface ScoredFoods {
@@ -15,6 +9,18 @@ export interface ScoredFoods {
 }
 
 const NO_MATCH = -(2 ** 15);
+
+const POINTS_BIT_COUNT = 8;
+const POINTS_MASK = 2 ** POINTS_BIT_COUNT - 1;
+const POINTS_OFFSET = 2 ** (POINTS_BIT_COUNT - 1);
+
+/**
+ * Packs a food index and the signed points that a word earns for it into one integer. The bundled
+ * index has about 90,000 postings, and as objects they would not fit the bundle.
+ */
+export function encodePosting(foodIndex: number, points: number): number {
+  return (foodIndex << POINTS_BIT_COUNT) + Math.min(points + POINTS_OFFSET, POINTS_MASK);
+}
 
 function createScoredFoods(foodCount: number): ScoredFoods {
   return { foodIndexes: [], scores: new Int16Array(foodCount).fill(NO_MATCH) };
@@ -43,7 +49,7 @@ function applyTerm(previousScores: ArrayLike<number>, wordMatches: WordMatch[]):
   return { foodIndexes, scores };
 }
 
-function scoreTerms(index: SearchIndex, terms: string[]): ScoredFoods | null {
+function scoreReading(index: SearchIndex, terms: QueryReading): ScoredFoods | null {
   const matchesByTerm: WordMatch[][] = [];
   for (const term of new Set(terms)) {
     const wordMatches = findWordMatches(index, term);
@@ -59,13 +65,17 @@ function scoreTerms(index: SearchIndex, terms: string[]): ScoredFoods | null {
   return scored;
 }
 
-/** Gives each food the score of the reading that suits it best. */
+/** Gives each food the score of the reading that suits it best. The first is the text as typed. */
 export function scoreFoods(index: SearchIndex, readings: QueryReading[]): ScoredFoods {
-  const best = createScoredFoods(index.baseScores.length);
-  for (const { terms, penalty } of readings) {
-    const scored = scoreTerms(index, terms);
+  const [typedReading, ...rewrittenReadings] = readings;
+  const best =
+    (typedReading && scoreReading(index, typedReading)) ??
+    createScoredFoods(index.baseScores.length);
+
+  for (const reading of rewrittenReadings) {
+    const scored = scoreReading(index, reading);
     scored?.foodIndexes.forEach((foodIndex) => {
-      const score = scored.scores[foodIndex]! - penalty;
+      const score = scored.scores[foodIndex]! - REWRITTEN_QUERY_PENALTY;
       const bestScore = best.scores[foodIndex]!;
       if (bestScore === NO_MATCH) best.foodIndexes.push(foodIndex);
       if (score > bestScore) best.scores[foodIndex] = score;

@@ -5,20 +5,10 @@ import { listInflections } from './words';
 export interface SearchIndex {
   /** Every word of every name and synonym, sorted. */
   words: string[];
-  /** For each word, one posting for each food that has the word. */
+  /** For each word, one posting for each food that has the word. See encodePosting. */
   postings: number[][];
   /** For each food, its score before any word is matched. */
   baseScores: number[];
-}
-
-// A posting packs a food index and the signed points that the word earns into one integer, because
-// the bundled index has 100,000 of them and each object would cost bundle size and load time.
-export const POINTS_BIT_COUNT = 8;
-export const POINTS_MASK = 2 ** POINTS_BIT_COUNT - 1;
-export const POINTS_OFFSET = 2 ** (POINTS_BIT_COUNT - 1);
-
-export function encodePosting(foodIndex: number, points: number): number {
-  return (foodIndex << POINTS_BIT_COUNT) + Math.min(points + POINTS_OFFSET, POINTS_MASK);
 }
 
 export interface WordMatch {

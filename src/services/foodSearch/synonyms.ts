@@ -1,5 +1,3 @@
-import { findPhrase } from './words';
-
 /**
  * Ways to say the same thing. A name or a query that holds any phrase of a group also matches by
  * the group's key. Phrases are tried in order, so a phrase comes before any that it contains.
@@ -46,8 +44,11 @@ const USDA_WORDING: Record<string, string[]> = {
   bbq: ['barbecue'],
   barbeque: ['barbecue'],
   beetroot: ['beets'],
+  'bell pepper': ['sweet peppers'],
+  'black coffee': ['coffee brewed'],
   burger: ['hamburger', 'cheeseburger'],
   catsup: ['ketchup'],
+  cafe: ['coffee'],
   chile: ['chili'],
   chilli: ['chili'],
   courgette: ['zucchini'],
@@ -57,52 +58,67 @@ const USDA_WORDING: Record<string, string[]> = {
   filet: ['fillet'],
   frank: ['hot dog'],
   garbanzo: ['chickpeas'],
+  'garbanzo bean': ['chickpeas'],
   homemade: ['home recipe'],
+  'kosher salt': ['table salt'],
+  lasagne: ['lasagna'],
   lite: ['light'],
   mac: ['macaroni'],
   mayo: ['mayonnaise'],
   mince: ['ground'],
+  'no sugar': ['unsweetened', 'sugar free'],
+  oatmeal: ['cereals oats cooked'],
+  oats: ['oatmeal'],
   oj: ['orange juice'],
   omelette: ['omelet'],
   pb: ['peanut butter'],
-  pbj: ['peanut butter jelly'],
+  'pb j': ['peanut butter jelly sandwich'],
+  pbj: ['peanut butter jelly sandwich'],
   porridge: ['oatmeal'],
   prawn: ['shrimp'],
+  'protein bar': ['nutrition bar'],
+  roast: ['roasted'],
+  'sea salt': ['table salt'],
   soda: ['soft drink'],
   sparkling: ['carbonated'],
   stock: ['broth'],
   sub: ['submarine'],
   toast: ['bread toasted'],
+  tofu: ['soybean curd'],
   veggie: ['vegetable'],
   wiener: ['hot dog'],
   yoghurt: ['yogurt'],
 };
 
-const PHRASE_GROUPS = Object.entries(EQUIVALENT_PHRASES).map(([key, phrases]) => ({
-  key,
-  phrases: phrases.map((phrase) => phrase.split(' ')),
-}));
-
-export const USDA_WORDS_BY_TERM: ReadonlyMap<string, string[][]> = new Map(
-  Object.entries(USDA_WORDING).map(([term, phrases]) => [
-    term,
+export const USDA_WORDS_BY_PHRASE: ReadonlyMap<string, string[][]> = new Map(
+  Object.entries(USDA_WORDING).map(([typedPhrase, phrases]) => [
+    typedPhrase,
     phrases.map((phrase) => phrase.split(' ')),
   ]),
 );
 
-interface GroupPhrase {
+const GROUP_PHRASES = Object.entries(EQUIVALENT_PHRASES).flatMap(([key, phrases]) =>
+  phrases.map((phrase) => ({ key, phraseWords: phrase.split(' ') })),
+);
+const PHRASE_FIRST_WORDS = new Set(GROUP_PHRASES.map(({ phraseWords }) => phraseWords[0]));
+
+interface PhraseLocation {
   key: string;
   start: number;
   end: number;
 }
 
-/** Locates in `words` the first phrase of each group of equivalent phrases. */
-export function findGroupPhrases(words: string[]): GroupPhrase[] {
-  return PHRASE_GROUPS.flatMap(({ key, phrases }) => {
-    for (const phrase of phrases) {
-      const start = findPhrase(words, phrase);
-      if (start >= 0) return [{ key, start, end: start + phrase.length }];
-    }
-    return [];
-  });
+/** Locates in `words` each phrase that belongs to a group of equivalent phrases. */
+export function findGroupPhrases(words: string[]): PhraseLocation[] {
+  const locations: PhraseLocation[] = [];
+  for (let start = 0; start < words.length; start++) {
+    if (!PHRASE_FIRST_WORDS.has(words[start])) continue;
+    const phrase = GROUP_PHRASES.find(({ phraseWords }) =>
+      phraseWords.every((word, offset) => words[start + offset] === word),
+    );
+    if (!phrase) continue;
+    locations.push({ key: phrase.key, start, end: start + phrase.phraseWords.length });
+    start += phrase.phraseWords.length - 1;
+  }
+  return locations;
 }

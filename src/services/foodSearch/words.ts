@@ -1,9 +1,11 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['‘’`]/g;
 /** A number keeps its percent sign, so that "2%" does not match "2 patties". */
-const WORD = /\d+%?|\p{L}+/gu;
+const WORD = /\d+%?|\p{L}[\p{L}\d]*/gu;
 
-const STOP_WORDS = new Set(['a', 'and', 'in', 'n', 'of', 'on', 'or', 'the', 'with']);
+const STOP_WORDS = new Set(
+  'a added and as for from in made n of on only or the to with'.split(' '),
+);
 
 /** Removes case and diacritics. */
 export function foldText(text: string): string {
@@ -34,20 +36,22 @@ const MIN_SINGULAR_LENGTH = 3;
 
 /** Returns `word` and its possible singular and plural forms, some of which are not words. */
 export function listInflections(word: string): string[] {
-  const forms = [word];
-  if (word.length < MIN_SINGULAR_LENGTH) return forms;
+  if (word.length < MIN_SINGULAR_LENGTH) return [word];
 
-  for (const [singular, plural] of PLURAL_ENDINGS) {
-    if (word.endsWith(singular)) forms.push(word.slice(0, word.length - singular.length) + plural);
-    if (word.endsWith(plural)) forms.push(word.slice(0, -plural.length) + singular);
+  const singulars = [word];
+  for (const [singularEnding, pluralEnding] of PLURAL_ENDINGS) {
+    if (!word.endsWith(pluralEnding)) continue;
+    const singular = word.slice(0, -pluralEnding.length) + singularEnding;
+    if (singular.length >= MIN_SINGULAR_LENGTH) singulars.push(singular);
   }
-  return forms.filter((form) => form.length >= MIN_SINGULAR_LENGTH);
-}
 
-/** Returns the index at which `phrase` starts in `words`, or -1. */
-export function findPhrase(words: string[], phrase: string[]): number {
-  if (!words.includes(phrase[0] ?? '')) return -1;
-  return words.findIndex((_, start) =>
-    phrase.every((word, offset) => words[start + offset] === word),
-  );
+  // Going through the singular also connects "tomatos" to "tomatoes".
+  const forms = new Set(singulars);
+  for (const singular of singulars) {
+    for (const [singularEnding, pluralEnding] of PLURAL_ENDINGS) {
+      if (!singular.endsWith(singularEnding)) continue;
+      forms.add(singular.slice(0, singular.length - singularEnding.length) + pluralEnding);
+    }
+  }
+  return [...forms];
 }
