@@ -11,7 +11,9 @@ import type { ReportData } from './reportData';
 
 const WIDTH = 700;
 const HEIGHT = 236;
-const PLOT = { left: 46, right: WIDTH - 14, top: 16, bottom: HEIGHT - 22 };
+const TOTAL_LABEL_HEIGHT = 17;
+const PLOT = { left: 46, right: WIDTH - 14, top: 8, bottom: HEIGHT - 22 };
+const DATE_LABEL_Y = HEIGHT - 5;
 const BAR_WIDTH_FRACTION = 0.64;
 /** Keeps a logged day of 0 mg visible. */
 const MIN_BAR_HEIGHT = 1.5;
@@ -35,17 +37,19 @@ export function renderChart({ range, days, targetSpans }: ReportData): Html {
     getY: (valueMg) => PLOT.bottom - (valueMg / maximum) * (PLOT.bottom - PLOT.top),
   };
   const targetPath = buildTargetPath(targetSpans, range.startDate, scale);
+  const isOneWeek = days.length <= DAYS_PER_WEEK;
+  const height = HEIGHT + (isOneWeek ? TOTAL_LABEL_HEIGHT : 0);
   return html`<section class="chart">
     <div class="heading">
       <h2>Sodium per day <span class="muted">(mg)</span></h2>
       ${renderLegend(days, targetSpans.length > 0)}
     </div>
-    <svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="Bar chart of daily totals">
+    <svg viewBox="0 0 ${WIDTH} ${height}" role="img" aria-label="Bar chart of daily totals">
       ${ticks.map((tick) => renderGridLine(tick, scale))}
       ${days.map((day, index) => renderDay(day, index, scale))}
       <path class="halo" d="${targetPath}" />
       <path class="target" d="${targetPath}" />
-      ${days.map((_, index) => renderDayLabels(days, index, scale))}
+      ${isOneWeek ? renderDailyLabels(days, scale) : renderWeeklyLabels(days, scale)}
     </svg>
   </section>`;
 }
@@ -78,22 +82,30 @@ function renderMark(state: DayState, x: number, bottom: number, width: number, h
   />`;
 }
 
-/** One week has room for each day's date and total. A longer period is labelled in whole weeks. */
-function renderDayLabels(days: DaySummary[], index: number, { getX, getY }: Scale): Html | false {
-  const day = days[index];
-  const isOneWeek = days.length <= DAYS_PER_WEEK;
-  const weeksPerLabel = Math.ceil(days.length / DAYS_PER_WEEK / MAX_DATE_LABEL_COUNT);
-  if (!day || (!isOneWeek && index % (weeksPerLabel * DAYS_PER_WEEK) !== 0)) return false;
+/** Totals go below the dates, where the target line cannot cross them. */
+function renderDailyLabels(days: DaySummary[], { getX }: Scale): Html[] {
+  return days.map(({ date, state, totalMg }, index) => {
+    const x = getX(index + 0.5);
+    const [className, totalText] =
+      state === 'empty' ? ['date', DAY_STATE_LABELS.empty] : ['total', formatInteger(totalMg)];
+    return html`${renderDateLabel(formatDate(date, 'shortWeekdayMonthDay'), x)}
+      <text class="${className}" x="${x}" y="${DATE_LABEL_Y + TOTAL_LABEL_HEIGHT}"
+        >${totalText}</text
+      >`;
+  });
+}
 
-  const x = getX(index + 0.5);
-  const dateText = formatDate(day.date, isOneWeek ? 'shortWeekdayMonthDay' : 'monthDay');
-  const [totalText, totalY] =
-    day.state === 'empty'
-      ? [DAY_STATE_LABELS.empty, PLOT.bottom - 16]
-      : [formatInteger(day.totalMg), getY(day.totalMg) - 6];
+function renderWeeklyLabels(days: DaySummary[], { getX }: Scale): Html[] {
+  const weeksPerLabel = Math.ceil(days.length / DAYS_PER_WEEK / MAX_DATE_LABEL_COUNT);
+  return days.flatMap(({ date }, index) => {
+    const hasLabel = index % (weeksPerLabel * DAYS_PER_WEEK) === 0;
+    return hasLabel ? [renderDateLabel(formatDate(date, 'monthDay'), getX(index + 0.5))] : [];
+  });
+}
+
+function renderDateLabel(text: string, x: number): Html {
   return html`<path class="axis" d="M${x} ${PLOT.bottom}v4" />
-    <text x="${x}" y="${HEIGHT - 5}" text-anchor="middle">${dateText}</text>
-    ${isOneWeek && html`<text class="total" x="${x}" y="${totalY}">${totalText}</text>`}`;
+    <text class="date" x="${x}" y="${DATE_LABEL_Y}">${text}</text>`;
 }
 
 /** Adjacent spans are joined by a vertical step. The line breaks where there was no target. */

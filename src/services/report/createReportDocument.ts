@@ -40,8 +40,8 @@ export async function createReportDocument(
         ${renderTopSources(report)}
         <footer>
           <p>
-            Totals count only what was logged. Days that were not logged are left out of the
-            average. Each day is compared with the target in force on that day.
+            Totals count only what was logged. The average leaves out days that were not logged.
+            Each day is compared with its own target.
           </p>
           <p>
             Food values were entered by the diarist or come from USDA: ${USDA_CITATION} ${USDA_URL}

@@ -2,7 +2,7 @@ import { html } from './html';
 import { PAGE_MARGIN_POINTS } from './pageMargin';
 
 // The page has no fixed size, so that it fits A4 and Letter. Everything is drawn with text, borders
-// and SVG in shades of grey, because print engines omit CSS backgrounds and many printers colour.
+// and SVG in grey, because print engines omit CSS backgrounds and many printers have no colour.
 export const REPORT_STYLES = html`<style>
   @page {
     margin: ${PAGE_MARGIN_POINTS}pt;
@@ -81,7 +81,7 @@ export const REPORT_STYLES = html`<style>
     font-size: 12px;
   }
   .figures div {
-    flex: 1 1 auto;
+    flex: 1;
   }
   .figures div + div {
     padding-left: 20px;
@@ -175,36 +175,34 @@ export const REPORT_STYLES = html`<style>
   }
   .met,
   .noTarget {
-    fill: #c8c8c8;
+    fill: #bdbdbd;
     stroke: #666;
     stroke-width: 0.6;
   }
   .noTarget {
-    fill: #fff;
+    fill: #f2f2f2;
     stroke: #333;
     stroke-width: 0.8;
   }
   .notMet {
-    fill: #383838;
+    fill: #444;
     stroke-width: 0.6;
   }
   .halo {
     stroke: #fff;
-    stroke-width: 3.2;
+    stroke-width: 3.8;
   }
   .target {
-    stroke-width: 1.6;
-    stroke-dasharray: 6 3;
+    stroke-width: 1.8;
+  }
+  .date,
+  .total {
+    text-anchor: middle;
   }
   .total {
-    font-size: 12px;
+    font-size: 13px;
     font-weight: bold;
-    text-anchor: middle;
     fill: #111;
-    stroke: #fff;
-    stroke-width: 5;
-    stroke-linejoin: round;
-    paint-order: stroke;
   }
 
   footer {
