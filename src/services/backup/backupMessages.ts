@@ -11,13 +11,14 @@ export const BACKUP_MESSAGES = {
   empty: 'This file is empty. Copy the backup to this phone again.',
   csvExport: `This is a CSV export, which can't be restored. ${CHOOSE_BACKUP}`,
   otherFile: `This file isn't a Sodiary backup. ${CHOOSE_BACKUP}`,
-  truncated: 'This backup is incomplete or damaged. Copy it to this phone again, or use another.',
+  truncated:
+    'This backup is incomplete or damaged. Copy it to this phone again, or use another one.',
   newerVersion: 'This backup was made by a newer version of Sodiary. Update the app to restore it.',
 };
 
 const INVALID_DATE = 'a date or time that is not valid';
-const INVALID_NAME = 'a name that is empty or too long';
-const INVALID_SERVING = 'a serving that is empty or too long';
+const INVALID_NAME = 'a name that is missing, too long or unreadable';
+const INVALID_SERVING = 'a serving that is missing, too long or unreadable';
 const INVALID_CATEGORY = 'an unknown category';
 const INVALID_SERVING_MG = `a sodium amount that is not a whole number from 0 to ${formatMg(MAX_SERVING_MG)}`;
 
@@ -28,7 +29,7 @@ const PROBLEM_BY_FIELD: Record<string, string> = {
   userFoods: 'no list of foods',
   targets: 'no list of targets',
   id: 'no valid id',
-  date: INVALID_DATE,
+  date: 'a date that does not match its time',
   loggedAt: INVALID_DATE,
   createdAt: INVALID_DATE,
   updatedAt: INVALID_DATE,
@@ -51,9 +52,13 @@ const PROBLEM_BY_FIELD: Record<string, string> = {
 
 /** `subject` names what holds `field`, such as "entry 12". */
 export function describeInvalidField(subject: string, field: unknown): string {
-  return `This backup is damaged: ${subject} has ${PROBLEM_BY_FIELD[String(field)] ?? 'no details'}.`;
+  return describeDamage(`${subject} has ${PROBLEM_BY_FIELD[String(field)] ?? 'no details'}`);
 }
 
 export function describeDuplicateRecord(subject: string): string {
-  return `This backup is damaged: ${subject} repeats an earlier one.`;
+  return describeDamage(`${subject} repeats an earlier one`);
+}
+
+function describeDamage(cause: string): string {
+  return `This backup is damaged: ${cause}. Use another backup.`;
 }
