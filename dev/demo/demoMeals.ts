@@ -60,8 +60,13 @@ export const EVERYDAY_MENU: MealOptions[] = [
   },
 ];
 
-export const HIGH_SODIUM_MENU: MealOptions[] = [
+export const VARIED_MENU: MealOptions[] = [
   ...EVERYDAY_MENU,
+  { earliestHour: 21, dishes: [[], [], ['tea'], ['cookie', 'milk']] },
+];
+
+export const HIGH_SODIUM_MENU: MealOptions[] = [
+  ...VARIED_MENU,
   { earliestHour: 9, dishes: [['electrolytes'], [['saltTablet', 2]]] },
   { earliestHour: 20, dishes: [['saltTablet'], [['saltTablet', 2]], ['broth']] },
 ];

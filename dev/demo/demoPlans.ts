@@ -5,6 +5,7 @@ import {
   HIGH_SODIUM_MENU,
   pickMeals,
   pickMealsNearTotal,
+  VARIED_MENU,
   type Meal,
   type MealOptions,
 } from './demoMeals';
@@ -35,7 +36,7 @@ function createEverydayTodayMeals(): Meal[] {
 
 export function createUnderPlan(): DemoPlan {
   return {
-    ...createTrend(EVERYDAY_MENU, 2650, 1720),
+    ...createTrend(VARIED_MENU, 2500, 1700),
     todayMeals: createEverydayTodayMeals(),
     targets: [
       { age: 96, mode: 'under', valueMg: 2300 },
