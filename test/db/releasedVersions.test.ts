@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { applyMigrations } from '@/db/applyMigrations';
+import { readBackupFile } from '@/services/backup';
+
+import { VERSION_1_DIARY } from '../fixtures/version1/diary';
+import { createSqlJsRepository } from '../repositories/repositoryFactories';
+import { dumpDatabase } from '../support/interceptedDatabase';
+import { createPickedFile } from '../support/pickedFile';
+import { openSqlJsDatabase } from '../support/sqlJsDatabase';
+
+// The fixtures stand for files on users' phones. They are never regenerated.
+function readFixture(fileName) {
+  return readFileSync(path.join(__dirname, '../fixtures/version1', fileName));
+}
+
+test('opens a version 1 database with all of its records', async () => {
+  const repository = createSqlJsRepository(readFixture('sodiary.db'));
+  expect(await repository.readSnapshot()).toEqual(VERSION_1_DIARY);
+});
+
+test('migrates a version 1 database to the schema of a new one', async () => {
+  const databases = [await openSqlJsDatabase(readFixture('sodiary.db')), await openSqlJsDatabase()];
+  await Promise.all(databases.map((database) => applyMigrations(database)));
+  const [migrated, created] = await Promise.all(databases.map(dumpDatabase));
+  expect(migrated.schema).toEqual(created.schema);
+});
+
+test('restores a version 1 backup with all of its records', async () => {
+  const result = await readBackupFile(createPickedFile(readFixture('backup.json').toString()));
+  const repository = createSqlJsRepository();
+  await repository.mergeSnapshot(result.snapshot);
+  expect(await repository.readSnapshot()).toEqual(VERSION_1_DIARY);
+});

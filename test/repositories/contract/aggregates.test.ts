@@ -1,0 +1,86 @@
+import { buildBundledEntry, buildEntry } from '../../support/factories';
+import { REPOSITORY_FACTORIES } from '../repositoryFactories';
+
+const MAY = { startDate: '2026-05-01', endDate: '2026-05-31' };
+const DAY_TOTALS = [
+  { date: '2026-04-30', totalMg: 50, entryCount: 1 },
+  { date: '2026-05-01', totalMg: 0, entryCount: 1 },
+  { date: '2026-05-31', totalMg: 500, entryCount: 2 },
+];
+
+describe.each(REPOSITORY_FACTORIES)('aggregates in the %s repository', (_, createRepository) => {
+  async function createDiary(
+    entries = [
+      buildEntry({ date: '2026-05-31', sodiumMg: 200 }),
+      buildEntry({ date: '2026-04-30', sodiumMg: 50 }),
+      buildEntry({ date: '2026-05-01', sodiumMg: 0 }),
+      buildEntry({ date: '2026-05-31', sodiumMg: 300 }),
+    ],
+  ) {
+    const repository = createRepository();
+    await repository.addEntries(entries);
+    return repository;
+  }
+
+  test('has no logged date range while empty', async () => {
+    const repository = await createDiary([]);
+    expect(await repository.getLoggedDateRange()).toBeNull();
+  });
+
+  test('returns the first and the last logged date', async () => {
+    const repository = await createDiary();
+    expect(await repository.getLoggedDateRange()).toEqual({
+      startDate: '2026-04-30',
+      endDate: '2026-05-31',
+    });
+  });
+
+  test('totals each logged day of a range, including a day of 0 mg', async () => {
+    const repository = await createDiary();
+    expect(await repository.listDayTotals(MAY)).toEqual(DAY_TOTALS.slice(1));
+  });
+
+  test.each([2, 3, 10])('lists the latest %i day totals in ascending order', async (limit) => {
+    const repository = await createDiary();
+    expect(await repository.listLatestDayTotals(limit)).toEqual(DAY_TOTALS.slice(-limit));
+  });
+
+  test.each([
+    [null, 30, 3],
+    [null, 2, 2],
+    ['2026-05-01', 30, 1],
+    ['2026-05-31', 30, 0],
+  ])('counts the logged days after %s, up to %i, as %i', async (date, limit, expectedCount) => {
+    const repository = await createDiary();
+    expect(await repository.countLoggedDaysAfter(date, limit)).toBe(expectedCount);
+  });
+
+  test('groups a renamed food under its latest name and category', async () => {
+    const repository = await createDiary([
+      buildBundledEntry({ nameSnapshot: 'Old name', sodiumMg: 100 }),
+      buildBundledEntry({ nameSnapshot: 'New name', categorySnapshot: 'Meals', sodiumMg: 50 }),
+    ]);
+    expect(await repository.listSodiumSources(MAY)).toEqual([
+      { name: 'New name', category: 'Meals', totalMg: 150, entryCount: 2 },
+    ]);
+  });
+
+  test('groups quick adds by name, largest total first', async () => {
+    const repository = await createDiary([
+      buildEntry({ nameSnapshot: 'Soup', sodiumMg: 300 }),
+      buildEntry({ nameSnapshot: 'Soup', sodiumMg: 300 }),
+      buildEntry({ nameSnapshot: 'Pizza', sodiumMg: 500 }),
+      buildEntry({ nameSnapshot: 'Pizza', sodiumMg: 500, date: '2026-06-01' }),
+    ]);
+    expect(await repository.listSodiumSources(MAY)).toMatchObject([
+      { name: 'Soup', totalMg: 600 },
+      { name: 'Pizza', totalMg: 500 },
+    ]);
+  });
+
+  test('keeps a quick add apart from the food whose id is its name', async () => {
+    const entry = buildBundledEntry();
+    const repository = await createDiary([entry, buildEntry({ nameSnapshot: entry.foodRef })]);
+    expect(await repository.listSodiumSources(MAY)).toHaveLength(2);
+  });
+});

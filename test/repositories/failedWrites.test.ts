@@ -1,0 +1,130 @@
+import { applyMigrations } from '@/db/applyMigrations';
+import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
+
+import { buildEntry, buildSnapshot, buildTarget, buildUserFood } from '../support/factories';
+import { dumpDatabase, interceptStatements } from '../support/interceptedDatabase';
+import { openSqlJsDatabase } from '../support/sqlJsDatabase';
+
+const DIARY = buildSnapshot({
+  entries: [buildEntry()],
+  userFoods: [buildUserFood()],
+  targets: [buildTarget()],
+  settings: { weekStart: 'sun' },
+});
+
+const BACKUP = buildSnapshot({
+  // More entries than one INSERT statement holds.
+  entries: Array.from({ length: 600 }, () => buildEntry()),
+  userFoods: [buildUserFood()],
+  targets: [buildTarget({ effectiveFrom: '2019-01-01' })],
+  settings: { isTargetBannerDismissed: true, lastBackupDate: '2026-05-06' },
+});
+
+const WRITES = [
+  ['mergeSnapshot', [BACKUP]],
+  ['addEntries', [BACKUP.entries]],
+  ['addEntryWithUserFood', [buildEntry(), buildUserFood()]],
+  ['updateEntry', [buildEntry({ id: DIARY.entries[0].id, baseMg: 5 })]],
+  ['deleteEntry', [DIARY.entries[0].id]],
+  ['saveUserFood', [{ ...DIARY.userFoods[0], name: 'Renamed' }]],
+  ['deleteUserFood', [DIARY.userFoods[0].id]],
+  ['setTarget', [buildTarget({ valueMg: 1500 })]],
+  ['updateSettings', [BACKUP.settings]],
+];
+
+/** `intercept` sees only the statements after the seeding. A null `snapshot` leaves no schema. */
+async function createDiary(intercept, snapshot = DIARY) {
+  const database = await openSqlJsDatabase();
+  if (snapshot) await createSqliteDiaryRepository(async () => database).mergeSnapshot(snapshot);
+  const interceptedDatabase = interceptStatements(database, (sql) => intercept(sql, database));
+  const repository = createSqliteDiaryRepository(async () => interceptedDatabase);
+  return { database, interceptedDatabase, repository };
+}
+
+async function expectAtomicAtEachStatement(write, snapshot) {
+  const statements = [];
+  const reference = await createDiary((sql) => void statements.push(sql), snapshot);
+  await write(reference);
+  expect(statements).toEqual(expect.arrayContaining(['BEGIN IMMEDIATE', 'COMMIT']));
+
+  for (const failingIndex of statements.keys()) {
+    let statementIndex = 0;
+    const diary = await createDiary(() => {
+      if (statementIndex++ === failingIndex) throw new Error('disk I/O error');
+    }, snapshot);
+    const initialState = await dumpDatabase(diary.database);
+
+    await expect(write(diary)).rejects.toThrow('disk I/O error');
+    expect(await dumpDatabase(diary.database)).toEqual(initialState);
+
+    await write(diary);
+    expect(await dumpDatabase(diary.database)).toEqual(await dumpDatabase(reference.database));
+  }
+}
+
+describe('when any one statement fails', () => {
+  test.each(WRITES)('%s changes nothing and its retry succeeds', async (method, parameters) => {
+    await expectAtomicAtEachStatement(({ repository }) => repository[method](...parameters), DIARY);
+  });
+
+  test('the migration changes nothing and its retry succeeds', async () => {
+    await expectAtomicAtEachStatement(
+      ({ interceptedDatabase }) => applyMigrations(interceptedDatabase),
+      null,
+    );
+  });
+});
+
+test('reports the original error when SQLite has rolled back by itself', async () => {
+  const { repository } = await createDiary(async (sql, database) => {
+    if (!sql.startsWith('INSERT')) return;
+    await database.execAsync('ROLLBACK');
+    throw new Error('database or disk is full');
+  });
+  await expect(repository.addEntries([buildEntry()])).rejects.toThrow('disk is full');
+});
+
+test('never commits the statements of a write whose ROLLBACK failed', async () => {
+  const failingStatements = new Set(['COMMIT', 'ROLLBACK']);
+  const { repository } = await createDiary((sql) => {
+    if (failingStatements.delete(sql)) throw new Error('disk I/O error');
+  });
+  const entry = buildEntry();
+  await expect(repository.addEntries([buildEntry()])).rejects.toThrow();
+  await repository.addEntries([entry]).catch(() => repository.addEntries([entry]));
+  expect(await repository.listEntries()).toEqual([...DIARY.entries, entry]);
+});
+
+describe('during a slow restore that fails at COMMIT', () => {
+  async function startFailingRestore() {
+    const failingStatements = new Set(['COMMIT']);
+    const inserting = createSignal();
+    const { repository } = await createDiary(async (sql) => {
+      if (sql.startsWith('INSERT INTO entries')) inserting.resolve();
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      if (failingStatements.delete(sql)) throw new Error('disk I/O error');
+    });
+    const restore = repository.mergeSnapshot(BACKUP).catch(() => 'failed');
+    await inserting.promise;
+    return { repository, restore };
+  }
+
+  function createSignal() {
+    let resolve;
+    const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+    return { promise, resolve };
+  }
+
+  test('another write is not rolled back with it', async () => {
+    const { repository, restore } = await startFailingRestore();
+    const entry = buildEntry();
+    await repository.addEntries([entry]);
+    expect(await restore).toBe('failed');
+    expect(await repository.listEntries()).toEqual([...DIARY.entries, entry]);
+  });
+
+  test('a read does not see its rows', async () => {
+    const { repository } = await startFailingRestore();
+    expect(await repository.readSnapshot()).toEqual(DIARY);
+  });
+});

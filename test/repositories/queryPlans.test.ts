@@ -1,0 +1,47 @@
+import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
+
+import { buildEntry } from '../support/factories';
+import { interceptStatements } from '../support/interceptedDatabase';
+import { openSqlJsDatabase } from '../support/sqlJsDatabase';
+
+const WEEK = { startDate: '2026-05-04', endDate: '2026-05-10' };
+const ENTRY = buildEntry();
+
+async function explainCall(method, parameters) {
+  const database = await openSqlJsDatabase();
+  await createSqliteDiaryRepository(async () => database).addEntries([ENTRY]);
+  const steps = [];
+  const repository = createSqliteDiaryRepository(async () =>
+    interceptStatements(database, async (sql, values) => {
+      const rows = await database.getAllAsync(`EXPLAIN QUERY PLAN ${sql}`, values);
+      steps.push(...rows.map((row) => row.detail));
+    }),
+  );
+  await repository[method](...parameters);
+  return steps.join('\n');
+}
+
+test.each([
+  ['getEntry', [ENTRY.id]],
+  ['updateEntry', [ENTRY]],
+  ['deleteEntry', [ENTRY.id]],
+  ['listEntries', [WEEK]],
+  ['listDayTotals', [WEEK]],
+  ['listSodiumSources', [WEEK]],
+  ['countLoggedDaysAfter', [null, 30]],
+  ['findLastEntryForFoods', [['b-1', 'b-2']]],
+])('%s searches an index instead of scanning the entries', async (method, parameters) => {
+  const plan = await explainCall(method, parameters);
+  expect(plan).toContain('SEARCH entries');
+  expect(plan).not.toContain('SCAN entries');
+});
+
+test.each([
+  ['listRecentEntries', [100]],
+  ['listLatestDayTotals', [182]],
+  ['getLoggedDateRange', []],
+])('%s reads an index in order, so its LIMIT ends the scan', async (method, parameters) => {
+  const plan = await explainCall(method, parameters);
+  expect(plan).toMatch(/SCAN entries USING (COVERING )?INDEX/);
+  expect(plan).not.toContain('TEMP B-TREE');
+});

@@ -1,0 +1,71 @@
+import { createBackupFile, readBackupFile } from '@/services/backup';
+
+import { createDemoDiary } from '../../../dev/demo/demoDiaries';
+import { VERSION_1_DIARY } from '../../fixtures/version1/diary';
+import { createSqlJsRepository } from '../../repositories/repositoryFactories';
+import { buildEntry, buildSnapshot } from '../../support/factories';
+import { createPickedFile } from '../../support/pickedFile';
+
+const NOW = new Date('2026-05-06T23:30:00-04:00');
+
+async function createBackupOf(snapshot) {
+  const repository = createSqlJsRepository();
+  await repository.mergeSnapshot(snapshot);
+  return createBackupFile(await repository.readSnapshot(), NOW);
+}
+
+async function restoreBackup(repository, { text }) {
+  const { snapshot } = await readBackupFile(createPickedFile(text));
+  return repository.mergeSnapshot(snapshot);
+}
+
+test('names the file after the local date', () => {
+  expect(createBackupFile(buildSnapshot(), NOW)).toMatchObject({
+    fileName: 'sodiary-backup-2026-05-06.json',
+    mimeType: 'application/json',
+  });
+});
+
+test('reports the date on which the file was created, in any time zone', async () => {
+  const { text } = createBackupFile(buildSnapshot(), NOW);
+  setTimeZone('Asia/Tokyo');
+  expect(await readBackupFile(createPickedFile(text))).toMatchObject({ createdDate: '2026-05-06' });
+});
+
+test('tells a restored phone that its entries are in a backup', async () => {
+  const newPhone = createSqlJsRepository();
+  const file = await createBackupOf(buildSnapshot({ settings: { lastBackupDate: '2026-01-01' } }));
+  await restoreBackup(newPhone, file);
+  expect(await newPhone.getSettings()).toMatchObject({ lastBackupDate: '2026-05-06' });
+});
+
+test('a new phone gets the same diary, and a second restore adds nothing', async () => {
+  const newPhone = createSqlJsRepository();
+  const file = await createBackupOf(VERSION_1_DIARY);
+  await restoreBackup(newPhone, file);
+  const summary = await restoreBackup(newPhone, file);
+  expect(summary).toMatchObject({ entryCount: 0, userFoodCount: 0, targetCount: 0 });
+  expect(await newPhone.readSnapshot()).toEqual(VERSION_1_DIARY);
+});
+
+test('a ten-year diary is identical after backup, wipe and restore', async () => {
+  const diary = createDemoDiary('ten-years', NOW);
+  const newPhone = createSqlJsRepository();
+  const summary = await restoreBackup(newPhone, await createBackupOf(diary));
+  expect(summary.entryCount).toBe(36_500);
+  expect(await newPhone.readSnapshot()).toEqual({
+    ...diary,
+    settings: { lastBackupDate: '2026-05-06' },
+  });
+});
+
+test('yields to the event loop between progress reports', async () => {
+  const entries = Array.from({ length: 2500 }, () => buildEntry());
+  const { text } = createBackupFile(buildSnapshot({ entries }), NOW);
+  const events = [];
+  await readBackupFile(createPickedFile(text), (fraction) => {
+    events.push(fraction);
+    setTimeout(() => events.push('timer'), 0);
+  });
+  expect(events).toEqual([0.4, 'timer', 0.8, 'timer', 1]);
+});
