@@ -1,7 +1,11 @@
 import { format } from 'date-fns/format';
 
-import { addCalendarDays, parseCalendarDate, type CalendarDate } from './calendarDate';
-import type { DateRange } from './calendarDate';
+import {
+  addCalendarDays,
+  parseCalendarDate,
+  type CalendarDate,
+  type DateRange,
+} from './calendarDate';
 import type { TimeOfDay } from './entryTime';
 
 const DATE_PATTERNS = {

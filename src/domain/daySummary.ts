@@ -41,3 +41,8 @@ function getDayState({ totalMg, entryCount }: DayTotal, target: ActiveTarget | n
   if (!target) return 'noTarget';
   return isTargetMet(totalMg, target) ? 'met' : 'notMet';
 }
+
+/** A day later than today opens only if it has entries, which it can after travel west. */
+export function canOpenDay(day: DaySummary, today: CalendarDate): boolean {
+  return day.date <= today || day.entryCount > 0;
+}

@@ -1,3 +1,4 @@
+import type { CalendarDate } from './calendarDate';
 import type { DaySummary } from './daySummary';
 
 export interface PeriodSummary {
@@ -20,4 +21,9 @@ export function summarizePeriod(days: DaySummary[]): PeriodSummary {
     judgedDayCount: loggedDays.filter((day) => day.target !== null).length,
     metDayCount: loggedDays.filter((day) => day.state === 'met').length,
   };
+}
+
+/** With today as `date`, tells whether the period's figures include an unfinished day. */
+export function includesLoggedDay(days: DaySummary[], date: CalendarDate): boolean {
+  return days.some((day) => day.date === date && day.state !== 'empty');
 }

@@ -30,15 +30,17 @@ export function isTargetMet(totalMg: number, { mode, valueMg }: ActiveTarget): b
   return mode === 'under' ? totalMg <= valueMg : totalMg >= valueMg;
 }
 
-export function isSameTarget(left: TargetValue, right: TargetValue): boolean {
-  return left.mode === right.mode && left.valueMg === right.valueMg;
+/** Leaves out each record that repeats the target before it. */
+export function listTargetChanges(targets: Target[]): Target[] {
+  return targets.filter((target, index) => {
+    const previousTarget = targets[index - 1] ?? NO_TARGET;
+    return target.mode !== previousTarget.mode || target.valueMg !== previousTarget.valueMg;
+  });
 }
 
 /** Returns the parts of `range` that have a target, oldest first, one span for each change. */
 export function listTargetSpans(targets: Target[], range: DateRange): TargetSpan[] {
-  const changes = targets.filter((target, index) => {
-    return !isSameTarget(target, targets[index - 1] ?? NO_TARGET);
-  });
+  const changes = listTargetChanges(targets);
   return changes.flatMap((target, index) => {
     const nextDate = changes[index + 1]?.effectiveFrom;
     const isReplacedInRange = nextDate !== undefined && nextDate <= range.endDate;

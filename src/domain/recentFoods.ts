@@ -1,0 +1,40 @@
+import { createUserFoodDraft, DEFAULT_QUICK_ADD_NAME, type Entry, type EntryDraft } from './entry';
+import type { UserFood } from './userFood';
+
+export interface RecentFood {
+  /** The food's id, or a key made from the label of a quick add. */
+  key: string;
+  /** The entry that logging the food again creates. */
+  draft: EntryDraft;
+  logCount: number;
+}
+
+/** An entry counts half as much as one that is this many entries newer. */
+const HALF_LIFE_ENTRY_COUNT = 40;
+
+/** Ranks the foods in `entries` (newest first) by frequency and recency, best first. */
+export function rankRecentFoods(entries: Entry[], userFoods: UserFood[]): RecentFood[] {
+  const userFoodById = new Map(userFoods.map((food) => [food.id, food]));
+  const groups = new Map<string, { lastEntry: Entry; logCount: number; score: number }>();
+  entries.forEach((entry, index) => {
+    const key = entry.foodRef ?? `label:${entry.nameSnapshot.toLowerCase()}`;
+    const group = groups.get(key) ?? { lastEntry: entry, logCount: 0, score: 0 };
+    group.logCount += 1;
+    group.score += 0.5 ** (index / HALF_LIFE_ENTRY_COUNT);
+    groups.set(key, group);
+  });
+  return [...groups]
+    .sort(([, left], [, right]) => right.score - left.score)
+    .flatMap(([key, { lastEntry, logCount }]) => {
+      const draft = createRepeatDraft(lastEntry, userFoodById);
+      return draft ? [{ key, draft, logCount }] : [];
+    });
+}
+
+/** Returns null for an unlabelled quick add and for a user food that has been deleted. */
+function createRepeatDraft(entry: Entry, userFoodById: Map<string, UserFood>): EntryDraft | null {
+  if (entry.source === 'bundled') return entry;
+  if (entry.foodRef === null) return entry.nameSnapshot === DEFAULT_QUICK_ADD_NAME ? null : entry;
+  const userFood = userFoodById.get(entry.foodRef);
+  return userFood ? createUserFoodDraft(userFood, entry.multiplier) : null;
+}

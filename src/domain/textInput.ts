@@ -1,0 +1,40 @@
+import { MAX_NAME_LENGTH, MAX_SERVING_TEXT_LENGTH } from './limits';
+
+export type TextParseResult = { isValid: true; text: string } | { isValid: false; message: string };
+
+export function parseName(text: string): TextParseResult {
+  return parseRequiredText(text, MAX_NAME_LENGTH, 'Enter a name');
+}
+
+export function parseServingText(text: string): TextParseResult {
+  return parseRequiredText(text, MAX_SERVING_TEXT_LENGTH, 'Enter a serving, such as “1 bowl”');
+}
+
+/** Returns the message of a failed parse, or undefined. */
+export function getErrorMessage(
+  result: { isValid: true } | { isValid: false; message: string },
+): string | undefined {
+  return result.isValid ? undefined : result.message;
+}
+
+/** Cuts `text` at a word boundary so that, with its ellipsis, it has at most `maxLength` characters. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const wholeWords = text.slice(0, maxLength).replace(/[\s,;(]+\S*$/, '');
+  return `${wholeWords.slice(0, maxLength - 1)}…`;
+}
+
+function parseRequiredText(
+  input: string,
+  maxLength: number,
+  emptyMessage: string,
+): TextParseResult {
+  const text = input.replace(/[\s\0]+/g, ' ').trim();
+  // The limit counts code points, as SQLite's length() does.
+  const length = Array.from(text).length;
+  if (length === 0) return { isValid: false, message: emptyMessage };
+  if (length > maxLength) {
+    return { isValid: false, message: `Use at most ${maxLength} characters (this has ${length})` };
+  }
+  return { isValid: true, text };
+}
