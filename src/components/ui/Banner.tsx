@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { createStylesHook } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface BannerProps {
+  icon: IconName;
+  message: string;
+  dismissLabel: string;
+  onPress(): void;
+  onDismiss(): void;
+}
+
+export function Banner({ icon, message, dismissLabel, onPress, onDismiss }: BannerProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.banner}>
+      <Pressable label={message} onPress={onPress} style={styles.link}>
+        <Icon name={icon} color="accent" />
+        <Text weight="semibold" color="accent" style={styles.message}>
+          {message}
+        </Text>
+      </Pressable>
+      <IconButton label={dismissLabel} icon="close" size={20} color="accent" onPress={onDismiss} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.md,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.accentTint,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: 14,
+    paddingVertical: SPACING.sm,
+  },
+  message: { flex: 1 },
+}));

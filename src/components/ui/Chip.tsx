@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { createStylesHook } from '@/hooks/useTheme';
+
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  /** Makes the chip one option of a choice. Omit it for a chip that is an action. */
+  isSelected?: boolean;
+  leading?: ReactNode;
+  /** Replaces the visible label. */
+  children?: ReactNode;
+  maxWidth?: number;
+}
+
+export function Chip({ label, onPress, isSelected, leading, children, maxWidth }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      label={label}
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selected, { maxWidth }]}
+    >
+      {leading}
+      {children ?? (
+        <Text weight="medium" color={isSelected ? 'accent' : 'text'} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: RADIUS.sheet,
+  },
+  selected: { backgroundColor: colors.accentTint, borderColor: colors.accent },
+  label: { flexShrink: 1 },
+}));

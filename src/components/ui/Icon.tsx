@@ -1,0 +1,18 @@
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+
+import type { ColorToken } from '@/constants/colors';
+import { useTheme } from '@/hooks/useTheme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** Icons are decorative: the control or the text beside them carries the label. */
+export function Icon({ name, size = 20, color = 'textMuted' }: IconProps) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import type { ColorToken } from '@/constants/colors';
+import { RADIUS } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
+
+interface IconButtonProps {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+  size?: number;
+  color?: ColorToken;
+  background?: ColorToken;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  size = 24,
+  color = 'text',
+  background,
+  isDisabled = false,
+}: IconButtonProps) {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[
+        styles.button,
+        background && { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Icon name={icon} size={size} color={color} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  disabled: { opacity: 0.3 },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function InlineError({ message }: { message: string }) {
+  useAnnouncement(message);
+  return (
+    <View accessible role="alert" style={styles.error}>
+      <Icon name="alert-circle" size={18} color="danger" />
+      <Text variant="secondary" weight="medium" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.xs },
+  message: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SPACING } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface ListRowContentProps {
+  title: ReactNode;
+  subtitle?: string;
+  /** Shown under the subtitle. */
+  detail?: ReactNode;
+  /** An icon tile. It is left out at large text, where the title needs the width. */
+  leading?: ReactNode;
+  /** An amount or a control. It moves under the title at large text. */
+  trailing?: ReactNode;
+  accessoryIcon?: IconName;
+}
+
+interface ListRowProps
+  extends ListRowContentProps, Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  /** What a screen reader speaks for the whole row. Omit it if `trailing` is a control. */
+  label?: string;
+  onPress?(): void;
+  role?: 'button' | 'link';
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  label,
+  onPress,
+  role,
+  isDisabled = false,
+  accessibilityActions,
+  onAccessibilityAction,
+  ...content
+}: ListRowProps) {
+  if (!onPress || label === undefined) {
+    return (
+      <View accessible={label !== undefined} aria-label={label} style={styles.row}>
+        <ListRowContent {...content} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      label={label}
+      role={role}
+      onPress={onPress}
+      disabled={isDisabled}
+      accessibilityActions={accessibilityActions}
+      onAccessibilityAction={onAccessibilityAction}
+      style={styles.row}
+    >
+      <ListRowContent {...content} isDisabled={isDisabled} />
+    </Pressable>
+  );
+}
+
+function ListRowContent({
+  title,
+  subtitle,
+  detail,
+  leading,
+  trailing,
+  accessoryIcon,
+  isDisabled = false,
+}: ListRowContentProps & { isDisabled?: boolean }) {
+  const { isLargeText } = useTheme();
+  return (
+    <>
+      {!isLargeText && leading}
+      <View style={styles.texts}>
+        <Text weight="medium" color={isDisabled ? 'textMuted' : 'text'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+        {detail}
+        {isLargeText && trailing}
+      </View>
+      {!isLargeText && trailing}
+      {accessoryIcon && !isDisabled && <Icon name={accessoryIcon} size={18} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 60,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1, gap: 1 },
+});

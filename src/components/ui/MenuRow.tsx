@@ -1,0 +1,35 @@
+import type { ColorToken } from '@/constants/colors';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+
+interface MenuRowProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  onPress(): void;
+  isDisabled?: boolean;
+}
+
+export function MenuRow({ icon, title, subtitle, onPress, isDisabled }: MenuRowProps) {
+  return (
+    <ListRow
+      label={subtitle ? `${title}, ${subtitle}` : title}
+      title={title}
+      subtitle={subtitle}
+      leading={<MenuIcon name={icon} color={isDisabled ? 'textMuted' : 'accent'} />}
+      accessoryIcon="chevron-forward"
+      onPress={onPress}
+      isDisabled={isDisabled}
+    />
+  );
+}
+
+export function MenuIcon({ name, color = 'accent' }: { name: IconName; color?: ColorToken }) {
+  return (
+    <IconTile>
+      <Icon name={name} color={color} />
+    </IconTile>
+  );
+}

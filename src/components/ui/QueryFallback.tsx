@@ -1,0 +1,68 @@
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { retryDiaryQueries } from '@/hooks/useDiaryQuery';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { InlineError } from './InlineError';
+import { ScreenScrollView } from './ScreenScrollView';
+
+const READ_ERROR_MESSAGE = "Couldn't load your diary";
+
+/** Most reads end sooner than this, and a spinner would only flicker. */
+const SPINNER_DELAY_MS = 250;
+
+/** What a screen shows while its query has no data. */
+export function QueryFallback({ status }: { status: 'loading' | 'failed' }) {
+  return status === 'loading' ? <LoadingState /> : <ReadErrorState />;
+}
+
+/** For a failed read that is only one part of a screen. */
+export function InlineReadError() {
+  return (
+    <View style={styles.inline}>
+      <View style={styles.inlineMessage}>
+        <InlineError message={READ_ERROR_MESSAGE} />
+      </View>
+      <Button label="Retry" variant="plain" onPress={retryDiaryQueries} />
+    </View>
+  );
+}
+
+function LoadingState() {
+  const { colors } = useTheme();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return (
+    <View style={styles.loading}>
+      {isVisible && <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />}
+    </View>
+  );
+}
+
+function ReadErrorState() {
+  useAnnouncement(READ_ERROR_MESSAGE);
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={READ_ERROR_MESSAGE}
+        message="Nothing has been changed or deleted."
+        action={{ label: 'Retry', onPress: retryDiaryQueries }}
+      />
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  inlineMessage: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface SearchFieldProps extends Pick<TextFieldProps, 'label' | 'ref' | 'autoFocus'> {
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({ label, value, onChangeText, ...props }: SearchFieldProps) {
+  return (
+    <TextField
+      {...props}
+      label={label}
+      isLabelHidden
+      appearance="search"
+      role="searchbox"
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="search"
+      leading={<Icon name="search-outline" />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            label="Clear search"
+            icon="close-circle"
+            size={20}
+            color="textMuted"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { createStylesHook, useTheme } from '@/hooks/useTheme';
+
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isLargeText && styles.wrapped]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => !isSelected && onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text
+                variant="secondary"
+                weight="semibold"
+                color={isSelected ? 'text' : 'textMuted'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const THUMB_INSET = 3;
+
+const useStyles = createStylesHook((colors) => ({
+  group: {
+    flexDirection: 'row',
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surfaceRaised,
+  },
+  wrapped: { flexWrap: 'wrap' },
+  segment: { flexGrow: 1, flexShrink: 1, padding: THUMB_INSET },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.field - THUMB_INSET,
+  },
+  selectedThumb: {
+    backgroundColor: colors.surfaceSelected,
+    boxShadow: `0 1px 3px ${colors.shadow}`,
+  },
+}));

@@ -1,0 +1,114 @@
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATION_MS } from '@/constants/motion';
+import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
+import { goBack } from '@/hooks/navigation';
+import type { Submission } from '@/hooks/useSubmission';
+
+import { DiscardDialog } from './ConfirmDialog';
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetContext,
+  SheetFooter,
+  SheetHandle,
+} from './SheetParts';
+import { TextInputContext, type TextInputProps } from './textInputContext';
+import { ToastHost } from './ToastHost';
+
+interface SheetProps {
+  /** The sheet stays open while this is pending, and closes when it succeeds. */
+  submission: Submission;
+  hasUnsavedChanges?: boolean;
+  /** Stays at the bottom of the sheet, and above the keyboard. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+const ANIMATION_CONFIG = { duration: DURATION_MS.sheet };
+const SHEET_INPUT = { Input: BottomSheetTextInput as ComponentType<TextInputProps> };
+
+/** The body of a sheet route. Closing the sheet pops the route. */
+export function Sheet({ submission, hasUnsavedChanges = false, footer, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isDismissed, setIsDismissed] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isClosing = isDismissed || submission.status === 'succeeded';
+
+  function requestDismiss() {
+    if (submission.isLocked) return;
+    if (hasUnsavedChanges) setIsConfirming(true);
+    else setIsDismissed(true);
+  }
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  });
+
+  useEffect(() => {
+    if (!isClosing) return;
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+    // A timer pops the route, because the library does not call onClose if the sheet has not been
+    // measured yet. Until then the backdrop absorbs the second tap of a double tap.
+    const timeoutId = setTimeout(goBack, DURATION_MS.sheet);
+    return () => clearTimeout(timeoutId);
+  }, [isClosing]);
+
+  return (
+    <SheetContext value={{ footer, requestDismiss }}>
+      <View accessibilityViewIsModal onAccessibilityEscape={requestDismiss} style={styles.route}>
+        <BottomSheet
+          ref={sheetRef}
+          // The default makes the whole sheet one element, which hides its controls from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={insets.top + SPACING.sm}
+          animationConfigs={ANIMATION_CONFIG}
+          enablePanDownToClose={!hasUnsavedChanges && !submission.isLocked}
+          enableBlurKeyboardOnGesture
+          keyboardBlurBehavior="restore"
+          onClose={() => setIsDismissed(true)}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          footerComponent={SheetFooter}
+        >
+          <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+            <View style={styles.content}>
+              <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        {isClosing ? (
+          <View style={StyleSheet.absoluteFill} />
+        ) : (
+          <View style={[styles.toastAnchor, { top: insets.top }]}>
+            <ToastHost />
+          </View>
+        )}
+      </View>
+      {isConfirming && !isClosing && (
+        <DiscardDialog
+          onConfirm={() => setIsDismissed(true)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </SheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  route: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs },
+  toastAnchor: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,78 @@
+import {
+  BottomSheetFooter,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/spacing';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { createStylesHook } from '@/hooks/useTheme';
+
+import { Pressable } from './Pressable';
+
+/** The library takes these parts as component types, so their changing inputs come by context. */
+export const SheetContext = createContext<{ footer: ReactNode; requestDismiss(): void } | null>(
+  null,
+);
+
+export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
+  const { requestDismiss } = useRequiredContext(SheetContext, 'SheetContext');
+  const styles = useStyles();
+  // animatedIndex runs from -1 (closed) to 0 (open).
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable label="Close" onPress={requestDismiss} style={styles.backdrop} />
+    </Animated.View>
+  );
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+export function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+export function SheetFooter({ animatedFooterPosition }: BottomSheetFooterProps) {
+  const { footer } = useRequiredContext(SheetContext, 'SheetContext');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const paddingBottom = SPACING.sm + (isKeyboardVisible ? 0 : insets.bottom);
+  return (
+    <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
+      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+    </BottomSheetFooter>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  background: {
+    pointerEvents: 'none',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  handleArea: { alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  handle: { width: 36, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  footer: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: SPACING.sm,
+    backgroundColor: colors.surface,
+  },
+}));

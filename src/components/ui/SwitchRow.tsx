@@ -1,0 +1,45 @@
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { SPACING } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface SwitchRowProps {
+  label: string;
+  icon: IconName;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+/** The whole row is the control; the platform's switch only shows its state. */
+export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="switch"
+      label={label}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
+      <Icon name={icon} />
+      <Text style={styles.label}>{label}</Text>
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={isOn}
+          trackColor={{ false: colors.border, true: colors.accent }}
+          thumbColor={colors.onToast}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
+  indicator: { pointerEvents: 'none' },
+});

@@ -1,0 +1,118 @@
+import { use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { getTextStyle } from '@/constants/typography';
+import { createStylesHook, useTheme } from '@/hooks/useTheme';
+
+import { FieldLabel } from './FieldLabel';
+import { InlineError } from './InlineError';
+import { Text } from './Text';
+import { TextInputContext, type TextInputProps } from './textInputContext';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Set where the surroundings or the placeholder already name the field. */
+  isLabelHidden?: boolean;
+  /** `figure` is for amounts. `search` sits on the screen background. */
+  appearance?: 'text' | 'figure' | 'search';
+  error?: string;
+  hint?: string;
+  /** Shown at the end of the field. `label` names it for screen readers. */
+  unit?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  appearance = 'text',
+  error,
+  hint,
+  unit,
+  leading,
+  trailing,
+  ...inputProps
+}: TextFieldProps) {
+  const { Input } = use(TextInputContext);
+  const { colors, fontScale, scheme } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  // A line height misaligns the text of a single-line input on iOS.
+  const { fontFamily, fontSize } =
+    appearance === 'figure'
+      ? getTextStyle('figure', fontScale)
+      : getTextStyle('control', fontScale, 'regular');
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <FieldLabel text={label} />}
+      <View
+        style={[
+          styles.box,
+          appearance === 'search' && styles.searchBox,
+          isFocused && styles.focusedBox,
+          error !== undefined && styles.invalidBox,
+        ]}
+      >
+        {leading}
+        <Input
+          returnKeyType="done"
+          {...inputProps}
+          aria-label={label}
+          allowFontScaling={false}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.input,
+            appearance === 'figure' && styles.figureInput,
+            { fontFamily, fontSize },
+          ]}
+        />
+        {unit !== undefined && (
+          <Text aria-hidden variant="control" weight="regular" color="textMuted" maxScale={1.4}>
+            {unit}
+          </Text>
+        )}
+        {trailing}
+      </View>
+      {error !== undefined && <InlineError message={error} />}
+      {error === undefined && hint !== undefined && (
+        <Text variant="secondary" color="textMuted" style={styles.note}>
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: { gap: 6 },
+  note: { paddingHorizontal: SPACING.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    backgroundColor: colors.surfaceRaised,
+    borderColor: colors.surfaceRaised,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+  },
+  searchBox: { paddingRight: 0, backgroundColor: colors.surface, borderColor: colors.border },
+  focusedBox: { borderColor: colors.accent },
+  invalidBox: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
+    color: colors.text,
+  },
+  figureInput: { minHeight: 64 },
+}));

@@ -1,0 +1,1 @@
+export const SAVE_ERROR_MESSAGE = "Couldn't save — try again";
