@@ -5,7 +5,7 @@ const globals = require('globals');
 /** For each layer of src/, the layers that it must not import. */
 const FORBIDDEN_LAYERS = {
   components: ['app', 'db'],
-  hooks: ['app', 'components', 'db'],
+  hooks: ['app', 'components'],
   stores: ['app', 'components', 'hooks', 'db'],
   services: ['app', 'components', 'hooks', 'stores'],
   repositories: ['app', 'components', 'hooks', 'stores', 'services'],

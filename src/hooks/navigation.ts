@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+
+import type { CalendarDate } from '@/domain/calendarDate';
+
+/** `date` is the day being viewed. It is undefined on Today, whose date changes at midnight. */
+export function getDateParams(date: CalendarDate | undefined): { date?: CalendarDate } {
+  return date === undefined ? {} : { date };
+}
+
+export function getServingPickerHref(foodId: string, date: CalendarDate | undefined) {
+  return { pathname: '/serving-picker', params: { foodId, ...getDateParams(date) } };
+}
+
+export function openSearch(date?: CalendarDate): void {
+  router.navigate({ pathname: '/search', params: getDateParams(date) });
+}
+
+export function openQuickAdd(date?: CalendarDate): void {
+  router.navigate({ pathname: '/quick-add', params: getDateParams(date) });
+}
+
+export function openDay(date: CalendarDate): void {
+  router.navigate(`/day/${date}`);
+}
+
+/** A screen that a link opened has no previous screen, so it leads to Today. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}

@@ -1,0 +1,24 @@
+import { toCalendarDate } from '@/domain/calendarDate';
+import type { DiaryRepository } from '@/repositories/diaryRepository';
+import { createCsvFile } from '@/services/csvExport';
+
+import { useDiaryQuery } from './useDiaryQuery';
+import { useServices } from './useServices';
+import { useSubmission } from './useSubmission';
+
+const countEntries = (repository: DiaryRepository) => repository.countEntries();
+
+export function useCsvExport() {
+  const { repository, clock, files } = useServices();
+  const entryCountQuery = useDiaryQuery(countEntries);
+  const { status, submit } = useSubmission({ isRepeatable: true });
+
+  function exportCsv() {
+    submit(async () => {
+      const entries = await repository.listEntries();
+      await files.shareTextFile(createCsvFile(entries, toCalendarDate(clock.getCurrentTime())));
+    });
+  }
+
+  return { entryCountQuery, status, exportCsv };
+}

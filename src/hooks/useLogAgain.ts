@@ -1,0 +1,35 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { RecentFood } from '@/domain/recentFoods';
+
+import { runWithRetryToast } from './runWithRetryToast';
+import { useEntryActions } from './useEntryActions';
+import { useServices } from './useServices';
+
+const REPEAT_TAP_WINDOW_MS = 500;
+
+/** From the first tap until the screen loses focus, `chips` keeps the order in which it was tapped. */
+export function useLogAgain(recentFoods: RecentFood[], date: CalendarDate | undefined) {
+  const { clock } = useServices();
+  const { addEntry } = useEntryActions();
+  const [pinnedKeys, setPinnedKeys] = useState<string[] | null>(null);
+  const lastTapRef = useRef<{ key: string; timeMs: number } | null>(null);
+  useFocusEffect(useCallback(() => () => setPinnedKeys(null), []));
+
+  const chips = pinnedKeys
+    ? pinnedKeys.flatMap((key) => recentFoods.filter((food) => food.key === key))
+    : recentFoods;
+
+  function logAgain({ key, draft }: RecentFood) {
+    const timeMs = clock.getCurrentTime().getTime();
+    const lastTap = lastTapRef.current;
+    if (lastTap?.key === key && Math.abs(timeMs - lastTap.timeMs) < REPEAT_TAP_WINDOW_MS) return;
+    lastTapRef.current = { key, timeMs };
+    setPinnedKeys(chips.map((food) => food.key));
+    runWithRetryToast(() => addEntry(draft, { date }));
+  }
+
+  return { chips, logAgain };
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import type { CalendarDate } from '@/domain/calendarDate';
+import { createQuickAddDraft, createUserFoodDraft } from '@/domain/entry';
+import type { EntryTime } from '@/domain/entryTime';
+import { EMPTY_FOOD_FORM, hasFoodFormChanged, parseFoodForm } from '@/domain/foodForm';
+import { parseQuickAdd } from '@/domain/quickAddForm';
+
+import { useEntryActions } from './useEntryActions';
+import { useFormValues } from './useFormValues';
+import { useSubmission } from './useSubmission';
+import { useUserFoodActions } from './useUserFoods';
+
+export function useQuickAddForm(date: CalendarDate | undefined) {
+  const { addEntry } = useEntryActions();
+  const { buildUserFood } = useUserFoodActions();
+  const submission = useSubmission();
+  const { values, setField, getFieldProps, showErrors, clearError } = useFormValues(
+    EMPTY_FOOD_FORM,
+    ['amount', 'name', 'servingText'],
+  );
+  const [entryTime, setEntryTime] = useState<Partial<EntryTime>>({ date });
+  const [savesFood, setSavesFood] = useState(false);
+
+  function saveEntry() {
+    const result = parseQuickAdd(values.name, values.amount);
+    if (!result.isValid) return showErrors(result.errors);
+    submission.submit(() => addEntry(createQuickAddDraft(result.name, result.sodiumMg), entryTime));
+  }
+
+  function saveEntryWithFood() {
+    const result = parseFoodForm(values);
+    if (!result.isValid) return showErrors(result.errors);
+    const food = buildUserFood(result.fields);
+    submission.submit(() =>
+      addEntry({ ...createUserFoodDraft(food, 1), source: 'quick' }, entryTime, food),
+    );
+  }
+
+  function changeSavesFood(isOn: boolean) {
+    setSavesFood(isOn);
+    clearError('name');
+    clearError('servingText');
+  }
+
+  return {
+    values,
+    getFieldProps,
+    setField,
+    entryTime,
+    setEntryTime,
+    savesFood,
+    changeSavesFood,
+    hasChanges: hasFoodFormChanged(values, EMPTY_FOOD_FORM),
+    submission,
+    save: savesFood ? saveEntryWithFood : saveEntry,
+  };
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { summarizePeriod } from '@/domain/periodSummary';
+import { createReportDocument, getReportRange } from '@/services/report';
+
+import { useClock } from './useClock';
+import { useDaySummaries } from './useDaySummaries';
+import { useServices } from './useServices';
+import { useSubmission } from './useSubmission';
+
+const DEFAULT_DAY_COUNT = 30;
+
+export function useReport() {
+  const { repository, files } = useServices();
+  const { today, uses24HourClock } = useClock();
+  const { status, submit } = useSubmission({ isRepeatable: true });
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const [includesEntries, setIncludesEntries] = useState(false);
+  const range = getReportRange(today, dayCount);
+  const daysQuery = useDaySummaries(range);
+
+  function shareReport() {
+    submit(async () => {
+      const options = { today, dayCount, includesEntries, uses24HourClock };
+      await files.sharePdf(await createReportDocument(repository, options));
+    });
+  }
+
+  return {
+    dayCount,
+    setDayCount,
+    includesEntries,
+    setIncludesEntries,
+    range,
+    summary: daysQuery.data && summarizePeriod(daysQuery.data),
+    hasReadFailed: daysQuery.status === 'failed',
+    status,
+    shareReport,
+  };
+}

@@ -1,0 +1,28 @@
+import { useCallback, useState } from 'react';
+
+import type { DiaryRepository } from '@/repositories/diaryRepository';
+import { readTrends } from '@/services/diaryQueries/readTrends';
+
+import { useClock } from './useClock';
+import { useDiaryQuery } from './useDiaryQuery';
+import { useSettings } from './useSettings';
+import { useTargets } from './useTargets';
+
+export function useTrends() {
+  const { today } = useClock();
+  const { weekStart } = useSettings();
+  const targets = useTargets();
+  const [pageCount, setPageCount] = useState(1);
+  const read = useCallback(
+    (repository: DiaryRepository) =>
+      readTrends(repository, { today, targets, weekStart, pageCount }),
+    [today, targets, weekStart, pageCount],
+  );
+  const query = useDiaryQuery(read);
+
+  function loadOlderWeeks() {
+    if (query.data?.hasOlderWeeks) setPageCount(pageCount + 1);
+  }
+
+  return { query, loadOlderWeeks };
+}

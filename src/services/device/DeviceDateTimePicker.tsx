@@ -1,0 +1,37 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import type { DateTimePickerProps } from '@/services/appServices';
+
+/** The library's Android component reopens its dialog on every render, which resets the selection. */
+function AndroidDateTimePicker({ onValueChange, onDismiss, ...options }: DateTimePickerProps) {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange: (_event, value) => onValueChange(value),
+      onDismiss,
+    });
+  });
+  useEffect(() => openDialog(), []);
+  return null;
+}
+
+/** The wheels follow the system's 12- or 24-hour setting, and fit a 320 pt screen. */
+function IosDateTimePicker({ mode, value, maximumDate, onValueChange }: DateTimePickerProps) {
+  return (
+    <DateTimePicker
+      display="spinner"
+      mode={mode}
+      value={value}
+      maximumDate={maximumDate}
+      onValueChange={(_event, nextValue) => onValueChange(nextValue)}
+      style={styles.wheels}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ wheels: { alignSelf: 'center' } });
+
+export const DeviceDateTimePicker =
+  Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker;

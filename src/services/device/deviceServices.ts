@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getCalendars } from 'expo-localization';
+import { openBrowserAsync } from 'expo-web-browser';
+import { useWindowDimensions } from 'react-native';
+
+import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
+import type { AppServices } from '@/services/appServices';
+
+import { openDeviceDatabase } from './deviceDatabase';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceFileService } from './deviceFileService';
+
+export function createDeviceServices(): AppServices {
+  return {
+    repository: createSqliteDiaryRepository(openDeviceDatabase),
+    clock: {
+      getCurrentTime: () => new Date(),
+      uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+    },
+    files: deviceFileService,
+    generateId: randomUUID,
+    openLink: async (url) => {
+      await openBrowserAsync(url);
+    },
+    playHaptic: () => {
+      // A phone without a vibrator rejects, and the write that caused the haptic has succeeded.
+      impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+    },
+    useFontScale: function useFontScale() {
+      return useWindowDimensions().fontScale;
+    },
+    DateTimePicker: DeviceDateTimePicker,
+  };
+}
