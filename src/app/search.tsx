@@ -1,0 +1,30 @@
+import { NotFoundScreen } from '@/components/app/NotFoundScreen';
+import { RunningTotal } from '@/components/search/RunningTotal';
+import { SearchPanel } from '@/components/search/SearchPanel';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/ScreenHeader';
+import { formatRelativeDate } from '@/domain/dateText';
+import { openQuickAdd } from '@/hooks/navigation';
+import { useClock } from '@/hooks/useClock';
+import { useDateParam } from '@/hooks/useDateParam';
+
+export default function SearchRoute() {
+  const { date, isValid } = useDateParam();
+  const { today } = useClock();
+  if (!isValid) return <NotFoundScreen subject="day" />;
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Add food"
+          subtitle={date && formatRelativeDate(date, today)}
+          trailing={<Button label="Quick add" variant="plain" onPress={() => openQuickAdd(date)} />}
+        />
+      }
+      footer={<RunningTotal date={date ?? today} />}
+    >
+      <SearchPanel date={date} />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useServices } from '@/hooks/useServices';
+import { showToast } from '@/stores/toastStore';
+
+import type { AboutLink } from './aboutLinks';
+
+export function LinkGroup({ links }: { links: AboutLink[] }) {
+  const { openLink } = useServices();
+  const showOpenError = () => showToast({ message: "Couldn't open a browser" });
+  return (
+    <RowGroup>
+      {links.map(({ title, subtitle, url }) => (
+        <ListRow
+          key={url}
+          role="link"
+          label={`${title}, ${subtitle}`}
+          title={title}
+          subtitle={subtitle}
+          accessoryIcon="open-outline"
+          onPress={() => void openLink(url).catch(showOpenError)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,53 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { COLORS } from '@/constants/colors';
+import { LARGE_TEXT_SCALE } from '@/constants/typography';
+import { ClockContext, useClockReading } from '@/hooks/useClock';
+import { ServicesContext } from '@/hooks/useServices';
+import { ThemeContext, type Theme } from '@/hooks/useTheme';
+import type { AppServices } from '@/services/appServices';
+
+export function AppProviders({
+  services,
+  children,
+}: {
+  services: AppServices;
+  children: ReactNode;
+}) {
+  const { clock, useFontScale } = services;
+  const clockReading = useClockReading(clock);
+  const fontScale = useFontScale();
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useMemo<Theme>(
+    () => ({
+      scheme,
+      colors: COLORS[scheme],
+      fontScale,
+      isLargeText: fontScale >= LARGE_TEXT_SCALE,
+    }),
+    [scheme, fontScale],
+  );
+
+  // The native root view shows behind screen transitions and the keyboard.
+  useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
+
+  return (
+    <ServicesContext value={services}>
+      <ThemeContext value={theme}>
+        <ClockContext value={clockReading}>
+          <GestureHandlerRootView
+            style={[styles.root, { backgroundColor: theme.colors.background }]}
+          >
+            <KeyboardProvider>{children}</KeyboardProvider>
+          </GestureHandlerRootView>
+        </ClockContext>
+      </ThemeContext>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,17 @@
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/ScreenHeader';
+
+interface QueryFallbackScreenProps {
+  title: string;
+  status: 'loading' | 'failed';
+}
+
+/** A stack screen whose record has not been read. */
+export function QueryFallbackScreen({ title, status }: QueryFallbackScreenProps) {
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      <QueryFallback status={status} />
+    </Screen>
+  );
+}

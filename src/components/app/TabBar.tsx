@@ -1,0 +1,64 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { use } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
+import { createStylesHook } from '@/hooks/useTheme';
+
+export const TABS: { name: string; title: string; icon: IconName; activeIcon: IconName }[] = [
+  { name: 'index', title: 'Today', icon: 'today-outline', activeIcon: 'today' },
+  { name: 'history', title: 'History', icon: 'calendar-outline', activeIcon: 'calendar' },
+  { name: 'trends', title: 'Trends', icon: 'analytics-outline', activeIcon: 'analytics' },
+  { name: 'my-foods', title: 'My Foods', icon: 'bookmarks-outline', activeIcon: 'bookmarks' },
+  { name: 'settings', title: 'Settings', icon: 'settings-outline', activeIcon: 'settings' },
+];
+
+export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map((route, index) => {
+        const tab = TABS.find(({ name }) => name === route.name);
+        if (!tab) return null;
+        const { title, icon, activeIcon } = tab;
+        const isActive = index === state.index;
+        const color = isActive ? 'accent' : 'textMuted';
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            label={title}
+            aria-selected={isActive}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
+            onPress={() => navigateToTab(route.key)}
+            style={styles.tab}
+          >
+            <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+            <Text variant="caption" weight="medium" color={color} maxScale={1.1} numberOfLines={1}>
+              {title}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderTopWidth: 1,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6, paddingBottom: SPACING.xs },
+}));

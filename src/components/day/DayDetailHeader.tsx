@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { StackHeader } from '@/components/ui/ScreenHeader';
+import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
+import { formatDate, formatShortDate } from '@/domain/dateText';
+import { useClock } from '@/hooks/useClock';
+import { useDaySummary } from '@/hooks/useDaySummaries';
+
+export function DayDetailHeader({ date }: { date: CalendarDate }) {
+  const { today } = useClock();
+  const nextDate = addCalendarDays(date, 1);
+  // After travel west, a day later than today can have entries.
+  const nextDayEntryCount = useDaySummary(nextDate).day?.entryCount ?? 0;
+  return (
+    <StackHeader
+      title={formatShortDate(date, today)}
+      subtitle={date === today ? 'Today' : formatDate(date, 'weekday')}
+      trailing={
+        <>
+          <IconButton
+            label="Previous day"
+            icon="arrow-back"
+            size={22}
+            color="accent"
+            onPress={() => router.setParams({ date: addCalendarDays(date, -1) })}
+          />
+          <IconButton
+            label="Next day"
+            icon="arrow-forward"
+            size={22}
+            color="accent"
+            isDisabled={nextDate > today && nextDayEntryCount === 0}
+            onPress={() => router.setParams({ date: nextDate })}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
+
+import { NotFoundScreen } from '@/components/app/NotFoundScreen';
+import { FoodGlyph } from '@/components/food/FoodIcon';
+import { EMPTY_STATE_ICON_SIZE, EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { RowGroupItem } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { formatInteger } from '@/domain/amountText';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { openDay } from '@/hooks/navigation';
+import { useClock } from '@/hooks/useClock';
+import { useDay } from '@/hooks/useDay';
+import type { Day } from '@/services/diaryQueries/readDay';
+
+import { AddButtons } from './AddButtons';
+import { DayCard } from './DayCard';
+import { EntryRow } from './EntryRow';
+import { LogAgainChips } from './LogAgainChips';
+import { TodayBanners } from './TodayBanners';
+
+interface DayScreenProps {
+  /** The date that Day Detail shows. Today omits it and follows the clock. */
+  fixedDate?: CalendarDate;
+  header: ReactNode;
+}
+
+export function DayScreen({ fixedDate, header }: DayScreenProps) {
+  const { today } = useClock();
+  const date = fixedDate ?? today;
+  const query = useDay(date);
+  const isFuture = date > today;
+
+  if (isFuture && query.data?.summary.date === date && query.data.entries.length === 0) {
+    return <NotFoundScreen subject="day" />;
+  }
+  return (
+    <Screen header={header} footer={!isFuture && <AddButtons date={fixedDate} />}>
+      {query.status === 'loaded' ? (
+        <DayList day={query.data} fixedDate={fixedDate} today={today} />
+      ) : (
+        <QueryFallback status={query.status} />
+      )}
+    </Screen>
+  );
+}
+
+interface DayListProps {
+  day: Day;
+  fixedDate: CalendarDate | undefined;
+  today: CalendarDate;
+}
+
+function DayList({ day, fixedDate, today }: DayListProps) {
+  const { summary, entries } = day;
+  const isTodayTab = fixedDate === undefined;
+  return (
+    <FlatList
+      {...SCREEN_SCROLL_PROPS}
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
+          <EntryRow entry={item} />
+        </RowGroupItem>
+      )}
+      ListHeaderComponent={
+        <>
+          {isTodayTab && <TodayBanners isBackupDue={day.isBackupDue} />}
+          <DayCard
+            day={summary}
+            week={day.week}
+            today={today}
+            onSelectDate={isTodayTab ? openDay : (date) => router.setParams({ date })}
+          />
+          {summary.date <= today && (
+            <LogAgainChips recentFoods={day.recentFoods} date={fixedDate} />
+          )}
+          {entries.length > 0 && (
+            <SectionHeader title="Entries" detail={formatInteger(entries.length)} />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={<FoodGlyph category="Salt & spices" size={EMPTY_STATE_ICON_SIZE} />}
+          title={summary.date === today ? 'Nothing logged today' : 'Nothing logged on this day'}
+          message="Search everyday foods, or type the sodium from a label."
+        />
+      }
+    />
+  );
+}

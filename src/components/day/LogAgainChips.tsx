@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Icon } from '@/components/ui/Icon';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { formatMg } from '@/domain/amountText';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { calculateEntrySodiumMg } from '@/domain/entry';
+import type { RecentFood } from '@/domain/recentFoods';
+import { useLogAgain } from '@/hooks/useLogAgain';
+import { useTheme } from '@/hooks/useTheme';
+
+const MAX_CHIP_WIDTH = 272;
+
+interface LogAgainChipsProps {
+  recentFoods: RecentFood[];
+  date: CalendarDate | undefined;
+}
+
+export function LogAgainChips({ recentFoods, date }: LogAgainChipsProps) {
+  const { chips, logAgain } = useLogAgain(recentFoods, date);
+  const { isLargeText } = useTheme();
+  if (chips.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Log again" />
+      <ChipRow>
+        {chips.map((food) => {
+          const { nameSnapshot, baseMg, multiplier } = food.draft;
+          const amount = formatMg(calculateEntrySodiumMg(baseMg, multiplier));
+          const amountText = <Text color="textMuted">{amount}</Text>;
+          return (
+            <Chip
+              key={food.key}
+              label={`Log again: ${nameSnapshot}, ${amount}`}
+              leading={<Icon name="add" size={18} color="accent" />}
+              maxWidth={MAX_CHIP_WIDTH}
+              onPress={() => logAgain(food)}
+            >
+              <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
+                <Text weight="medium" numberOfLines={1} style={styles.name}>
+                  {nameSnapshot}
+                </Text>
+                {amountText}
+              </View>
+            </Chip>
+          );
+        })}
+      </ChipRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flexShrink: 1 },
+  inlineTexts: { flexDirection: 'row', gap: 6 },
+  name: { flexShrink: 1 },
+});

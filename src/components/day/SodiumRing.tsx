@@ -1,0 +1,52 @@
+import { Text } from '@/components/ui/Text';
+import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
+import { formatInteger } from '@/domain/amountText';
+import type { DaySummary } from '@/domain/daySummary';
+import { formatTargetCaption } from '@/domain/targetText';
+import { useTheme } from '@/hooks/useTheme';
+
+import { ProgressRing } from './ProgressRing';
+
+const RING_SIZE = 188;
+const STROKE_WIDTH = 14;
+const MAX_RING_SCALE = 1.3;
+
+/** The longest total that fits the ring at full size, as in "12,345". */
+const FULL_SIZE_TOTAL_LENGTH = 6;
+
+export function SodiumRing({ day }: { day: DaySummary }) {
+  const { fontScale, isLargeText } = useTheme();
+  const ringScale = Math.min(Math.max(fontScale, 1), MAX_RING_SCALE);
+  const totalText = formatInteger(day.totalMg);
+  const totalScale = ringScale * Math.min(FULL_SIZE_TOTAL_LENGTH / totalText.length, 1);
+  const caption = day.target && (
+    <Text
+      variant="secondary"
+      weight="semibold"
+      color={DAY_STATE_COLORS[day.state].text}
+      align="center"
+    >
+      {formatTargetCaption(day.totalMg, day.target)}
+    </Text>
+  );
+
+  return (
+    <>
+      <ProgressRing
+        day={day}
+        size={RING_SIZE * ringScale}
+        strokeWidth={STROKE_WIDTH}
+        noTargetColor="accentTint"
+      >
+        <Text variant="total" maxScale={totalScale}>
+          {totalText}
+        </Text>
+        <Text variant="secondary" color="textMuted" maxScale={1.6}>
+          mg sodium
+        </Text>
+        {!isLargeText && caption}
+      </ProgressRing>
+      {isLargeText && caption}
+    </>
+  );
+}

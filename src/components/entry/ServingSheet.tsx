@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+
+import { InlineError } from '@/components/ui/InlineError';
+import { Sheet } from '@/components/ui/Sheet';
+import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { EntryDraft } from '@/domain/entry';
+import type { EntryTime } from '@/domain/entryTime';
+import { useClock } from '@/hooks/useClock';
+import { useEntryActions } from '@/hooks/useEntryActions';
+import { useSubmission } from '@/hooks/useSubmission';
+
+import { AddAmountPanel } from './AddAmountPanel';
+import { WhenRow } from './WhenRow';
+
+interface ServingSheetProps {
+  /** The chosen food and serving. The tapped button replaces its multiplier. */
+  draft: EntryDraft;
+  initialDate: CalendarDate | undefined;
+  /** The food's heading and its choice of servings. */
+  children: ReactNode;
+  secondaryAction?: ReactNode;
+}
+
+export function ServingSheet({ draft, initialDate, children, secondaryAction }: ServingSheetProps) {
+  const { today } = useClock();
+  const { addEntry } = useEntryActions();
+  const submission = useSubmission();
+  const [entryTime, setEntryTime] = useState<Partial<EntryTime>>({ date: initialDate });
+
+  return (
+    <Sheet
+      submission={submission}
+      footer={submission.status === 'failed' && <InlineError message={SAVE_ERROR_MESSAGE} />}
+    >
+      {children}
+      <WhenRow value={entryTime} onChange={setEntryTime} />
+      <AddAmountPanel
+        baseMg={draft.baseMg}
+        date={entryTime.date ?? today}
+        submission={submission}
+        onAdd={(multiplier) =>
+          submission.submit(() => addEntry({ ...draft, multiplier }, entryTime))
+        }
+      />
+      {secondaryAction}
+    </Sheet>
+  );
+}

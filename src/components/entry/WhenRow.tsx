@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { InlineError } from '@/components/ui/InlineError';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { toCalendarDate } from '@/domain/calendarDate';
+import { formatRelativeDate, formatTimeOfDay } from '@/domain/dateText';
+import { parseEntryTime, toTimeOfDay, type EntryTime } from '@/domain/entryTime';
+import { useClock } from '@/hooks/useClock';
+import { createStylesHook } from '@/hooks/useTheme';
+
+import { DateTimeDialog } from './DateTimeDialog';
+
+interface WhenRowProps {
+  /** A field that is omitted follows the clock. */
+  value: Partial<EntryTime>;
+  onChange(value: Partial<EntryTime>): void;
+}
+
+/** Chooses an entry's date and time. It never reports a date in the future. */
+export function WhenRow({ value, onChange }: WhenRowProps) {
+  const styles = useStyles();
+  const { today, timeOfDay, uses24HourClock } = useClock();
+  const [openMode, setOpenMode] = useState<'date' | 'time' | null>(null);
+  const [isDateRefused, setIsDateRefused] = useState(false);
+  const date = value.date ?? today;
+  const time = value.time ?? timeOfDay;
+
+  function openDialog(mode: 'date' | 'time') {
+    Keyboard.dismiss();
+    setIsDateRefused(false);
+    setOpenMode(mode);
+  }
+
+  function confirmDialog(pickedValue: Date) {
+    setOpenMode(null);
+    const pickedDate = toCalendarDate(pickedValue);
+    // A chosen time belongs to the date shown, even if midnight passes before the save.
+    if (openMode === 'time') onChange({ date, time: toTimeOfDay(pickedValue) });
+    else if (pickedDate > today && pickedDate !== date) setIsDateRefused(true);
+    else onChange({ ...value, date: pickedDate });
+  }
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <View style={styles.caption}>
+          <Icon name="time-outline" />
+          <Text>When</Text>
+        </View>
+        <ValueButton
+          name="Date"
+          text={formatRelativeDate(date, today)}
+          onPress={() => openDialog('date')}
+        />
+        <ValueButton
+          name="Time"
+          text={formatTimeOfDay(time, uses24HourClock)}
+          onPress={() => openDialog('time')}
+        />
+      </View>
+      {isDateRefused && <InlineError message="Choose today or an earlier date" />}
+      {openMode && (
+        <DateTimeDialog
+          mode={openMode}
+          initialValue={parseEntryTime({ date, time })}
+          maximumDate={
+            openMode === 'date'
+              ? parseEntryTime({ date: date > today ? date : today, time: '23:59' })
+              : undefined
+          }
+          onConfirm={confirmDialog}
+          onCancel={() => setOpenMode(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+function ValueButton({ name, text, onPress }: { name: string; text: string; onPress(): void }) {
+  const styles = useStyles();
+  return (
+    <Pressable label={`${name}: ${text}`} onPress={onPress} style={styles.valueButton}>
+      <Text weight="medium">{text}</Text>
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  caption: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  valueButton: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

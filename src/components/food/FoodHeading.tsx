@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
+import { parseFdcId } from '@/domain/bundledFood';
+import type { FoodCategory } from '@/domain/foodCategory';
+import { useTheme } from '@/hooks/useTheme';
+
+import { FoodIcon } from './FoodIcon';
+
+/** A name longer than this is set smaller, so that the controls under it stay in view. */
+const LONG_NAME_LENGTH = 44;
+
+interface FoodHeadingProps {
+  foodId: string;
+  name: string;
+  category: FoodCategory | null;
+  servingText?: string | null;
+}
+
+/** A food's name and where its figure comes from. */
+export function FoodHeading({ foodId, name, category, servingText }: FoodHeadingProps) {
+  const { isLargeText } = useTheme();
+  const fdcId = parseFdcId(foodId);
+  return (
+    <View style={styles.heading}>
+      {!isLargeText && <FoodIcon category={category} size={48} />}
+      <View style={styles.texts}>
+        <Text
+          role="heading"
+          variant={name.length > LONG_NAME_LENGTH ? 'amount' : 'title'}
+          maxScale={1.6}
+        >
+          {name}
+        </Text>
+        {servingText && <Text>{servingText}</Text>}
+        <Text variant="secondary" color="textMuted">
+          {fdcId === null ? 'My food' : `USDA FoodData Central · ${fdcId}`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+});

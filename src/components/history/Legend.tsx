@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { DAY_STATE_ICONS, DayStateBadge } from '@/components/day/DayStateBadge';
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
+import type { DayState } from '@/domain/daySummary';
+import { ACTIVE_TARGET_MODES } from '@/domain/target';
+import { useTargets } from '@/hooks/useTargets';
+
+export function Legend() {
+  const targets = useTargets();
+  const usedModes = ACTIVE_TARGET_MODES.filter((mode) =>
+    targets.some((target) => target.mode === mode),
+  );
+  const notMetIcons = (usedModes.length > 0 ? usedModes : ACTIVE_TARGET_MODES).map(
+    (mode) => DAY_STATE_ICONS.notMet[mode],
+  );
+  return (
+    <View style={styles.legend}>
+      <LegendItem label="Met" state="met" icons={[DAY_STATE_ICONS.met]} />
+      <LegendItem label="Not met" state="notMet" icons={notMetIcons} />
+      <LegendItem label="No target" state="noTarget" icons={[DAY_STATE_ICONS.noTarget]} />
+      <LegendItem label="No entries" state="empty" icons={[null]} />
+    </View>
+  );
+}
+
+interface LegendItemProps {
+  label: string;
+  state: DayState;
+  icons: (IconName | null)[];
+}
+
+function LegendItem({ label, state, icons }: LegendItemProps) {
+  return (
+    <View style={styles.item}>
+      {icons.map((icon) => (
+        <DayStateBadge key={String(icon)} state={state} icon={icon} size={14} />
+      ))}
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: 6,
+    paddingHorizontal: 2,
+    paddingBottom: SPACING.md,
+  },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+});

@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { InlineReadError } from '@/components/ui/QueryFallback';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
+import { formatCount, formatMg } from '@/domain/amountText';
+import { getMonthRange, type CalendarDate } from '@/domain/calendarDate';
+import { formatDate } from '@/domain/dateText';
+import type { DaySummary } from '@/domain/daySummary';
+import { includesLoggedDay, summarizePeriod } from '@/domain/periodSummary';
+import { useDaySummaries } from '@/hooks/useDaySummaries';
+import { useTheme } from '@/hooks/useTheme';
+
+import { MonthDayList } from './MonthDayList';
+import { MonthGrid, MonthGridPlaceholder } from './MonthGrid';
+
+interface MonthCardProps {
+  firstDate: CalendarDate;
+  today: CalendarDate;
+}
+
+/** Each month reads its own totals, so History reads only the months near the screen. */
+export const MonthCard = memo(function MonthCard({ firstDate, today }: MonthCardProps) {
+  const { isLargeText } = useTheme();
+  const range = getMonthRange(firstDate);
+  const query = useDaySummaries(range);
+  const MonthDays = isLargeText ? MonthDayList : MonthGrid;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" variant="amount">
+          {formatDate(firstDate, 'monthYear')}
+        </Text>
+        <Text variant="secondary" color="textMuted" style={styles.summary}>
+          {query.data ? formatMonthSummary(query.data, today) : ' '}
+        </Text>
+      </View>
+      {query.status === 'loading' && <MonthGridPlaceholder range={range} />}
+      {query.status === 'failed' && <InlineReadError />}
+      {query.status === 'loaded' && <MonthDays days={query.data} today={today} />}
+    </Card>
+  );
+});
+
+function formatMonthSummary(days: DaySummary[], today: CalendarDate): string {
+  const { averageMg, loggedDayCount, judgedDayCount, metDayCount } = summarizePeriod(days);
+  if (loggedDayCount === 0) return 'No entries';
+  const dayCountText =
+    judgedDayCount === 0
+      ? `${formatCount(loggedDayCount, 'day')} logged`
+      : `${formatCount(metDayCount, 'day')} met`;
+  const suffix = includesLoggedDay(days, today) ? ' so far' : '';
+  return `avg ${formatMg(averageMg)} · ${dayCountText}${suffix}`;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, marginBottom: SPACING.md, padding: 6, paddingTop: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+  },
+  summary: { flexShrink: 1 },
+});

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { FlatList } from 'react-native';
+
+import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
+import type { DateRange } from '@/domain/calendarDate';
+import { listHistoryMonths } from '@/domain/monthGrid';
+import { useClock } from '@/hooks/useClock';
+
+import { Legend } from './Legend';
+import { MonthCard } from './MonthCard';
+
+export function MonthList({ loggedRange }: { loggedRange: DateRange }) {
+  const { today } = useClock();
+  const months = useMemo(() => listHistoryMonths(loggedRange, today), [loggedRange, today]);
+  return (
+    <FlatList
+      {...SCREEN_SCROLL_PROPS}
+      data={months}
+      keyExtractor={(month) => month}
+      renderItem={({ item }) => <MonthCard firstDate={item} today={today} />}
+      ListHeaderComponent={Legend}
+      initialNumToRender={2}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { memo, useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { NoMatchRow } from '@/components/food/NoMatchRow';
+import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { FoodCategory } from '@/domain/foodCategory';
+import { getDateParams } from '@/hooks/navigation';
+import type { SearchContext } from '@/hooks/useSearchContext';
+import { loadFoodCatalog, queryFoodCatalog } from '@/services/foodSearch';
+
+import { SearchResultRow } from './SearchResultRow';
+import { buildSearchRows, type SearchRow } from './searchRows';
+
+interface SearchResultsProps {
+  text: string;
+  category: FoodCategory | null;
+  context: SearchContext;
+  date: CalendarDate | undefined;
+}
+
+export const SearchResults = memo(function SearchResults({
+  text,
+  category,
+  context,
+  date,
+}: SearchResultsProps) {
+  const listRef = useRef<FlatList<SearchRow>>(null);
+  const logCountByFoodId = useMemo(() => new Map(context.logCounts), [context]);
+  const { userFoods } = context;
+  const results = queryFoodCatalog(loadFoodCatalog(), {
+    text,
+    category,
+    userFoods,
+    logCountByFoodId,
+  });
+  const name = text.trim();
+  const rows = buildSearchRows(results, name !== '');
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text, category]);
+
+  const noMatchHeader = (
+    <View style={styles.noMatch}>
+      <NoMatchRow
+        name={name}
+        onPress={() =>
+          router.navigate({
+            pathname: '/food/new',
+            params: { name, next: 'log', ...getDateParams(date) },
+          })
+        }
+      />
+      {results.correctedText !== null && (
+        <Text color="textMuted" style={styles.note}>
+          Showing results for <Text weight="semibold">“{results.correctedText}”</Text>
+        </Text>
+      )}
+      {rows.length === 0 && category !== null && (
+        <Text color="textMuted" style={styles.note}>
+          Only {category} was searched. Choose All to search every food.
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      {...SCREEN_SCROLL_PROPS}
+      ref={listRef}
+      data={rows}
+      // With index keys, a keystroke updates the mounted rows instead of replacing them.
+      keyExtractor={(_row, index) => String(index)}
+      renderItem={({ item }) => (
+        <SearchResultRow {...item} text={results.correctedText ?? text} date={date} />
+      )}
+      ListHeaderComponent={
+        rows.length === 0 || results.correctedText !== null ? noMatchHeader : undefined
+      }
+      windowSize={2}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  noMatch: { gap: SPACING.lg, paddingTop: SPACING.sm },
+  note: { paddingHorizontal: SPACING.xs },
+});

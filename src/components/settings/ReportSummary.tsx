@@ -1,0 +1,23 @@
+import { FactRow } from '@/components/ui/FactRow';
+import { Text } from '@/components/ui/Text';
+import { formatMg } from '@/domain/amountText';
+import type { PeriodSummary } from '@/domain/periodSummary';
+
+export function ReportSummary({ summary, dayCount }: { summary: PeriodSummary; dayCount: number }) {
+  if (summary.loggedDayCount === 0) {
+    return (
+      <Text color="textMuted">
+        Nothing was logged in this period, so there is nothing to report yet.
+      </Text>
+    );
+  }
+  return (
+    <>
+      <FactRow name="Average per logged day" value={formatMg(summary.averageMg)} />
+      <FactRow name="Days logged" value={`${summary.loggedDayCount} of ${dayCount}`} />
+      {summary.judgedDayCount > 0 && (
+        <FactRow name="Days met" value={`${summary.metDayCount} of ${summary.judgedDayCount}`} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FoodIcon } from '@/components/food/FoodIcon';
+import { ListRow } from '@/components/ui/ListRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
+import { formatEntryCount, formatMg, formatShare } from '@/domain/amountText';
+import { DEFAULT_QUICK_ADD_NAME } from '@/domain/entry';
+import type { TopSource } from '@/domain/sodiumSources';
+import { TOP_SOURCES_DAY_COUNT } from '@/services/diaryQueries/readTrends';
+
+export function TopSources({ sources }: { sources: TopSource[] }) {
+  if (sources.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Top sources" detail={`Last ${TOP_SOURCES_DAY_COUNT} days so far`} />
+      <RowGroup>
+        {sources.map((source, index) => (
+          <TopSourceRow key={index} source={source} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function TopSourceRow({ source }: { source: TopSource }) {
+  const subtitle = `${formatMg(source.totalMg)} · ${formatEntryCount(source.entryCount)}`;
+  return (
+    <ListRow
+      label={`${source.name}, ${formatShare(source.share)} of sodium, ${subtitle}`}
+      title={source.name}
+      subtitle={subtitle}
+      leading={
+        <FoodIcon category={source.category} isQuickAdd={source.name === DEFAULT_QUICK_ADD_NAME} />
+      }
+      trailing={
+        <View style={styles.share}>
+          <Text variant="amount" isTabular>
+            {formatShare(source.share)}
+          </Text>
+          <View style={styles.bar}>
+            <ProgressBar fraction={source.share} />
+          </View>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  share: { alignItems: 'flex-start', gap: SPACING.xs },
+  bar: { width: 44 },
+});

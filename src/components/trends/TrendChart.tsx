@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+} from 'react-native';
+
+import { getTextStyle } from '@/constants/typography';
+import type { TrendLayout } from '@/domain/trendLayout';
+import type { WeeklyAverage } from '@/domain/weeklyAverages';
+import { useTheme } from '@/hooks/useTheme';
+
+import { TrendDrawing } from './TrendDrawing';
+import { calculateTrendGeometry } from './trendGeometry';
+
+const CHART_HEIGHT = 184;
+const MAX_LABEL_SCALE = 1.3;
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface TrendChartProps {
+  layout: TrendLayout;
+  label: string;
+  valueText: string;
+  selectedIndex: number;
+  onSelectWeek(week: WeeklyAverage): void;
+}
+
+/** One control: a tap selects the nearest point, and a screen reader steps through the points. */
+export function TrendChart({
+  layout,
+  label,
+  valueText,
+  selectedIndex,
+  onSelectWeek,
+}: TrendChartProps) {
+  const { fontScale } = useTheme();
+  const [width, setWidth] = useState(0);
+  const labelSize = getTextStyle('caption', Math.min(fontScale, MAX_LABEL_SCALE)).fontSize;
+  const size = { width, height: CHART_HEIGHT, labelSize };
+  const geometry = calculateTrendGeometry(layout, size);
+
+  function selectIndex(index: number) {
+    const point = layout.points[index];
+    if (point) onSelectWeek(point.week);
+  }
+
+  function selectNearestPoint({ nativeEvent }: GestureResponderEvent) {
+    const distances = geometry.points.map(({ x }) => Math.abs(x - nativeEvent.locationX));
+    selectIndex(distances.indexOf(Math.min(...distances)));
+  }
+
+  function stepSelection({ nativeEvent }: AccessibilityActionEvent) {
+    selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={STEP_ACTIONS}
+      onAccessibilityAction={stepSelection}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={selectNearestPoint}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.chart}
+    >
+      {width > 0 && <TrendDrawing geometry={geometry} size={size} selectedIndex={selectedIndex} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT, pointerEvents: 'box-only' } });

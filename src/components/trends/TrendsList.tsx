@@ -1,0 +1,40 @@
+import { FlatList } from 'react-native';
+
+import { RowGroupItem } from '@/components/ui/RowGroup';
+import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TREND_WEEK_COUNT } from '@/domain/weeklyAverages';
+import { useClock } from '@/hooks/useClock';
+import type { Trends } from '@/services/diaryQueries/readTrends';
+
+import { TopSources } from './TopSources';
+import { TrendCard } from './TrendCard';
+import { WeekRow } from './WeekRow';
+
+export function TrendsList({ trends, onEndReached }: { trends: Trends; onEndReached(): void }) {
+  const { today } = useClock();
+  const newestFirstWeeks = [...trends.weeks].reverse();
+  return (
+    <FlatList
+      {...SCREEN_SCROLL_PROPS}
+      data={newestFirstWeeks}
+      keyExtractor={(week) => week.startDate}
+      renderItem={({ item, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === newestFirstWeeks.length - 1}>
+          <WeekRow week={item} today={today} />
+        </RowGroupItem>
+      )}
+      ListHeaderComponent={
+        <>
+          <TrendCard weeks={trends.weeks.slice(-TREND_WEEK_COUNT)} today={today} />
+          <TopSources sources={trends.topSources} />
+          <SectionHeader title="Weeks" detail="Average per logged day" />
+        </>
+      }
+      initialNumToRender={6}
+      windowSize={5}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+    />
+  );
+}
