@@ -80,6 +80,7 @@ const config: ExpoConfig = {
     './plugins/withAndroidDebugInternet',
     './plugins/withAndroidBackupExclusion',
     './plugins/withIosBackupExclusion',
+    './plugins/withIosSourceMap',
   ],
 };
 

@@ -53,10 +53,18 @@ export function findMissingBackupExclusion({ appDelegateSource, sqliteModuleSour
   return hasExclusion ? [] : ['AppDelegate.swift does not exclude Documents/SQLite from backups'];
 }
 
+/** The bundle size check measures bytecode without debug information, which needs this setting. */
+export function findMissingSourceMap({ releaseBuildSettings }: IosProject) {
+  return releaseBuildSettings.SOURCEMAP_FILE
+    ? []
+    : ['The Release configuration has no SOURCEMAP_FILE'];
+}
+
 export const IOS_CHECKS: ReleaseCheck<IosProject>[] = [
   { name: 'iOS: no usage description', findViolations: findUsageDescriptions },
   { name: 'iOS: no tracking or data collection', findViolations: findTrackingDeclarations },
   { name: 'iOS: required-reason APIs are declared', findViolations: findUndeclaredApiReasons },
   { name: 'iOS: backups exclude the database', findViolations: findMissingBackupExclusion },
+  { name: 'iOS: a release writes a source map', findViolations: findMissingSourceMap },
   { name: 'iOS: only reviewed packages are linked', findViolations: findUnreviewedPackages },
 ];

@@ -1,5 +1,5 @@
 import plist from '@expo/plist';
-import { AndroidConfig, XML } from 'expo/config-plugins';
+import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import { cp, readdir, readFile, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -43,6 +43,7 @@ export interface IosProject {
   privacyManifest: PrivacyManifest;
   libraryPrivacyManifests: SourceFile<PrivacyManifest>[];
   appDelegateSource: string;
+  releaseBuildSettings: Record<string, unknown>;
   /** The source in which expo-sqlite defines its default directory. */
   sqliteModuleSource: string;
   linkedPackageNames: string[];
@@ -137,6 +138,10 @@ export async function readIosProject(outputDirectory: string): Promise<IosProjec
       readPlist<PrivacyManifest>,
     ),
     appDelegateSource: await readFile(path.join(appDirectory, 'AppDelegate.swift'), 'utf8'),
+    releaseBuildSettings: IOSConfig.Target.getXCBuildConfigurationFromPbxproj(
+      IOSConfig.XcodeUtils.getPbxproj(outputDirectory),
+      { buildConfiguration: 'Release' },
+    ).buildSettings,
     sqliteModuleSource: await readFile(
       path.join(PROJECT_DIRECTORY, 'node_modules/expo-sqlite/ios/SQLiteModule.swift'),
       'utf8',

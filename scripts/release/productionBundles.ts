@@ -36,9 +36,9 @@ async function getBundlePath(exportDirectory: string, platform: Platform): Promi
 export async function exportProductionBundles(
   outputDirectory: string,
 ): Promise<ProductionBundle[]> {
-  // Without a source map, bytecode keeps its debug information, as in a default Xcode build.
+  // As in both native release builds, writing a source map strips the bytecode's debug information.
   const bytecodeDirectory = path.join(outputDirectory, 'bytecode');
-  runExport(bytecodeDirectory, []);
+  runExport(bytecodeDirectory, ['--source-maps']);
   // The source map of bytecode omits JSON modules and assets, so modules come from a second export.
   const javaScriptDirectory = path.join(outputDirectory, 'javascript');
   runExport(javaScriptDirectory, ['--no-bytecode', '--source-maps']);

@@ -1,6 +1,7 @@
 import { addBackupExclusion } from '../../plugins/withIosBackupExclusion';
 import {
   findMissingBackupExclusion,
+  findMissingSourceMap,
   findTrackingDeclarations,
   findUndeclaredApiReasons,
   findUsageDescriptions,
@@ -68,4 +69,8 @@ test('reports a changed default directory in expo-sqlite', () => {
   };
 
   expect(findMissingBackupExclusion(project)).toEqual([expect.stringContaining('expo-sqlite')]);
+});
+
+test('reports a release configuration without SOURCEMAP_FILE', () => {
+  expect(findMissingSourceMap({ releaseBuildSettings: {} })).toHaveLength(1);
 });
