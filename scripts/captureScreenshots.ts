@@ -34,6 +34,7 @@ async function captureScene(
     viewport: variant.phone.viewport,
     deviceScaleFactor: 2,
     colorScheme: variant.colorScheme,
+    reducedMotion: 'reduce',
     locale: 'en-US',
     timezoneId: TIME_ZONE,
   });

@@ -1,18 +1,15 @@
-import { TextInput } from 'react-native';
-
 import type { AppServices } from '@/services/appServices';
 import { createDeviceServices } from '@/services/device/deviceServices';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileService } from './browserFileService';
+import { installBrowserShims } from './browserShims';
 import { readPreviewOptions } from './previewOptions';
 import { createPreviewRepository } from './previewRepository';
 
 /** The device's services, with stand-ins for what a browser lacks. */
 export function createBrowserServices(): AppServices {
-  // The sheet's text input calls this on blur, and react-native-web has only its older name.
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-
+  installBrowserShims();
   const options = readPreviewOptions();
   const deviceServices = createDeviceServices();
   const clockOffsetMs = options.startTime ? options.startTime.getTime() - Date.now() : 0;

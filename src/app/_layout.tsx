@@ -7,6 +7,7 @@ import {
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FailureScreen } from '@/components/app/FailureScreen';
 import { StartupGate } from '@/components/app/StartupGate';
@@ -34,15 +35,17 @@ export default function RootLayout() {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <StatusBar style="auto" />
-      <StartupGate>
-        <Stack
-          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-        >
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="serving-picker" options={SHEET_OPTIONS} />
-          <Stack.Screen name="quick-add" options={SHEET_OPTIONS} />
-        </Stack>
-      </StartupGate>
+      <SafeAreaProvider>
+        <StartupGate>
+          <Stack
+            screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+          >
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="serving-picker" options={SHEET_OPTIONS} />
+            <Stack.Screen name="quick-add" options={SHEET_OPTIONS} />
+          </Stack>
+        </StartupGate>
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }

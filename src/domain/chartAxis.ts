@@ -4,9 +4,10 @@ export interface ChartAxis {
   ticks: number[];
 }
 
-const MAX_INTERVAL_COUNT = 4;
-const MIN_STEP_MG = 100;
-const STEP_FACTORS = [1, 2, 5];
+const MAX_INTERVAL_COUNT = 5;
+/** A finer step would make a difference of a few mg look large. */
+const MIN_STEP_MG = 500;
+const STEP_FACTORS = [1, 2, 4];
 
 /** Returns an axis with round ticks that contains every value. `valuesMg` is not empty. */
 export function calculateChartAxis(valuesMg: number[]): ChartAxis {

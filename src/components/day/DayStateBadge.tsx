@@ -10,7 +10,7 @@ import { useTheme } from '@/hooks/useTheme';
 export const DAY_STATE_ICONS = {
   met: 'checkmark-sharp',
   notMet: { under: 'arrow-up-sharp', atLeast: 'arrow-down-sharp' },
-  noTarget: 'remove-sharp',
+  noTarget: 'ellipse',
 } as const;
 
 export function getDayStateIcon({ state, target }: DaySummary): IconName | null {
@@ -33,7 +33,7 @@ export function DayStateBadge({ state, icon, size = 15 }: DayStateBadgeProps) {
       : { backgroundColor: colors[DAY_STATE_COLORS[state].fill] };
   return (
     <View style={[styles.badge, fillStyle, { width: size, height: size }]}>
-      {icon && <Icon name={icon} size={size * 0.75} color="surface" />}
+      {icon && state !== 'noTarget' && <Icon name={icon} size={size * 0.75} color="surface" />}
     </View>
   );
 }

@@ -18,11 +18,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
   const { deleteEntry } = useEntryActions();
   const handleDelete = () => runWithRetryToast(() => deleteEntry(entry));
 
-  const time = formatTimeOfDay(getEntryTime(entry.loggedAt).time, uses24HourClock);
-  const subtitle =
-    entry.servingTextSnapshot === null
-      ? time
-      : `${entry.servingTextSnapshot} × ${formatMultiplier(entry.multiplier)} · ${time}`;
+  const subtitle = formatSubtitle(entry, uses24HourClock);
 
   return (
     <SwipeToDelete onDelete={handleDelete}>
@@ -38,3 +34,11 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
     </SwipeToDelete>
   );
 });
+
+function formatSubtitle(entry: Entry, uses24HourClock: boolean): string {
+  const time = formatTimeOfDay(getEntryTime(entry.loggedAt).time, uses24HourClock);
+  if (entry.servingTextSnapshot === null) return time;
+  // No-break spaces keep the multiplier and the time on one line when a long serving wraps.
+  const ending = `× ${formatMultiplier(entry.multiplier)} · ${time}`.replaceAll(' ', '\u00A0');
+  return `${entry.servingTextSnapshot} ${ending}`;
+}

@@ -30,7 +30,6 @@ export function LogAgainChips({ recentFoods, date }: LogAgainChipsProps) {
         {chips.map((food) => {
           const { nameSnapshot, baseMg, multiplier } = food.draft;
           const amount = formatMg(calculateEntrySodiumMg(baseMg, multiplier));
-          const amountText = <Text color="textMuted">{amount}</Text>;
           return (
             <Chip
               key={food.key}
@@ -43,7 +42,9 @@ export function LogAgainChips({ recentFoods, date }: LogAgainChipsProps) {
                 <Text weight="medium" numberOfLines={1} style={styles.name}>
                   {nameSnapshot}
                 </Text>
-                {amountText}
+                <Text color="textMuted" style={styles.amount}>
+                  {amount}
+                </Text>
               </View>
             </Chip>
           );
@@ -56,5 +57,6 @@ export function LogAgainChips({ recentFoods, date }: LogAgainChipsProps) {
 const styles = StyleSheet.create({
   texts: { flexShrink: 1 },
   inlineTexts: { flexDirection: 'row', gap: 6 },
+  amount: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

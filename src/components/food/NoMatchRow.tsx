@@ -7,7 +7,7 @@ export function NoMatchRow({ name, onPress }: { name: string; onPress(): void })
       <MenuRow
         icon="add"
         title="No match — add your own food"
-        subtitle={name === '' ? undefined : `Save “${name}” with the sodium from its label`}
+        subtitle={name === '' ? undefined : `Save “${name}” to My Foods`}
         onPress={onPress}
       />
     </RowGroup>

@@ -38,7 +38,6 @@ export function SodiumField({ value, onChange, ...fieldProps }: SodiumFieldProps
       isLabelHidden
       appearance="figure"
       inputMode={isSalt ? 'decimal' : 'numeric'}
-      placeholder="0"
       value={value.text}
       onChangeText={(text) => onChange({ ...value, text })}
       hint={isSalt ? getSaltHint(value.text) : undefined}

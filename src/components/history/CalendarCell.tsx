@@ -53,7 +53,9 @@ export function CalendarCell({ day, today }: { day: DaySummary; today: CalendarD
           >
             {formatDate(day.date, 'dayOfMonth')}
           </Text>
-          {icon && <Icon name={icon} size={11} color={stateColors.text} />}
+          {icon && (
+            <Icon name={icon} size={day.state === 'noTarget' ? 5 : 11} color={stateColors.text} />
+          )}
         </View>
         {icon && (
           <Text
@@ -81,5 +83,5 @@ const useStyles = createStylesHook((colors) => ({
     outlineColor: colors.text,
   },
   futureTile: { opacity: 0.6 },
-  dayRow: { flexDirection: 'row', alignItems: 'center', gap: 1 },
+  dayRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

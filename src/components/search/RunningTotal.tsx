@@ -34,7 +34,7 @@ export function RunningTotal({ date }: { date: CalendarDate }) {
 function DayTotal({ day }: { day: DaySummary }) {
   const { today } = useClock();
   const { isLargeText } = useTheme();
-  const dateText = day.date === today ? 'Today' : formatShortDate(day.date, today);
+  const dateText = day.date === today ? 'Today' : `${formatShortDate(day.date, today)} ·`;
   return (
     <View accessible style={styles.row}>
       {!isLargeText && <ProgressRing day={day} size={32} strokeWidth={4} />}

@@ -44,7 +44,7 @@ export function RestoreDialog({
       {entryDateRange && <FactRow name="Dates" value={formatFullDateRange(entryDateRange)} />}
       <FactRow name="My foods" value={formatInteger(userFoodCount)} />
       <FactRow name="Targets" value={formatInteger(targetCount)} />
-      {settingCount > 0 && <FactRow name="Settings" value={formatInteger(settingCount)} />}
+      {settingCount > 0 && <FactRow name="Settings" value="Any not set here" />}
       <Text variant="secondary" color="textMuted">
         Entries and foods that you deleted since the backup come back. Nothing on this phone is
         deleted or overwritten.

@@ -43,7 +43,6 @@ export function TargetSection() {
             isLabelHidden
             appearance="figure"
             inputMode="numeric"
-            placeholder="0"
             selectTextOnFocus
             value={values.text}
             onChangeText={(text) => setValues({ text })}

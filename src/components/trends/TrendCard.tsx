@@ -11,7 +11,7 @@ import { includesLoggedDay } from '@/domain/periodSummary';
 import { getTargetForDate } from '@/domain/target';
 import { formatTarget } from '@/domain/targetText';
 import { calculateTrendLayout, isNextWeek } from '@/domain/trendLayout';
-import type { WeeklyAverage } from '@/domain/weeklyAverages';
+import { TREND_WEEK_COUNT, type WeeklyAverage } from '@/domain/weeklyAverages';
 import { useTargets } from '@/hooks/useTargets';
 
 import { TargetLineLegend } from './TargetLineLegend';
@@ -21,13 +21,13 @@ import { TrendChart } from './TrendChart';
 export function TrendCard({ weeks, today }: { weeks: WeeklyAverage[]; today: CalendarDate }) {
   const targets = useTargets();
   const [selectedStartDate, setSelectedStartDate] = useState<CalendarDate | null>(null);
-  const week = weeks.find(({ startDate }) => startDate === selectedStartDate) ?? weeks.at(-1);
+  const chartWeeks = weeks.slice(-TREND_WEEK_COUNT);
+  const week = chartWeeks.find(({ startDate }) => startDate === selectedStartDate) ?? weeks.at(-1);
   if (!week) return null;
 
-  const selectedIndex = weeks.indexOf(week);
-  const layout = calculateTrendLayout(weeks, targets, today);
+  const selectedIndex = chartWeeks.indexOf(week);
+  const layout = calculateTrendLayout(chartWeeks, targets, today);
   const heading = formatHeading(week, today);
-  const comparison = formatComparison(week, weeks[selectedIndex - 1]);
   const target = getTargetForDate(targets, today);
   const targetText = target ? formatTarget(target) : 'Earlier target';
 
@@ -37,23 +37,19 @@ export function TrendCard({ weeks, today }: { weeks: WeeklyAverage[]; today: Cal
         <Text variant="secondary" color="textMuted">
           {heading}
         </Text>
-        <View style={styles.figures}>
-          <Text variant="figure">
-            {formatInteger(week.averageMg)}
-            <Text color="textMuted" maxScale={1.5}>
-              {' mg'}
-            </Text>
+        <Text variant="figure">
+          {formatInteger(week.averageMg)}
+          <Text color="textMuted" maxScale={1.5}>
+            {' mg'}
           </Text>
-          {comparison && (
-            <Text variant="secondary" color="textMuted" style={styles.comparison}>
-              {comparison}
-            </Text>
-          )}
-        </View>
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {formatComparison(week, weeks[weeks.indexOf(week) - 1])}
+        </Text>
       </View>
       <TrendChart
         layout={layout}
-        label={`Chart of the average per logged day over ${formatCount(weeks.length, 'week')}`}
+        label={`Chart of the average per logged day over ${formatCount(chartWeeks.length, 'week')}`}
         valueText={`${heading}: ${formatMg(week.averageMg)}`}
         selectedIndex={selectedIndex}
         onSelectWeek={({ startDate }) => setSelectedStartDate(startDate)}
@@ -68,24 +64,11 @@ function formatHeading(week: WeeklyAverage, today: CalendarDate): string {
   return `This week’s average per logged day${includesLoggedDay(week.days, today) ? ', so far' : ''}`;
 }
 
-function formatComparison(
-  week: WeeklyAverage,
-  previousWeek: WeeklyAverage | undefined,
-): string | null {
-  if (!previousWeek || !isNextWeek(week, previousWeek)) return null;
+function formatComparison(week: WeeklyAverage, previousWeek: WeeklyAverage | undefined): string {
+  if (!previousWeek || !isNextWeek(week, previousWeek)) return 'Nothing logged the week before';
   const differenceMg = week.averageMg - previousWeek.averageMg;
   if (differenceMg === 0) return 'Same as the week before';
   return `${formatMg(Math.abs(differenceMg))} ${differenceMg < 0 ? 'below' : 'above'} the week before`;
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  comparison: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: SPACING.sm } });

@@ -3,7 +3,6 @@ import { FlatList } from 'react-native';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { TREND_WEEK_COUNT } from '@/domain/weeklyAverages';
 import { useClock } from '@/hooks/useClock';
 import type { Trends } from '@/services/diaryQueries/readTrends';
 
@@ -26,7 +25,7 @@ export function TrendsList({ trends, onEndReached }: { trends: Trends; onEndReac
       )}
       ListHeaderComponent={
         <>
-          <TrendCard weeks={trends.weeks.slice(-TREND_WEEK_COUNT)} today={today} />
+          <TrendCard weeks={trends.weeks} today={today} />
           <TopSources sources={trends.topSources} />
           <SectionHeader title="Weeks" detail="Average per logged day" />
         </>

@@ -51,7 +51,7 @@ const useStyles = createStylesHook((colors) => ({
   card: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 342,
     marginVertical: SPACING.sm,
     backgroundColor: colors.surface,
     borderColor: colors.border,

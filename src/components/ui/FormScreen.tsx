@@ -38,6 +38,8 @@ export function FormScreen({
   return (
     <Screen
       header={<StackHeader title={title} />}
+      // An Undo from an earlier screen could remove the record that is being edited.
+      isToastHidden
       footer={<SaveButton submission={submission} onPress={onSave} />}
     >
       <ScreenScrollView>

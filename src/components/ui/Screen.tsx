@@ -14,10 +14,11 @@ interface ScreenProps {
   header: ReactNode;
   /** Stays at the bottom of the screen, and above the keyboard. */
   footer?: ReactNode;
+  isToastHidden?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, children }: ScreenProps) {
+export function Screen({ header, footer, isToastHidden = false, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
@@ -32,7 +33,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
       <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
         {children}
         <KeyboardStickyView offset={keyboardOffset} style={styles.toastAnchor}>
-          <FocusedToastHost />
+          {!isToastHidden && <FocusedToastHost />}
         </KeyboardStickyView>
       </View>
       {footer && (

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -20,12 +20,14 @@ export function getDeleteActionProps(onDelete: () => void) {
 export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={DELETE_DISTANCE}
       containerStyle={styles.container}
-      childrenContainerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => {
         onDelete();
         // The row remains if the write fails or the deletion is not confirmed.
@@ -37,7 +39,7 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
         </View>
       )}
     >
-      {children}
+      <View style={[styles.row, isSwiping && styles.swipingRow]}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
@@ -45,6 +47,8 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
 const useStyles = createStylesHook((colors) => ({
   container: { backgroundColor: colors.dangerTint },
   row: { backgroundColor: colors.surface },
+  // Releasing a swipe must not count as a tap on the row.
+  swipingRow: { pointerEvents: 'none' },
   action: {
     width: DELETE_DISTANCE + SPACING.xxxl,
     alignItems: 'flex-end',

@@ -1,7 +1,7 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACING } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { createStylesHook } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
@@ -14,9 +14,9 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
-/** The whole row is the control; the platform's switch only shows its state. */
+/** The whole row is the control, so that it is easy to hit and is read as one element. */
 export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Pressable
       role="switch"
@@ -27,19 +27,25 @@ export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps) {
     >
       <Icon name={icon} />
       <Text style={styles.label}>{label}</Text>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={isOn}
-          trackColor={{ false: colors.border, true: colors.accent }}
-          thumbColor={colors.onToast}
-        />
+      <View style={[styles.track, isOn && styles.onTrack]}>
+        <View style={[styles.thumb, isOn && styles.onThumb]} />
       </View>
     </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
-  indicator: { pointerEvents: 'none' },
-});
+  track: {
+    width: 50,
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.textMuted,
+    backgroundColor: colors.surfaceRaised,
+  },
+  onTrack: { alignItems: 'flex-end', borderColor: colors.accent, backgroundColor: colors.accent },
+  thumb: { width: 21, height: 21, borderRadius: RADIUS.pill, backgroundColor: colors.textMuted },
+  onThumb: { backgroundColor: colors.onAccent },
+}));
