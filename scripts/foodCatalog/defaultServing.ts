@@ -2,15 +2,14 @@ import type { Serving } from '@/domain/bundledFood';
 import { listInflections, splitWords } from '@/services/foodSearch/words';
 
 import { getFoodCategory } from './categories';
+import { TYPICAL_AMOUNT_LABEL } from './rewording';
 import { getTypicalGrams } from './servings';
 import type { UsdaRecord } from './usdaRecord';
 
 /** How readily a person picks each kind of unit. The first pattern that matches applies. */
 const UNIT_SCORES: [pattern: RegExp, score: number][] = [
-  [
-    /(cubic|surface|linear) inch|^1 (roast|quart|liter|recipe)\b|^[\d/.]+ lb|from 1 lb|^(skin|topping) /i,
-    -9,
-  ],
+  [/(cubic|surface|linear) inch|^(skin|topping) /i, -9],
+  [/^1 (roast|quart|liter|recipe)\b|^[\d/.]+ lb|from 1 lb/, -9],
   [/^1 (?!piece|slice).*\bpizza \(|^1 (pie|cake)\b.*across/, -6],
   [/^1 fl oz|as prepared|^1 oz,? (raw|dry)|crust not eaten|100 calorie|school|child/, -3],
   [/cup,? (melted|mashed|crushed|pureed|whipped|ice)|^1 mini|^1 bite size/, -1],
@@ -24,7 +23,7 @@ const OTHER_UNIT_SCORE = 2;
 const TYPICAL_AMOUNT_SCORE = 1;
 const HANDFUL_TYPICAL_AMOUNT_SCORE = 4;
 /** For a unit that is the food itself: "1 egg", "1 medium cookie". */
-const OWN_UNIT_BONUS = 1;
+const OWN_UNIT_BONUS = 1.75;
 const UNUSUAL_MEASURE_PENALTY = 2;
 const TYPICAL_WEIGHT_BONUS = 2;
 const TYPICAL_WEIGHT_TOLERANCE = 0.06;
@@ -35,7 +34,7 @@ const WEIGHT_DOUBLING_PENALTY = 1.2;
 const HANDFUL_CATEGORY_IDS = [2204, 2804, 5002, 5004, 5006, 5008, 5202, 5204, 6016, 6804, 8408];
 
 function scoreUnit({ servingText }: Serving, record: UsdaRecord): number {
-  if (servingText.startsWith('Typical amount')) {
+  if (servingText.startsWith(TYPICAL_AMOUNT_LABEL)) {
     const isEatenByHandful =
       HANDFUL_CATEGORY_IDS.includes(record.categoryId) && !/butter|paste/.test(record.description);
     return isEatenByHandful ? HANDFUL_TYPICAL_AMOUNT_SCORE : TYPICAL_AMOUNT_SCORE;
@@ -45,9 +44,8 @@ function scoreUnit({ servingText }: Serving, record: UsdaRecord): number {
 
 function scoreFit({ servingText }: Serving, record: UsdaRecord): number {
   const [firstWord = ''] = splitWords(record.description);
-  const isOwnUnit = listInflections(firstWord).includes(
-    /^1 (?:\w+ )?(\w+) \(/.exec(servingText)?.[1] ?? '',
-  );
+  const unit = /^1 (?:medium |regular |frozen )?(\w+) \(/.exec(servingText)?.[1] ?? '';
+  const isOwnUnit = listInflections(firstWord).includes(unit);
   const isSpoonOfCookedFood =
     /^1 (tbsp|tablespoon)/.test(servingText) &&
     /\b(cooked|boiled|prepared)\b/.test(record.description);
@@ -62,7 +60,7 @@ function scoreWeight(serving: Serving, record: UsdaRecord, expectedGrams: number
   const weightRatio = serving.servingGrams / expectedGrams;
   const isNamedTypicalWeight =
     getTypicalGrams(record) !== undefined &&
-    !serving.servingText.startsWith('Typical amount') &&
+    !serving.servingText.startsWith(TYPICAL_AMOUNT_LABEL) &&
     Math.abs(weightRatio - 1) <= TYPICAL_WEIGHT_TOLERANCE;
   return isNamedTypicalWeight
     ? TYPICAL_WEIGHT_BONUS

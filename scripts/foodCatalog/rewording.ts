@@ -1,5 +1,7 @@
 type Replacement = [pattern: RegExp, replacement: string];
 
+export const TYPICAL_AMOUNT_LABEL = 'Typical amount';
+
 const SPACING: Replacement[] = [
   [/\s+/g, ' '],
   [/ ([,)])/g, '$1'],
@@ -35,7 +37,7 @@ const NAME_JARGON: Replacement[] = [
 ];
 
 const PORTION_JARGON: Replacement[] = [
-  [/^Quantity not specified/, 'Typical amount'],
+  [/^Quantity not specified/, TYPICAL_AMOUNT_LABEL],
   [/^0\.08 (?!oz)/, '1/12 '],
   [/^0\.12 (?!oz)/, '1/8 '],
   [/^0\.16 (?!oz)/, '1/6 '],

@@ -10,7 +10,7 @@ const REDUCED_SODIUM_CLAIM =
 /** Returns the additional descriptions that add something to `name`, reworded and sorted. */
 export function listSynonyms(additionalDescriptions: string[], name: string): string[] {
   const synonyms = additionalDescriptions
-    .filter((description) => !SCOPE_NOTE.test(description))
+    .filter((description) => !SCOPE_NOTE.test(description.trim()))
     .map((description) => rewordName(description).replace(/, all (flavors|types|varieties)$/, ''))
     .filter((synonym) => !name.toLowerCase().includes(synonym.toLowerCase()))
     // The survey files "salt free" rice cakes under the regular ones, whose figure includes salt.

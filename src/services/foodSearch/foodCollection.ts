@@ -37,19 +37,20 @@ export function findFoodById<Item extends Food>(
   return foodIndex === undefined ? undefined : foods[foodIndex];
 }
 
-/** Yields, in list order, the index of each food whose folded name contains the folded `text`. */
-export function* findSubstringMatches(
+/**
+ * Visits, in list order, each food whose folded name contains the folded `text`, for as long as
+ * `visit` returns true.
+ */
+export function visitSubstringMatches(
   { foldedNames, foodIndexByLineOffset }: FoodCollection<Food>,
   text: string,
-): Generator<number> {
+  visit: (foodIndex: number) => boolean,
+): void {
   const substring = foldText(text).replace(/\n/g, ' ').trim();
-  let lineOffset = 0;
-  while (lineOffset < foldedNames.length) {
-    const matchOffset = foldedNames.indexOf(substring, lineOffset);
-    if (matchOffset < 0) return;
-    const matchLineOffset =
-      matchOffset === 0 ? 0 : foldedNames.lastIndexOf('\n', matchOffset - 1) + 1;
-    yield foodIndexByLineOffset.get(matchLineOffset)!;
-    lineOffset = foldedNames.indexOf('\n', matchOffset) + 1;
+  let matchOffset = foldedNames.indexOf(substring);
+  while (matchOffset >= 0 && matchOffset < foldedNames.length) {
+    const lineOffset = matchOffset === 0 ? 0 : foldedNames.lastIndexOf('\n', matchOffset - 1) + 1;
+    if (!visit(foodIndexByLineOffset.get(lineOffset)!)) return;
+    matchOffset = foldedNames.indexOf(substring, foldedNames.indexOf('\n', matchOffset) + 1);
   }
 }

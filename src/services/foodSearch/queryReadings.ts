@@ -1,3 +1,5 @@
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+
 import { findGroupPhrases, USDA_WORDS_BY_PHRASE } from './synonyms';
 import { isStopWord, listInflections, splitWords } from './words';
 
@@ -67,6 +69,9 @@ export function listQueryReadings(
   if (words.length === 0) return [];
 
   const terms = removeStopWords(replaceGroupPhrases(words));
+  // The rewritten forms grow with the square of the length, and pasted text can be long.
+  if (text.length > MAX_NAME_LENGTH) return [terms];
+
   return [
     terms,
     ...listUsdaWordings(terms),

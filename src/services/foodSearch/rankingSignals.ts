@@ -27,7 +27,7 @@ const OMISSION_PENALTIES: Record<WordRole, number> = {
   negated: 1,
 };
 
-/** A brand identifies a food. A query for "cheese" asks less for "with cheese", least for "no cheese". */
+/** A brand identifies a food, while "with cheese" and "no cheese" are poor answers to "cheese". */
 const MATCH_BONUSES: Partial<Record<WordRole, number>> = {
   brand: 40,
   ingredient: -20,

@@ -1,7 +1,7 @@
 import type { Food } from '@/domain/food';
 import type { FoodCategory } from '@/domain/foodCategory';
 
-import { findSubstringMatches, type FoodCollection } from './foodCollection';
+import { visitSubstringMatches, type FoodCollection } from './foodCollection';
 import { listQueryReadings, type QueryReading } from './queryReadings';
 import { scoreDiaristHistory } from './rankingSignals';
 import { addBonus, scoreFoods, selectBest } from './scoreFoods';
@@ -42,9 +42,11 @@ export function searchCollection<Item extends Food>(
   });
 
   const foodIndexes = new Set(selectBest(scored, limit));
-  for (const foodIndex of findSubstringMatches(collection, text)) {
-    if (foodIndexes.size >= limit) break;
-    if (isInCategory(foodIndex)) foodIndexes.add(foodIndex);
+  if (foodIndexes.size < limit) {
+    visitSubstringMatches(collection, text, (foodIndex) => {
+      if (isInCategory(foodIndex)) foodIndexes.add(foodIndex);
+      return foodIndexes.size < limit;
+    });
   }
   return { foods: Array.from(foodIndexes, (foodIndex) => foods[foodIndex]!), readings };
 }

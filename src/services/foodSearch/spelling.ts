@@ -27,12 +27,13 @@ function countEdits(typedWord: string, word: string): number {
 function listNearestWords(indexes: SearchIndex[], typedWord: string): string[] {
   if (typedWord.length < MIN_WORD_LENGTH) return [];
   const maxEditCount = getMaxEditCount(typedWord);
+  const secondAndThirdLetters = typedWord.slice(1, 3);
   const candidates: { word: string; editCount: number; foodCount: number }[] = [];
 
   for (const { words, postings } of indexes) {
     words.forEach((word, wordIndex) => {
-      // Typing errors rarely change both of the first two letters, and this check is cheap.
-      if (word[0] !== typedWord[0] && word[1] !== typedWord[1]) return;
+      // Edit distance is too slow for every word, and a typing error leaves most of the start.
+      if (word[0] !== typedWord[0] && !word.includes(secondAndThirdLetters)) return;
       if (Math.abs(word.length - typedWord.length) > maxEditCount) return;
       const editCount = countEdits(typedWord, word);
       if (editCount <= maxEditCount) {
