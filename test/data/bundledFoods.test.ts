@@ -1,0 +1,125 @@
+import { FOOD_CATEGORIES } from '@/domain/foodCategory';
+import { MAX_SERVING_MG } from '@/domain/limits';
+import { findBundledFood, loadFoodCatalog } from '@/services/foodSearch';
+import { buildSearchIndex } from '@/services/foodSearch/buildSearchIndex';
+
+import { UNSALTED_PAIRS } from '../../scripts/foodCatalog/unsaltedPairs';
+import { validateUnsaltedPairs } from '../../scripts/foodCatalog/validateUnsaltedPairs';
+
+const catalog = loadFoodCatalog();
+const { foods } = catalog;
+
+const listServings = (food) => [food, ...food.alternateServings];
+const findByName = (name) => foods.find((food) => food.name === name);
+const listNamesWhere = (predicate) => foods.filter(predicate).map(({ name }) => name);
+
+describe('the catalog', () => {
+  test('has at least 12,000 foods', () => {
+    expect(foods.length).toBeGreaterThanOrEqual(12_000);
+  });
+
+  test.each(['fdcId', 'name'])('repeats no %s', (field) => {
+    expect(new Set(foods.map((food) => food[field])).size).toBe(foods.length);
+  });
+
+  test('derives each id from the fdcId', () => {
+    expect(listNamesWhere(({ id, fdcId }) => id !== `b-${fdcId}`)).toEqual([]);
+  });
+
+  test('uses every category and no other', () => {
+    expect(new Set(foods.map(({ category }) => category))).toEqual(new Set(FOOD_CATEGORIES));
+  });
+
+  test('has no infant food', () => {
+    expect(listNamesWhere(({ name }) => /babyfood|infant|toddler|human/i.test(name))).toEqual([]);
+  });
+
+  test('has no survey shorthand or stray space in any text', () => {
+    const isUnreadable = (text) => /\bNFS\b|\bNS\b|NLEA|^\s|\s$|\s\s|\s,/.test(text);
+    const texts = foods.flatMap((food) => [
+      food.name,
+      ...(food.synonyms ?? []),
+      ...listServings(food).map(({ servingText }) => servingText),
+    ]);
+    expect(texts.filter(isUnreadable)).toEqual([]);
+  });
+
+  test('ships the search index that its foods and the ranking signals produce', () => {
+    // Comparing as text keeps a failure from printing 90,000 postings. Run npm run build:foods.
+    const isCurrent = JSON.stringify(catalog.index) === JSON.stringify(buildSearchIndex(foods));
+    expect(isCurrent).toBe(true);
+  });
+});
+
+describe('servings', () => {
+  test('have a weight and a whole mg figure that an entry accepts', () => {
+    const isInvalid = ({ servingGrams, sodiumMgPerServing: mg }) =>
+      !(servingGrams > 0 && Number.isInteger(mg) && mg >= 0 && mg <= MAX_SERVING_MG);
+    expect(listNamesWhere((food) => listServings(food).some(isInvalid))).toEqual([]);
+  });
+
+  test('have distinct texts within a food', () => {
+    const hasRepeatedText = (food) => {
+      const texts = listServings(food).map(({ servingText }) => servingText);
+      return new Set(texts).size < texts.length;
+    };
+    expect(listNamesWhere(hasRepeatedText)).toEqual([]);
+  });
+
+  test('default to a cubic inch, a pound or a roast only when there is nothing else', () => {
+    const isImpractical = ({ servingText }) =>
+      /(cubic|surface) inch|1 lb|^1 roast/.test(servingText);
+    const hasBetterServing = (food) =>
+      isImpractical(food) && !listServings(food).every(isImpractical);
+    expect(listNamesWhere(hasBetterServing)).toEqual([]);
+  });
+
+  test.each([
+    [2707598, 'Bread, white', '1 medium or regular slice (28 g)', 126],
+    [173468, 'Salt, table', '1 dash (0.4 g)', 155],
+    [2708408, 'Rice, white, cooked, no added fat', '1 cup, cooked (158 g)', 387],
+    [168878, 'Rice, white, long-grain, regular, enriched, cooked', '1 cup (158 g)', 2],
+  ])('of %i, %s, default to %s with %i mg', (fdcId, name, servingText, sodiumMgPerServing) => {
+    expect(findBundledFood(catalog, fdcId)).toMatchObject({
+      name,
+      servingText,
+      sodiumMgPerServing,
+    });
+  });
+
+  test.each([
+    ['Milk, whole', '1 cup (244 g)'],
+    ['Egg omelet or scrambled egg, made with butter', '1 egg (55 g)'],
+    ['Cookie, chocolate chip', '1 medium cookie (30 g)'],
+    ['Pizza, cheese, from restaurant or fast food, medium crust', '1 piece (119 g)'],
+    ['Peanut butter', '1 tablespoon (16 g)'],
+    ['Chicken nuggets, from fast food', 'Typical amount (80 g)'],
+    ['Crackers, saltine', 'Typical amount (18 g)'],
+  ])('of %s default to %s', (name, expectedText) => {
+    expect(findByName(name).servingText).toBe(expectedText);
+  });
+});
+
+describe('foods cooked with salt', () => {
+  const pairedFoods = foods.filter(({ unsaltedFdcId }) => unsaltedFdcId);
+
+  test('include at least 40 with an unsalted record', () => {
+    expect(pairedFoods.length).toBeGreaterThanOrEqual(40);
+  });
+
+  test('carry exactly the pairs of the table', () => {
+    const pairs = pairedFoods.map(({ fdcId, unsaltedFdcId }) => [fdcId, unsaltedFdcId]);
+    expect(new Map(pairs)).toEqual(new Map(UNSALTED_PAIRS));
+  });
+
+  test('pass the validation of the build', () => {
+    expect(() => validateUnsaltedPairs(UNSALTED_PAIRS, foods)).not.toThrow();
+  });
+
+  test('keep both records of rice noodles apart by name', () => {
+    const { unsaltedFdcId } = findByName('Rice noodles, cooked');
+    expect(findBundledFood(catalog, unsaltedFdcId).name).toBe(
+      'Rice noodles, cooked, no salt added',
+    );
+  });
+});

@@ -1,0 +1,39 @@
+import { rewordName, rewordPortion } from '../../../scripts/foodCatalog/rewording';
+import { listSynonyms } from '../../../scripts/foodCatalog/synonyms';
+
+test.each([
+  ['Cheese, NFS', 'Cheese'],
+  ['Hot dog sandwich, NFS, on white bun', 'Hot dog sandwich, on white bun'],
+  ['Fish, NS as to type, baked or broiled', 'Fish, baked or broiled'],
+  ['Pork bacon, NS as to fresh, smoked or cured, cooked', 'Pork bacon, cooked'],
+  ['Cream, NS as to light, heavy, or half and half', 'Cream'],
+  ['Bread, high fiber, white or NFS, toasted', 'Bread, high fiber, white, toasted'],
+  ['Pizza,  medium crust ', 'Pizza, medium crust'],
+  ['Lettuce, for use on a sandwich', 'Lettuce, on a sandwich'],
+])('rewords the name "%s" as "%s"', (description, expectedName) => {
+  expect(rewordName(description)).toBe(expectedName);
+});
+
+test.each([
+  ['1 fl oz (NFS)', '1 fl oz'],
+  ['1 pretzel, NS as to size', '1 pretzel'],
+  ['0.5 cup', '1/2 cup'],
+  ['1 cup (1 NLEA serving)', '1 cup'],
+  ['1 6 oz container', '1 container (6 oz)'],
+  ['1 oz, dry, yields', '1 oz, dry, as prepared'],
+])('rewords the portion "%s" as "%s"', (description, expectedText) => {
+  expect(rewordPortion(description)).toBe(expectedText);
+});
+
+test('keeps brands as synonyms, without scope notes or repeats of the name', () => {
+  const descriptions = ['Pepsi', 'NS as to caffeine', 'all flavors', 'cola, NFS', 'Coke'];
+  expect(listSynonyms(descriptions, 'Soft drink, cola')).toEqual(['Coke', 'Pepsi']);
+});
+
+test('drops a no-salt synonym from a food whose figure includes salt', () => {
+  expect(listSynonyms(['salt free'], 'Rice cake')).toEqual([]);
+});
+
+test('keeps a no-salt synonym on a reduced-sodium food', () => {
+  expect(listSynonyms(['no salt added'], 'Corn, reduced sodium')).toEqual(['no salt added']);
+});

@@ -1,0 +1,53 @@
+import heldOutQueries from '../../../bench/search/heldOutQueries.json';
+import queries from '../../../bench/search/queries.json';
+import { buildUserFood } from '../../support/factories';
+import { searchBundledNames, searchFoods } from './searchHelpers';
+
+function calculateHitShare(cases, rowCount) {
+  const hits = cases.filter(({ query, expectedFdcIds }) =>
+    searchFoods(query)
+      .bundledMatches.slice(0, rowCount)
+      .some(({ food }) => expectedFdcIds.includes(food.fdcId)),
+  );
+  return hits.length / cases.length;
+}
+
+test.each([
+  ['words in any order', 'white bread', 'Bread, white'],
+  ['the food itself over a dish that contains it', 'pepperoni', 'Pepperoni'],
+  ['the head noun over a modifier', 'ham', 'Ham'],
+  ['a whole word over a prefix', 'lemon', 'Lemon, raw'],
+  ['the most reported food for a prefix', 'bana', 'Banana, raw'],
+  ['a percentage as typed', '2% milk', 'Milk, reduced fat (2%)'],
+  ['a brand', 'doritos', 'Tortilla chips, nacho cheese flavor (Doritos)'],
+  ['table salt over salted foods', 'salt', 'Salt, table'],
+  ['the reduced-sodium form', 'low salt soy sauce', 'Soy sauce, reduced sodium'],
+])('ranks first %s', (_, text, expectedName) => {
+  expect(searchBundledNames(text)[0]).toBe(expectedName);
+});
+
+test('ranks a food that the diarist logs above a more common one', () => {
+  const { food } = searchFoods('milk').bundledMatches.find(
+    (match) => match.food.name === 'Milk, fat free (skim)',
+  );
+  const logCountByFoodId = new Map([[food.id, 3]]);
+  expect(searchBundledNames('milk', { logCountByFoodId })[0]).toBe(food.name);
+});
+
+test('does not list a logged food that the text does not match', () => {
+  const logCountByFoodId = new Map([['b-2707598', 50]]);
+  expect(searchBundledNames('milk', { logCountByFoodId })).not.toContain('Bread, white');
+});
+
+test('ranks the closer of two user foods first', () => {
+  const userFoods = ['Soup X with dumplings', 'Soup X'].map((name) => buildUserFood({ name }));
+  expect(searchFoods('soup x', { userFoods }).userFoods[0].name).toBe('Soup X');
+});
+
+test.each([
+  ['the reference queries', queries, 0.92, 0.98],
+  ['the held-out queries', heldOutQueries, 0.88, 0.96],
+])('meets the relevance targets on %s', (_, cases, minTop1, minTop5) => {
+  expect(calculateHitShare(cases, 1)).toBeGreaterThanOrEqual(minTop1);
+  expect(calculateHitShare(cases, 5)).toBeGreaterThanOrEqual(minTop5);
+});
