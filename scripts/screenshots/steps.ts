@@ -25,7 +25,14 @@ export function fillField(name: string, text: string): Step {
 }
 
 export function searchFoods(text: string): Step {
-  return (page) => page.getByRole('searchbox').fill(text);
+  return async (page) => {
+    const emptyFieldHeading = page
+      .getByRole('heading', { name: /^(Recent|Common foods)$/ })
+      .first();
+    await emptyFieldHeading.waitFor();
+    await page.getByRole('searchbox').fill(text);
+    await emptyFieldHeading.waitFor({ state: 'detached' });
+  };
 }
 
 export function scrollBy(distance: number): Step {

@@ -22,9 +22,3 @@ export function openQuickAdd(date?: CalendarDate): void {
 export function openDay(date: CalendarDate): void {
   router.navigate(`/day/${date}`);
 }
-
-/** A screen that a link opened has no previous screen, so it leads to Today. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}

@@ -1,13 +1,21 @@
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
-import { showToast } from '@/stores/toastStore';
+import { hideToast, showToast, useToastStore } from '@/stores/toastStore';
 
-/** Runs a write that has no form of its own in which to show a failure. */
-export function runWithRetryToast(write: () => Promise<unknown>): void {
-  write().catch(() => {
-    showToast({
-      message: SAVE_ERROR_MESSAGE,
-      isError: true,
-      action: { label: 'Retry', run: () => runWithRetryToast(write) },
-    });
-  });
+/**
+ * Runs a write that has no form of its own in which to show a failure. A success withdraws the
+ * Retry of an earlier write with the same `writeKey`, which would overwrite it.
+ */
+export function runWithRetryToast(write: () => Promise<unknown>, writeKey?: string): void {
+  write().then(
+    () => {
+      if (writeKey && useToastStore.getState().toast?.writeKey === writeKey) hideToast();
+    },
+    () =>
+      showToast({
+        message: SAVE_ERROR_MESSAGE,
+        isError: true,
+        writeKey,
+        action: { label: 'Retry', run: () => runWithRetryToast(write, writeKey) },
+      }),
+  );
 }

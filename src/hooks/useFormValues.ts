@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { announceMessage } from './useAnnouncement';
+
 type FormErrors<Values> = Partial<Record<keyof Values, string>>;
 
 interface Focusable {
@@ -32,7 +34,11 @@ export function useFormValues<Values extends object>(
   function showErrors(nextErrors: FormErrors<Values>) {
     setErrors(nextErrors);
     const firstInvalidName = fieldOrder.find((name) => nextErrors[name] !== undefined);
-    if (firstInvalidName !== undefined) focusField(firstInvalidName);
+    if (firstInvalidName === undefined) return;
+    focusField(firstInvalidName);
+    // An error announces itself only when it appears, so a repeated one would be silent.
+    const shownError = errors[firstInvalidName];
+    if (shownError !== undefined) announceMessage(shownError);
   }
 
   function getFieldProps(name: keyof Values) {

@@ -15,7 +15,10 @@ export function useUpdateSettings() {
   const writeDiary = useDiaryWrite();
   return useCallback(
     (changes: Partial<Settings>) =>
-      runWithRetryToast(() => writeDiary((repository) => repository.updateSettings(changes))),
+      runWithRetryToast(
+        () => writeDiary((repository) => repository.updateSettings(changes)),
+        Object.keys(changes).join(),
+      ),
     [writeDiary],
   );
 }

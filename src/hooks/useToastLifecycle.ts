@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { hideToast, useToastStore } from '@/stores/toastStore';
+
+import { announceMessage } from './useAnnouncement';
 
 const TOAST_TIMEOUT_MS = 5_000;
 
@@ -12,11 +13,12 @@ export function useToastLifecycle(): void {
     const unsubscribe = useToastStore.subscribe(({ toast }) => {
       clearTimeout(timeoutId);
       if (!toast) return;
-      AccessibilityInfo.announceForAccessibility(toast.message);
+      announceMessage(toast.message);
       if (!toast.isError) timeoutId = setTimeout(hideToast, TOAST_TIMEOUT_MS);
     });
     return () => {
-      clearTimeout(timeoutId);
+      // A toast whose timer has stopped would stay for good. An error has no timer.
+      if (!useToastStore.getState().toast?.isError) hideToast();
       unsubscribe();
     };
   }, []);

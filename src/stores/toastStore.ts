@@ -7,6 +7,8 @@ export interface Toast {
   action?: { label: string; run(): void };
   /** An error stays until it is retried or dismissed. Any other toast times out. */
   isError?: boolean;
+  /** Names the value that a failed write was to set. */
+  writeKey?: string;
   /** The entries that `action` restores. A further deletion adds to them. */
   deletedEntries?: Entry[];
 }

@@ -2,7 +2,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { goBack } from '@/hooks/navigation';
+import { useGoBack } from '@/hooks/useGoBack';
 
 const NOT_FOUND_TEXTS = {
   page: { title: 'Page not found', message: 'This link doesn’t lead anywhere in Sodiary.' },
@@ -12,6 +12,7 @@ const NOT_FOUND_TEXTS = {
 };
 
 export function NotFoundScreen({ subject }: { subject: keyof typeof NOT_FOUND_TEXTS }) {
+  const goBack = useGoBack();
   return (
     <Screen header={<StackHeader title="Sodiary" />}>
       <ScreenScrollView>

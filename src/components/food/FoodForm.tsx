@@ -9,7 +9,6 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/spacing';
 import { hasFoodFormChanged, parseFoodForm, type FoodFormValues } from '@/domain/foodForm';
 import type { UserFood } from '@/domain/userFood';
-import { goBack } from '@/hooks/navigation';
 import { useFormValues } from '@/hooks/useFormValues';
 import { useSubmission } from '@/hooks/useSubmission';
 import { useUserFoodActions } from '@/hooks/useUserFoods';
@@ -53,7 +52,7 @@ export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps
       submission={submission}
       hasChanges={hasFoodFormChanged(values, initialValues)}
       onSave={save}
-      onClose={() => (savedFood && onSaved ? onSaved(savedFood) : goBack())}
+      onClose={savedFood && onSaved ? () => onSaved(savedFood) : undefined}
     >
       <Card>
         <TextField

@@ -10,7 +10,7 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import { formatShortDate } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
 import { formatTargetCaption } from '@/domain/targetText';
-import { goBack } from '@/hooks/navigation';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useClock } from '@/hooks/useClock';
 import { useDaySummary } from '@/hooks/useDaySummaries';
 import { useTheme } from '@/hooks/useTheme';
@@ -20,6 +20,7 @@ const MAX_TEXT_SCALE = 1.3;
 
 export function RunningTotal({ date }: { date: CalendarDate }) {
   const { day, hasFailed } = useDaySummary(date);
+  const goBack = useGoBack();
   return (
     <View style={styles.row}>
       <View style={styles.fill}>

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
-import { goBack } from '@/hooks/navigation';
+import { useGoBack } from '@/hooks/useGoBack';
 import type { Submission } from '@/hooks/useSubmission';
 
 import { SaveButton } from './SaveButton';
@@ -15,7 +15,7 @@ interface FormScreenProps {
   submission: Submission;
   hasChanges: boolean;
   onSave(): void;
-  /** Leaves the screen once the submission has succeeded. */
+  /** Leaves the screen once the submission has succeeded. The default goes back. */
   onClose?(): void;
   children: ReactNode;
 }
@@ -26,11 +26,12 @@ export function FormScreen({
   submission,
   hasChanges,
   onSave,
-  onClose = goBack,
+  onClose,
   children,
 }: FormScreenProps) {
+  const goBack = useGoBack();
   const hasSucceeded = submission.status === 'succeeded';
-  const closeScreen = useEffectEvent(onClose);
+  const closeScreen = useEffectEvent(onClose ?? goBack);
   useEffect(() => {
     if (hasSucceeded) closeScreen();
   }, [hasSucceeded]);

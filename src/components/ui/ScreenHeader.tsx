@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
-import { goBack } from '@/hooks/navigation';
+import { useGoBack } from '@/hooks/useGoBack';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -30,6 +30,7 @@ export function TabHeader({ title, subtitle, trailing }: HeaderProps) {
 }
 
 export function StackHeader({ title, subtitle, trailing }: HeaderProps) {
+  const goBack = useGoBack();
   return (
     <View style={[styles.header, styles.stackHeader]}>
       <IconButton label="Back" icon="chevron-back" size={26} onPress={goBack} />

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS } from '@/constants/motion';
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
-import { goBack } from '@/hooks/navigation';
+import { useGoBack } from '@/hooks/useGoBack';
 import type { Submission } from '@/hooks/useSubmission';
 
 import { DiscardDialog } from './ConfirmDialog';
@@ -34,9 +34,11 @@ const SHEET_INPUT = { Input: BottomSheetTextInput as ComponentType<TextInputProp
 /** The body of a sheet route. Closing the sheet pops the route. */
 export function Sheet({ submission, hasUnsavedChanges = false, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
   const sheetRef = useRef<BottomSheet>(null);
   const [isDismissed, setIsDismissed] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const isClosing = isDismissed || submission.status === 'succeeded';
 
   function requestDismiss() {
@@ -61,10 +63,10 @@ export function Sheet({ submission, hasUnsavedChanges = false, footer, children 
     // measured yet. Until then the backdrop absorbs the second tap of a double tap.
     const timeoutId = setTimeout(goBack, DURATION_MS.sheet);
     return () => clearTimeout(timeoutId);
-  }, [isClosing]);
+  }, [isClosing, goBack]);
 
   return (
-    <SheetContext value={{ footer, requestDismiss }}>
+    <SheetContext value={{ footer, setFooterHeight, requestDismiss }}>
       <View accessibilityViewIsModal onAccessibilityEscape={requestDismiss} style={styles.route}>
         <BottomSheet
           ref={sheetRef}
@@ -83,8 +85,8 @@ export function Sheet({ submission, hasUnsavedChanges = false, footer, children 
           handleComponent={SheetHandle}
           footerComponent={SheetFooter}
         >
-          <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
-            <View style={styles.content}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: footerHeight + SPACING.xs }]}>
               <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
             </View>
           </BottomSheetScrollView>
@@ -109,6 +111,6 @@ export function Sheet({ submission, hasUnsavedChanges = false, footer, children 
 
 const styles = StyleSheet.create({
   route: { flex: 1 },
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING },
   toastAnchor: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });

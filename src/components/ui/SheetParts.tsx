@@ -16,10 +16,15 @@ import { createStylesHook } from '@/hooks/useTheme';
 
 import { Pressable } from './Pressable';
 
+interface SheetState {
+  footer: ReactNode;
+  /** The footer floats over the content, which must end that much higher. */
+  setFooterHeight(height: number): void;
+  requestDismiss(): void;
+}
+
 /** The library takes these parts as component types, so their changing inputs come by context. */
-export const SheetContext = createContext<{ footer: ReactNode; requestDismiss(): void } | null>(
-  null,
-);
+export const SheetContext = createContext<SheetState | null>(null);
 
 export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
   const { requestDismiss } = useRequiredContext(SheetContext, 'SheetContext');
@@ -48,14 +53,19 @@ export function SheetHandle() {
 }
 
 export function SheetFooter({ animatedFooterPosition }: BottomSheetFooterProps) {
-  const { footer } = useRequiredContext(SheetContext, 'SheetContext');
+  const { footer, setFooterHeight } = useRequiredContext(SheetContext, 'SheetContext');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const paddingBottom = SPACING.sm + (isKeyboardVisible ? 0 : insets.bottom);
   return (
     <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
-      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      <View
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom }]}
+      >
+        {footer}
+      </View>
     </BottomSheetFooter>
   );
 }

@@ -13,7 +13,10 @@ function AndroidDateTimePicker({ onValueChange, onDismiss, ...options }: DateTim
       onDismiss,
     });
   });
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(options.mode);
+  }, [options.mode]);
   return null;
 }
 
