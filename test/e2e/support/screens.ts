@@ -1,0 +1,35 @@
+import { expect } from './fixtures';
+import { openScene } from './preview';
+
+/** For each screen's scene, text that appears once its data has loaded. */
+export const LOADED_TEXT_BY_SCENE = {
+  'today-first-launch': 'Nothing logged today',
+  'today-extremes': '12,345',
+  'day-detail': 'Entries',
+  'search-results': 'USDA foods',
+  'picker-salt-choice': /over by/,
+  'quick-add-salt-and-food': 'Serving',
+  'entry-edit': 'Delete entry',
+  history: '12,345',
+  trends: 'Top sources',
+  'my-foods': 'Salt tablet',
+  'food-editor': 'Delete food',
+  settings: /^[\d,]+ entries$/,
+  'target-history': 'No target',
+  report: 'Days logged',
+  backup: 'From a backup file',
+  'restore-preview': 'Add to my diary',
+  about: 'Data version',
+};
+
+/** The extremes diary has no foods of the diarist's own, and the first launch has no diary. */
+const SCENES_WITH_OWN_DIARY = ['today-first-launch', 'my-foods', 'food-editor'];
+
+/** Opens a scene on the diary with the longest names and a total of 12,345 mg. */
+export async function openScreen(page, sceneName, fontScale) {
+  const demoParams = SCENES_WITH_OWN_DIARY.includes(sceneName) ? {} : { demo: 'extremes' };
+  await openScene(page, sceneName, { ...demoParams, fontScale });
+  const loadedText = page.getByText(LOADED_TEXT_BY_SCENE[sceneName]).filter({ visible: true });
+  await expect(loadedText.first()).toBeVisible();
+  await page.evaluate(() => document.fonts.ready);
+}
