@@ -1,5 +1,7 @@
 import { AccessibilityInfo, TextInput } from 'react-native';
 
+const MAX_TAP_DISTANCE = 16;
+
 /** Makes the browser behave as a phone does, where a library relies on that. */
 export function installBrowserShims(): void {
   // The sheet's text input calls this on blur, and react-native-web has only its older name.
@@ -7,6 +9,7 @@ export function installBrowserShims(): void {
   // react-native-web lacks this method, and announces nothing in any case.
   AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
   document.addEventListener('scroll', resetClippedViewScroll, { capture: true });
+  suppressClickAfterDrag();
 }
 
 /** A browser scrolls a clipped view to reveal a focused field, which displaces an opening sheet. */
@@ -14,4 +17,19 @@ function resetClippedViewScroll({ target }: Event): void {
   if (target instanceof HTMLElement && getComputedStyle(target).overflow === 'hidden') {
     target.scrollTop = 0;
   }
+}
+
+/** A browser sends a click after a mouse drag, so a swipe would also count as a tap. */
+function suppressClickAfterDrag(): void {
+  let startX = 0;
+  document.addEventListener('pointerdown', (event) => (startX = event.clientX), { capture: true });
+  document.addEventListener(
+    'click',
+    (event) => {
+      const isFromPointer = event.detail > 0;
+      if (isFromPointer && Math.abs(event.clientX - startX) > MAX_TAP_DISTANCE)
+        event.stopPropagation();
+    },
+    { capture: true },
+  );
 }

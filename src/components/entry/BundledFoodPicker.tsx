@@ -20,7 +20,7 @@ import type { BundledServingChoices } from '@/services/diaryQueries/readServingC
 import { ServingSheet } from './ServingSheet';
 
 /** Leaves part of the next chip in view, which shows that the row scrolls. */
-const MAX_CHIP_WIDTH_FRACTION = 0.78;
+const MAX_CHIP_WIDTH_FRACTION = 0.82;
 
 interface BundledFoodPickerProps {
   choices: BundledServingChoices;

@@ -39,7 +39,7 @@ export function QuickAddSheet({ date }: { date: CalendarDate | undefined }) {
       <TextField
         label={nameLabel}
         isLabelHidden={!savesFood}
-        placeholder={savesFood ? 'Such as “Tomato soup”' : nameLabel}
+        placeholder={savesFood ? 'Such as “Chili”' : nameLabel}
         value={values.name}
         onChangeText={(name) => setField('name', name)}
         {...getFieldProps('name')}

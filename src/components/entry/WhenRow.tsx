@@ -51,16 +51,18 @@ export function WhenRow({ value, onChange }: WhenRowProps) {
           <Icon name="time-outline" />
           <Text>When</Text>
         </View>
-        <ValueButton
-          name="Date"
-          text={formatRelativeDate(date, today)}
-          onPress={() => openDialog('date')}
-        />
-        <ValueButton
-          name="Time"
-          text={formatTimeOfDay(time, uses24HourClock)}
-          onPress={() => openDialog('time')}
-        />
+        <View style={styles.values}>
+          <ValueButton
+            name="Date"
+            text={formatRelativeDate(date, today)}
+            onPress={() => openDialog('date')}
+          />
+          <ValueButton
+            name="Time"
+            text={formatTimeOfDay(time, uses24HourClock)}
+            onPress={() => openDialog('time')}
+          />
+        </View>
       </View>
       {isDateRefused && <InlineError message="Choose today or an earlier date" />}
       {openMode && (
@@ -93,6 +95,7 @@ const useStyles = createStylesHook((colors) => ({
   container: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   caption: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  values: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   valueButton: {
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,

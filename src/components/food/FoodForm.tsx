@@ -57,7 +57,7 @@ export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps
       <Card>
         <TextField
           label="Name"
-          placeholder="Such as “Tomato soup”"
+          placeholder="Such as “Chili”"
           value={values.name}
           onChangeText={(name) => setField('name', name)}
           autoFocus={initialValues.name === ''}

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { formatMg } from '@/domain/amountText';
@@ -18,12 +20,14 @@ interface SodiumInputProps {
 /** Switching the unit clears the text, so that a figure is never read in the wrong unit. */
 export function SodiumUnitControl({ value, onChange }: SodiumInputProps) {
   return (
-    <SegmentedControl
-      label="Unit"
-      options={UNIT_OPTIONS}
-      value={value.unit}
-      onChange={(unit) => onChange({ unit, text: '' })}
-    />
+    <View style={styles.unitControl}>
+      <SegmentedControl
+        label="Unit"
+        options={UNIT_OPTIONS}
+        value={value.unit}
+        onChange={(unit) => onChange({ unit, text: '' })}
+      />
+    </View>
   );
 }
 
@@ -50,3 +54,5 @@ function getSaltHint(text: string): string {
   const result = parseSaltGrams(text);
   return result.isValid ? `Equal to ${formatMg(result.sodiumMg)} sodium. ${SALT_HINT}` : SALT_HINT;
 }
+
+const styles = StyleSheet.create({ unitControl: { minWidth: 164, maxWidth: '100%' } });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { createStylesHook } from '@/hooks/useTheme';
 
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -20,13 +20,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.group, isLargeText && styles.wrapped]}
-    >
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -60,15 +55,15 @@ const THUMB_INSET = 3;
 const useStyles = createStylesHook((colors) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADIUS.field,
     backgroundColor: colors.surfaceRaised,
   },
-  wrapped: { flexWrap: 'wrap' },
-  segment: { flexGrow: 1, flexShrink: 1, padding: THUMB_INSET },
+  segment: { minWidth: 52, flexGrow: 1, flexShrink: 1, padding: THUMB_INSET },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 6,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.field - THUMB_INSET,
   },

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -20,14 +20,12 @@ export function getDeleteActionProps(onDelete: () => void) {
 export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={DELETE_DISTANCE}
       containerStyle={styles.container}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      childrenContainerStyle={styles.row}
       onSwipeableWillOpen={() => {
         onDelete();
         // The row remains if the write fails or the deletion is not confirmed.
@@ -39,7 +37,7 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
         </View>
       )}
     >
-      <View style={[styles.row, isSwiping && styles.swipingRow]}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   );
 }
@@ -47,8 +45,6 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
 const useStyles = createStylesHook((colors) => ({
   container: { backgroundColor: colors.dangerTint },
   row: { backgroundColor: colors.surface },
-  // Releasing a swipe must not count as a tap on the row.
-  swipingRow: { pointerEvents: 'none' },
   action: {
     width: DELETE_DISTANCE + SPACING.xxxl,
     alignItems: 'flex-end',
