@@ -6,7 +6,7 @@ import {
   type CalendarDate,
   type DateRange,
 } from './calendarDate';
-import type { TimeOfDay } from './entryTime';
+import { getHour, type TimeOfDay } from './entryTime';
 
 const DATE_PATTERNS = {
   weekdayInitial: 'EEEEE',
@@ -53,7 +53,7 @@ export function formatFullDateRange({ startDate, endDate }: DateRange): string {
 
 export function formatTimeOfDay(time: TimeOfDay, uses24HourClock: boolean): string {
   if (uses24HourClock) return time;
-  const hour = Number(time.slice(0, 2));
+  const hour = getHour(time);
   return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 

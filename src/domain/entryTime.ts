@@ -16,6 +16,10 @@ export function toTimeOfDay(date: Date): TimeOfDay {
   return lightFormat(date, 'HH:mm');
 }
 
+export function getHour(time: TimeOfDay): number {
+  return Number(time.slice(0, 2));
+}
+
 export function formatLoggedAt(date: Date): string {
   return format(date, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
 }

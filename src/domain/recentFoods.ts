@@ -1,4 +1,5 @@
 import { createUserFoodDraft, DEFAULT_QUICK_ADD_NAME, type Entry, type EntryDraft } from './entry';
+import { getEntryTime, getHour } from './entryTime';
 import type { UserFood } from './userFood';
 
 export interface RecentFood {
@@ -12,15 +13,26 @@ export interface RecentFood {
 /** An entry counts half as much as one that is this many entries newer. */
 const HALF_LIFE_ENTRY_COUNT = 40;
 
-/** Ranks the foods in `entries` (newest first) by frequency and recency, best first. */
-export function rankRecentFoods(entries: Entry[], userFoods: UserFood[]): RecentFood[] {
+/** An entry logged within this many hours of the current hour belongs to the same meal. */
+const SAME_MEAL_HOUR_COUNT = 1;
+const SAME_MEAL_WEIGHT = 3;
+
+/**
+ * Ranks the foods in `entries` (newest first) by frequency and recency, best first. With
+ * `currentHour`, entries from that time of day count more, so breakfast foods lead at breakfast.
+ */
+export function rankRecentFoods(
+  entries: Entry[],
+  userFoods: UserFood[],
+  currentHour?: number,
+): RecentFood[] {
   const userFoodById = new Map(userFoods.map((food) => [food.id, food]));
   const groups = new Map<string, { lastEntry: Entry; logCount: number; score: number }>();
   entries.forEach((entry, index) => {
     const key = entry.foodRef ?? `label:${entry.nameSnapshot.toLowerCase()}`;
     const group = groups.get(key) ?? { lastEntry: entry, logCount: 0, score: 0 };
     group.logCount += 1;
-    group.score += 0.5 ** (index / HALF_LIFE_ENTRY_COUNT);
+    group.score += 0.5 ** (index / HALF_LIFE_ENTRY_COUNT) * getMealWeight(entry, currentHour);
     groups.set(key, group);
   });
   return [...groups]
@@ -29,6 +41,12 @@ export function rankRecentFoods(entries: Entry[], userFoods: UserFood[]): Recent
       const draft = createRepeatDraft(lastEntry, userFoodById);
       return draft ? [{ key, draft, logCount }] : [];
     });
+}
+
+function getMealWeight(entry: Entry, currentHour: number | undefined): number {
+  if (currentHour === undefined) return 1;
+  const hourCount = Math.abs(getHour(getEntryTime(entry.loggedAt).time) - currentHour);
+  return hourCount <= SAME_MEAL_HOUR_COUNT ? SAME_MEAL_WEIGHT : 1;
 }
 
 /** Returns null for an unlabelled quick add and for a user food that has been deleted. */

@@ -1,9 +1,11 @@
 import { useCallback } from 'react';
 
 import type { CalendarDate } from '@/domain/calendarDate';
+import { getHour } from '@/domain/entryTime';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import { readDay } from '@/services/diaryQueries/readDay';
 
+import { useClock } from './useClock';
 import { useDiaryQuery } from './useDiaryQuery';
 import { useSettings } from './useSettings';
 import { useTargets } from './useTargets';
@@ -11,9 +13,10 @@ import { useTargets } from './useTargets';
 export function useDay(date: CalendarDate) {
   const targets = useTargets();
   const settings = useSettings();
+  const hour = getHour(useClock().timeOfDay);
   const read = useCallback(
-    (repository: DiaryRepository) => readDay(repository, date, targets, settings),
-    [date, targets, settings],
+    (repository: DiaryRepository) => readDay(repository, date, targets, settings, hour),
+    [date, targets, settings, hour],
   );
   return useDiaryQuery(read);
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { RecentFood } from '@/domain/recentFoods';
@@ -10,13 +11,22 @@ import { useServices } from './useServices';
 
 const REPEAT_TAP_WINDOW_MS = 500;
 
-/** From the first tap until the screen loses focus, `chips` keeps the order in which it was tapped. */
+/** From the first tap until the screen or the app is left, `chips` keeps its order. */
 export function useLogAgain(recentFoods: RecentFood[], date: CalendarDate | undefined) {
   const { clock } = useServices();
   const { addEntry } = useEntryActions();
   const [pinnedKeys, setPinnedKeys] = useState<string[] | null>(null);
   const lastTapRef = useRef<{ key: string; timeMs: number } | null>(null);
-  useFocusEffect(useCallback(() => () => setPinnedKeys(null), []));
+  useFocusEffect(
+    useCallback(() => {
+      const unpinKeys = () => setPinnedKeys(null);
+      const subscription = AppState.addEventListener('change', unpinKeys);
+      return () => {
+        subscription.remove();
+        unpinKeys();
+      };
+    }, []),
+  );
 
   const chips = pinnedKeys
     ? pinnedKeys.flatMap((key) => recentFoods.filter((food) => food.key === key))

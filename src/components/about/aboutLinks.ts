@@ -7,7 +7,7 @@ export interface AboutLink {
 }
 
 export const DATA_SOURCE_LINKS: AboutLink[] = [
-  { title: 'USDA FoodData Central', subtitle: USDA_URL, url: USDA_URL },
+  { title: 'USDA FoodData Central', subtitle: 'fdc.nal.usda.gov', url: USDA_URL },
   {
     title: 'Food and Nutrient Database for Dietary Studies (FNDDS) 2021–2023',
     subtitle: 'Foods as people eat them',

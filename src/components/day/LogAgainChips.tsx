@@ -12,7 +12,7 @@ import type { RecentFood } from '@/domain/recentFoods';
 import { useLogAgain } from '@/hooks/useLogAgain';
 import { useTheme } from '@/hooks/useTheme';
 
-const MAX_CHIP_WIDTH = 272;
+const MAX_CHIP_WIDTH = 256;
 
 interface LogAgainChipsProps {
   recentFoods: RecentFood[];

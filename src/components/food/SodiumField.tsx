@@ -42,6 +42,7 @@ export function SodiumField({ value, onChange, ...fieldProps }: SodiumFieldProps
       isLabelHidden
       appearance="figure"
       inputMode={isSalt ? 'decimal' : 'numeric'}
+      placeholder="Amount"
       value={value.text}
       onChangeText={(text) => onChange({ ...value, text })}
       hint={isSalt ? getSaltHint(value.text) : undefined}

@@ -43,6 +43,8 @@ export function TargetSection() {
             isLabelHidden
             appearance="figure"
             inputMode="numeric"
+            placeholder="Amount"
+            autoFocus={hasChanges && values.text === ''}
             selectTextOnFocus
             value={values.text}
             onChangeText={(text) => setValues({ text })}

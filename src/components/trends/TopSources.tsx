@@ -16,7 +16,7 @@ export function TopSources({ sources }: { sources: TopSource[] }) {
   if (sources.length === 0) return null;
   return (
     <>
-      <SectionHeader title="Top sources" detail={`Last ${TOP_SOURCES_DAY_COUNT} days so far`} />
+      <SectionHeader title="Top sources" detail={`Last ${TOP_SOURCES_DAY_COUNT} days, so far`} />
       <RowGroup>
         {sources.map((source, index) => (
           <TopSourceRow key={index} source={source} />

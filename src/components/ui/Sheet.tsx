@@ -98,13 +98,13 @@ export function Sheet({ submission, hasUnsavedChanges = false, footer, children 
             <ToastHost />
           </View>
         )}
+        {isConfirming && !isClosing && (
+          <DiscardDialog
+            onConfirm={() => setIsDismissed(true)}
+            onCancel={() => setIsConfirming(false)}
+          />
+        )}
       </View>
-      {isConfirming && !isClosing && (
-        <DiscardDialog
-          onConfirm={() => setIsDismissed(true)}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
     </SheetContext>
   );
 }

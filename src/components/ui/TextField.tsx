@@ -42,7 +42,7 @@ export function TextField({
   // A line height misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } =
     appearance === 'figure'
-      ? getTextStyle('figure', fontScale)
+      ? getTextStyle('figure', fontScale, inputProps.value ? 'bold' : 'regular')
       : getTextStyle('control', fontScale, 'regular');
 
   return (

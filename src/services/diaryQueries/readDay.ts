@@ -25,6 +25,7 @@ export async function readDay(
   date: CalendarDate,
   targets: Target[],
   settings: Settings,
+  currentHour?: number,
 ): Promise<Day> {
   const weekRange = getWeekRange(date, settings.weekStart);
   const [entries, weekTotals, recentEntries, userFoods, unsavedDayCount] = await Promise.all([
@@ -39,7 +40,7 @@ export async function readDay(
     summary: summarizeDay(dayTotal ?? { date, totalMg: 0, entryCount: 0 }, targets),
     week: summarizeDays(weekRange, weekTotals, targets),
     entries: entries.reverse(),
-    recentFoods: rankRecentFoods(recentEntries, userFoods).slice(0, RECENT_FOOD_LIMIT),
+    recentFoods: rankRecentFoods(recentEntries, userFoods, currentHour).slice(0, RECENT_FOOD_LIMIT),
     isBackupDue: unsavedDayCount >= BACKUP_PROMPT_DAY_COUNT,
   };
 }
