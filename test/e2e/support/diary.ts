@@ -19,12 +19,15 @@ export async function openWhiteBread(page) {
   await getSearchResult(page, 'Bread, white').tap();
 }
 
+/** The URL changes last. Until it has, the router's step back can cancel the next page load. */
 export async function waitForSheetToClose(page) {
   await expect(getSheetBackdrop(page)).toHaveCount(0);
+  await expect(page).not.toHaveURL(/\/(quick-add|serving-picker)/);
 }
 
 /** `expectedTexts` has a part of each row's text, newest entry first. */
 export async function expectDay(page, totalText, expectedTexts) {
+  await expect(page).toHaveURL((url) => url.pathname === '/');
   await expect(getRing(page)).toHaveAccessibleName(new RegExp(`^${totalText} sodium`));
   await expect(getEntryRows(page)).toHaveCount(expectedTexts.length);
   await expect(getEntryRows(page)).toContainText(expectedTexts);
