@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const [untransformedPackagesPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
@@ -24,7 +26,10 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty transform cache, the first screen test of a worker compiles every route.
+  testTimeout: 180_000,
+  // The default leaves one core idle, which doubles the run time on a machine with two.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     // Rules, storage and services (*.test.ts) contain no platform code, so they run once.
     {

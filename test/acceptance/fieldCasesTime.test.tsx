@@ -1,0 +1,186 @@
+import { screen } from '@testing-library/react-native';
+
+import { PICKER_LABEL } from '../fakes/fakeServices';
+import { buildConsecutiveDays, buildDays } from '../support/diaryFixtures';
+import { buildEntry, buildTarget } from '../support/factories';
+import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
+import {
+  getButton,
+  getCalendarColumnIndex,
+  getHeading,
+  getRingLabel,
+  getSharedLines,
+  listDayLabels,
+  listEntryLabels,
+} from '../support/screenQueries';
+import {
+  addQuickEntry,
+  addWhiteBread,
+  advanceTime,
+  enterText,
+  openTab,
+  pickDateTime,
+  pressButton,
+  resumeAppAt,
+  saveTarget,
+  scrollListToEnd,
+} from '../support/userActions';
+
+/** React renders after each step, as it does between the minutes of a real clock. */
+async function advanceMinutes(minuteCount) {
+  for (let index = 0; index < minuteCount; index += 1) await advanceTime(60_000);
+}
+
+describe.each([
+  ['in the foreground', () => advanceMinutes(4)],
+  ['on resume', () => resumeAppAt('2026-05-07T00:02')],
+])('after midnight, %s', (_situation, passMidnight) => {
+  const renderBeforeMidnight = (options) => renderApp({ now: `${TODAY}T23:58`, ...options });
+
+  test('Today starts at 0 mg and a new entry gets the new date', async () => {
+    await renderBeforeMidnight();
+    await addQuickEntry('500');
+
+    await passMidnight();
+    expect(getRingLabel()).toBe('0 mg sodium so far');
+    await addQuickEntry('200');
+
+    expect(listEntryLabels()).toEqual(['Quick add, 200 mg, 12:02 AM']);
+    expect(getButton('Wednesday, May 6, 2026, 500 mg, no target')).toBeOnTheScreen();
+    expect(getButton('Thursday, May 7, 2026, 200 mg so far, no target')).toBeOnTheScreen();
+  });
+
+  test('the date picker of a form that was already open allows the new date', async () => {
+    await renderBeforeMidnight({ url: '/entry/late', entries: [buildEntry({ id: 'late' })] });
+
+    await passMidnight();
+    await pressButton('Date: Yesterday');
+
+    expect(screen.getByLabelText(PICKER_LABEL).props.maximumDate.getDate()).toBe(7);
+  });
+});
+
+describe('an entry logged on 2 May at 00:30 in Berlin, after travel to Los Angeles', () => {
+  async function logAndTravel() {
+    setTimeZone('Europe/Berlin');
+    const app = await renderApp({ now: '2026-05-02T00:30', uses24HourClock: true });
+    await addQuickEntry('400');
+    setTimeZone('America/Los_Angeles');
+    await resumeAppAt('2026-05-01T16:00');
+    return app;
+  }
+
+  test('keeps its date and time in History and in the CSV', async () => {
+    const app = await logAndTravel();
+    expect(getRingLabel()).toBe('0 mg sodium so far');
+
+    await openTab('Settings');
+    await pressButton(/^Export CSV/);
+    await openTab('History');
+    await pressButton(/^Saturday, May 2,/);
+
+    expect(listEntryLabels()).toEqual(['Quick add, 400 mg, 00:30']);
+    expect(getSharedLines(app)[1]).toMatch(/^2026-05-02,00:30,/);
+  });
+
+  test('can be edited although its date is later than today', async () => {
+    await logAndTravel();
+
+    await pressButton(/^Saturday, May 2,/);
+    await pressButton(/^Quick add, 400 mg/);
+    await enterText('Sodium in mg', '450');
+    await pressButton('Save');
+
+    expect(getHeading('May 2')).toBeOnTheScreen();
+    expect(listEntryLabels()).toEqual(['Quick add, 450 mg, 00:30']);
+  });
+});
+
+test('a Monday entry in Los Angeles starts its week in the strip, the calendar and Trends', async () => {
+  setTimeZone('America/Los_Angeles');
+  await renderApp({ now: '2026-04-27T08:00' });
+  const mondayLabel = 'Monday, April 27, 2026, 700 mg so far, no target';
+
+  await addQuickEntry('700');
+  expect(listDayLabels()[0]).toBe(mondayLabel);
+  await openTab('History');
+  expect(getCalendarColumnIndex(mondayLabel)).toBe(0);
+  await openTab('Trends');
+  expect(screen.getByLabelText(/^Apr 27 – May 3, so far, average 700 mg/)).toBeOnTheScreen();
+});
+
+test('the week of a clock change has seven days', async () => {
+  setTimeZone('Europe/Berlin');
+  await renderApp({ url: '/trends', entries: buildConsecutiveDays('2026-03-29', 7, 1000) });
+
+  expect(
+    screen.getByLabelText('Mar 23 – 29, average 1,000 mg, 7 of 7 days logged'),
+  ).toBeOnTheScreen();
+});
+
+test("adding from yesterday's Day Detail changes yesterday and not today", async () => {
+  await renderApp();
+  await pressButton(/^Tuesday, May 5/);
+
+  await addWhiteBread();
+  await addQuickEntry('200');
+
+  expect(getRingLabel()).toBe('326 mg sodium');
+  await pressButton('Back');
+  expect(getRingLabel()).toBe('0 mg sodium so far');
+});
+
+test('moving a 00:30 entry to yesterday updates both totals, the strip and the order', async () => {
+  await renderApp({
+    entries: [
+      buildEntry({ nameSnapshot: 'Dinner', sodiumMg: 900, date: YESTERDAY }),
+      buildEntry({ nameSnapshot: 'Snack', sodiumMg: 300, loggedAt: `${TODAY}T00:30:00.000-04:00` }),
+    ],
+  });
+
+  await pressButton(/^Snack, 300 mg/);
+  await pickDateTime('Date', `${YESTERDAY}T00:30`);
+  await pressButton('Save');
+
+  expect(getRingLabel()).toBe('0 mg sodium so far');
+  await pressButton('Tuesday, May 5, 2026, 1,200 mg, no target');
+  expect(listEntryLabels()).toEqual(['Dinner, 900 mg, 12:00 PM', 'Snack, 300 mg, 12:30 AM']);
+});
+
+test('the same day of two years is in History and in the CSV twice', async () => {
+  const app = await renderApp({
+    url: '/history',
+    now: '2026-11-06T09:00',
+    entries: buildDays({ '2025-11-05': 1100, '2026-11-05': 2200 }),
+  });
+
+  expect(getButton('Thursday, November 5, 2026, 2,200 mg, no target')).toBeOnTheScreen();
+  await scrollListToEnd();
+  expect(getButton('Wednesday, November 5, 2025, 1,100 mg, no target')).toBeOnTheScreen();
+  await openTab('Settings');
+  await pressButton(/^Export CSV/);
+  expect(getSharedLines(app).slice(1)).toEqual([
+    expect.stringMatching(/^2025-11-05,/),
+    expect.stringMatching(/^2026-11-05,/),
+  ]);
+});
+
+test('a day with one 0 mg entry counts as logged', async () => {
+  await renderApp({ url: '/trends', entries: buildDays({ '2026-05-04': 0, '2026-05-05': 2000 }) });
+
+  expect(
+    screen.getByLabelText('May 4 – 10, average 1,000 mg, 2 of 7 days logged'),
+  ).toBeOnTheScreen();
+});
+
+test('the last of two target changes in a day applies, and earlier days keep theirs', async () => {
+  await renderApp({ url: '/settings', targets: [buildTarget({ valueMg: 2000 })] });
+
+  await saveTarget('Stay under', '1500');
+  await saveTarget('Reach at least', '3000');
+  await openTab('Today');
+
+  expect(getRingLabel()).toContain('Reach at least 3,000 mg');
+  await pressButton(/^Tuesday, May 5/);
+  expect(getRingLabel()).toContain('Stay under 2,000 mg');
+});

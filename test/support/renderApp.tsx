@@ -1,0 +1,40 @@
+import { cleanup } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/components/app/AppProviders';
+import { useDiaryStore } from '@/stores/diaryStore';
+import { useToastStore } from '@/stores/toastStore';
+
+import { createFakeServices, createStorageFaults } from '../fakes/fakeServices';
+import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
+import { buildSnapshot } from './factories';
+
+/** A Wednesday, and the default date of `buildEntry`. */
+export const TODAY = '2026-05-06';
+export const YESTERDAY = '2026-05-05';
+
+/**
+ * Starts the app on its real routes, at the local time `now`. `diary` holds the records to store
+ * first. Passing the `repository` of an earlier call restarts the app on the same diary.
+ */
+export async function renderApp({
+  url = '/',
+  now = `${TODAY}T14:30`,
+  fontScale = 1,
+  uses24HourClock = false,
+  faults = createStorageFaults(),
+  repository = createInMemoryDiaryRepository(),
+  ...diary
+} = {}) {
+  await cleanup();
+  jest.useFakeTimers({ now: new Date(now) });
+  useDiaryStore.setState(useDiaryStore.getInitialState());
+  useToastStore.setState(useToastStore.getInitialState());
+  await repository.mergeSnapshot(buildSnapshot(diary));
+  const services = createFakeServices({ repository, faults, fontScale, uses24HourClock });
+  const { getPathname } = await renderRouter('./src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  return { ...services, repository, faults, getPathname };
+}

@@ -1,0 +1,76 @@
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, processColor } from 'react-native';
+
+import { COLORS } from '@/constants/colors';
+
+const ENTRY_LABEL_PATTERN = /^(?!Time: ).* mg, .*\d:\d\d(\s[AP]M)?$/;
+const DAY_LABEL_PATTERN = /^\w+day, \w+ \d+, \d{4}, /;
+
+export const getButton = (name) => screen.getByRole('button', { name });
+export const queryButton = (name) => screen.queryByRole('button', { name });
+export const listButtons = (name) => screen.queryAllByRole('button', { name });
+export const getHeading = (name) => screen.getByRole('heading', { name });
+export const getOption = (name) => screen.getByRole('radio', { name });
+export const getField = (label) => screen.getByLabelText(label);
+export const getAlert = () => screen.getByRole('alert');
+
+/** Returns what a screen reader speaks for `element`, with no-break spaces as spaces. */
+export const getLabel = (element) =>
+  (element.props['aria-label'] ?? element.props.accessibilityLabel)?.replaceAll('\u00A0', ' ');
+
+export const getText = (element) => element.children.join('');
+
+export const listButtonLabels = (pattern) =>
+  listButtons(undefined)
+    .map(getLabel)
+    .filter((label) => pattern.test(label));
+export const listEntryLabels = () => listButtonLabels(ENTRY_LABEL_PATTERN);
+/** Returns the labels of the week strip's chips or of the calendar's cells. */
+export const listDayLabels = () => listButtonLabels(DAY_LABEL_PATTERN);
+
+export const getRing = () => screen.getByRole('img', { name: /mg sodium/ });
+export const getRingLabel = () => getLabel(getRing());
+
+/** Returns the filled fraction and the colour token of a ring's arc, or null if it has no arc. */
+export function getRingArc(ring = getRing()) {
+  const [arc] = ring.queryAll(({ type, props }) => type === 'RNSVGCircle' && props.strokeDasharray);
+  if (!arc) return null;
+  const { strokeDasharray, stroke } = arc.props;
+  const fill = 1 - getAnimatedProps(arc).strokeDashoffset / strokeDasharray[0];
+  const color = ['metFill', 'notMetFill'].find(
+    (token) => processColor(COLORS.light[token]) === stroke.payload,
+  );
+  return { fill: Number(fill.toFixed(3)), color };
+}
+
+/** Reanimated reports current values in a prop that react-native-svg does not pass to the host. */
+function getAnimatedProps(element) {
+  let fiber = element.unstable_fiber;
+  while (!fiber.memoizedProps.jestAnimatedProps) fiber = fiber.return;
+  return fiber.memoizedProps.jestAnimatedProps.value;
+}
+
+export function listAnnouncements() {
+  const { announceForAccessibility, announceForAccessibilityWithOptions } =
+    jest.mocked(AccessibilityInfo);
+  return [announceForAccessibility, announceForAccessibilityWithOptions].flatMap(({ mock }) =>
+    mock.calls.map(([message]) => message),
+  );
+}
+
+/** Returns the lines of the last file that was shared, without the byte-order mark. */
+export function getSharedLines({ files }) {
+  return files.shareTextFile.mock.lastCall[0].text.replace(/^\uFEFF/, '').split('\r\n');
+}
+
+export function getCalendarColumnIndex(cellName) {
+  const column = getButton(cellName).parent;
+  return column.parent.children.indexOf(column);
+}
+
+/** Returns the host elements that satisfy `predicate` and that the user can reach. */
+export function listVisibleElements(predicate) {
+  return screen.container.queryAll(
+    (element) => predicate(element) && !isHiddenFromAccessibility(element),
+  );
+}
