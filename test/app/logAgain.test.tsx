@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildUserFoodEntry } from '../support/diaryFixtures';
+import { buildBundledEntry, buildEntry, buildUserFood } from '../support/factories';
+import { renderApp, YESTERDAY } from '../support/renderApp';
+import { listButtonLabels, listEntryLabels } from '../support/screenQueries';
+import { advanceTime, deleteRow, openTab, pressButton } from '../support/userActions';
+
+const listChipLabels = () => listButtonLabels(/^Log again: /);
+
+const buildLabelledEntry = (nameSnapshot) => buildEntry({ nameSnapshot, date: YESTERDAY });
+
+test('one tap logs the last-used serving and multiplier, now', async () => {
+  await renderApp({
+    entries: [
+      buildBundledEntry({ date: '2026-05-04' }),
+      buildBundledEntry({
+        date: YESTERDAY,
+        servingTextSnapshot: '1 large or thick slice (43 g)',
+        baseMg: 194,
+        multiplier: 2,
+      }),
+    ],
+  });
+
+  await pressButton('Log again: Bread, white, 388 mg');
+
+  expect(listEntryLabels()).toEqual([
+    'Bread, white, 388 mg, 1 large or thick slice (43 g) × 2 · 2:30 PM',
+  ]);
+});
+
+test("the toast's Undo removes only the new entry", async () => {
+  const entries = [buildLabelledEntry('Tea')];
+  const app = await renderApp({ entries });
+  await pressButton(/^Log again: Tea/);
+
+  await pressButton('Undo');
+
+  expect(await app.repository.listEntries()).toEqual(entries);
+});
+
+test('a chip on Day Detail logs to that day and names it', async () => {
+  await renderApp({ url: '/day/2026-05-01', entries: [buildLabelledEntry('Tea')] });
+
+  await pressButton(/^Log again: Tea/);
+
+  expect(listEntryLabels()).toEqual(['Tea, 100 mg, 2:30 PM']);
+  expect(screen.getByText('Added 100 mg to May 1 · Tea')).toBeOnTheScreen();
+});
+
+test('a user food logs its current values', async () => {
+  const food = buildUserFood();
+  await renderApp({
+    entries: [buildUserFoodEntry(food, { date: YESTERDAY })],
+    userFoods: [{ ...food, name: 'Soup Y', sodiumMgPerServing: 900 }],
+  });
+
+  await pressButton('Log again: Soup Y, 900 mg');
+
+  expect(listEntryLabels()).toEqual(['Soup Y, 900 mg, 1 bowl × 1 · 2:30 PM']);
+});
+
+test('a deleted food drops out', async () => {
+  const food = buildUserFood();
+  await renderApp({ entries: [buildUserFoodEntry(food)], userFoods: [food] });
+  expect(listChipLabels()).toHaveLength(1);
+
+  await openTab('My Foods');
+  await deleteRow(/^Soup X/);
+  await pressButton('Delete');
+  await openTab('Today');
+
+  expect(listChipLabels()).toEqual([]);
+});
+
+test('an unlabelled quick add is not offered', async () => {
+  await renderApp({ entries: [buildEntry(), buildLabelledEntry('Tea')] });
+
+  expect(listChipLabels()).toEqual(['Log again: Tea, 100 mg']);
+});
+
+test.each([
+  [499, 1],
+  [500, 2],
+])('a repeat after %d ms leaves %d new entries', async (delayMs, entryCount) => {
+  await renderApp({ entries: [buildLabelledEntry('Tea')] });
+
+  await pressButton(/^Log again: Tea/);
+  await advanceTime(delayMs);
+  await pressButton(/^Log again: Tea/);
+
+  expect(listEntryLabels()).toHaveLength(entryCount);
+});
+
+test('two different chips can be tapped without a pause', async () => {
+  await renderApp({ entries: ['Tea', 'Toast'].map(buildLabelledEntry) });
+
+  await pressButton(/^Log again: Tea/);
+  await pressButton(/^Log again: Toast/);
+
+  expect(listEntryLabels()).toHaveLength(2);
+});
+
+test('the chips keep their order after a tap, until the screen is left', async () => {
+  await renderApp({ entries: ['Tea', 'Toast'].map(buildLabelledEntry) });
+  const initialLabels = listChipLabels();
+
+  await pressButton(initialLabels[1]);
+  expect(listChipLabels()).toEqual(initialLabels);
+  await openTab('Settings');
+  await openTab('Today');
+
+  expect(listChipLabels()).toEqual([...initialLabels].reverse());
+});

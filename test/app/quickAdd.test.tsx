@@ -1,0 +1,165 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { renderApp } from '../support/renderApp';
+import {
+  getAlert,
+  getButton,
+  getField,
+  getHeading,
+  listAnnouncements,
+  listEntryLabels,
+  queryButton,
+} from '../support/screenQueries';
+import {
+  addQuickEntry,
+  enterText,
+  fillFields,
+  openSearchResult,
+  pressAndroidBack,
+  pressButton,
+  selectOption,
+  submitSheet,
+  toggleSwitch,
+  waitForSheetToClose,
+} from '../support/userActions';
+
+const SAVE_FOOD_SWITCH = 'Also save as my food';
+
+test('saves a trimmed label and returns to the screen that opened it', async () => {
+  const app = await renderApp({ uses24HourClock: true });
+
+  await addQuickEntry('320', '  Ramen  ');
+
+  expect(listEntryLabels()).toEqual(['Ramen, 320 mg, 14:30']);
+  expect(app.playHaptic).toHaveBeenCalledTimes(1);
+});
+
+test('an error is announced, and goes when the field changes', async () => {
+  await renderApp({ url: '/quick-add' });
+
+  await pressButton('Save');
+  expect(listAnnouncements()).toContain('Enter a whole number from 0 to 20,000');
+  await enterText('Sodium in mg', '5');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a second refusal with the same error is announced again', async () => {
+  await renderApp({ url: '/quick-add' });
+
+  await pressButton('Save');
+  await pressButton('Save');
+
+  expect(listAnnouncements()).toEqual(Array(2).fill('Enter a whole number from 0 to 20,000'));
+});
+
+test('switching the unit clears the value and explains sodium chloride', async () => {
+  await renderApp({ url: '/quick-add' });
+  await enterText('Sodium in mg', '40');
+
+  await selectOption('g salt');
+
+  expect(getField('Salt in grams')).toHaveDisplayValue('');
+  expect(screen.getByText(/Sodium chloride is salt.*amount eaten/)).toBeOnTheScreen();
+});
+
+test('a salt value that could be a figure in mg is refused with that reason', async () => {
+  await renderApp({ url: '/quick-add' });
+  await selectOption('g salt');
+
+  await enterText('Salt in grams', '1,500');
+  await pressButton('Save');
+
+  expect(getAlert()).toHaveTextContent(/1,500 could be a figure in mg/);
+});
+
+test('saving as a food requires a name and a serving', async () => {
+  const app = await renderApp({ url: '/quick-add' });
+  await enterText('Sodium in mg', '800');
+
+  await toggleSwitch(SAVE_FOOD_SWITCH);
+  await pressButton('Save');
+
+  expect(screen.getByText('Enter a name')).toBeOnTheScreen();
+  expect(screen.getByText(/^Enter a serving/)).toBeOnTheScreen();
+  expect(await app.repository.countEntries()).toBe(0);
+});
+
+test('turning the switch off again saves the entry and no food', async () => {
+  const app = await renderApp({ url: '/quick-add' });
+  await toggleSwitch(SAVE_FOOD_SWITCH);
+  await fillFields({ 'Sodium in mg': '800', Name: 'Soup X', Serving: '1 bowl' });
+
+  await toggleSwitch(SAVE_FOOD_SWITCH);
+  await submitSheet();
+
+  expect(listEntryLabels()).toEqual(['Soup X, 800 mg, 2:30 PM']);
+  expect(await app.repository.listUserFoods()).toEqual([]);
+});
+
+describe('closing with typed text', () => {
+  async function closeWithText() {
+    const app = await renderApp({ url: '/quick-add' });
+    await enterText('Sodium in mg', '320');
+    await pressButton('Close');
+    return app;
+  }
+
+  test('keeps the text on "Keep editing"', async () => {
+    await closeWithText();
+
+    await submitSheet('Keep editing');
+
+    expect(getField('Sodium in mg')).toHaveDisplayValue('320');
+  });
+
+  test('saves nothing on "Discard"', async () => {
+    await closeWithText();
+
+    await submitSheet('Discard');
+
+    expect(getHeading('Nothing logged today')).toBeOnTheScreen();
+  });
+});
+
+test('the sheet cannot be closed while its write is pending', async () => {
+  const app = await renderApp({ url: '/quick-add' });
+  app.faults.delay(/^add/, 1000);
+  await enterText('Sodium in mg', '320');
+  await pressButton('Save');
+
+  await submitSheet('Close');
+
+  expect(getButton('Save')).toBeDisabled();
+  expect(queryButton('Discard')).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  describe("Android's back button", () => {
+    test.each([
+      ['Quick Add', () => pressButton('Quick add')],
+      ['the Serving Picker', () => openSearchResult('white bread', /^Bread, white, 1 /)],
+    ])('closes %s first, and then the screen under it', async (_sheetName, openSheet) => {
+      await renderApp();
+      await pressButton('Add food');
+      await openSheet();
+
+      await pressAndroidBack();
+      await waitForSheetToClose();
+      expect(getHeading('Add food')).toBeOnTheScreen();
+      await pressAndroidBack();
+
+      expect(getHeading('Today')).toBeOnTheScreen();
+    });
+
+    test.each(['/quick-add', '/food/new'])('asks before it discards text on %s', async (url) => {
+      await renderApp({ url });
+      await enterText('Sodium in mg', '320');
+
+      await pressAndroidBack();
+
+      expect(getHeading('Discard changes?')).toBeOnTheScreen();
+    });
+  });
+}

@@ -1,0 +1,178 @@
+import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+
+import { buildBundledEntry, buildEntry, buildTarget, buildUserFood } from '../support/factories';
+import { renderApp, YESTERDAY } from '../support/renderApp';
+import {
+  getButton,
+  getField,
+  getOption,
+  getText,
+  listAnnouncements,
+  listButtonLabels,
+  listButtons,
+  listEntryLabels,
+} from '../support/screenQueries';
+import {
+  enterText,
+  fillFields,
+  openSearchResult,
+  pressButton,
+  selectOption,
+  submitSheet,
+} from '../support/userActions';
+
+const mockRecordRender = jest.fn();
+const NO_MATCH_ROW = /^No match — add your own food/;
+
+// Every text on a screen passes through this component, so its renders show what has rendered.
+jest.mock('@/components/ui/Text', () => {
+  const { Text } = jest.requireActual('@/components/ui/Text');
+  return {
+    Text: function RecordingText(props) {
+      mockRecordRender(props.children);
+      return <Text {...props} />;
+    },
+  };
+});
+
+const listResultLabels = () => listButtonLabels(/ mg$/);
+
+describe('after a save', () => {
+  async function logFromSearch(options) {
+    const app = await renderApp({ url: '/search', ...options });
+    await selectOption('Bakery');
+    await openSearchResult('white bread', /^Bread, white, 1 /);
+    jest.mocked(TextInput.prototype.focus).mockClear();
+    await submitSheet(/^2 servings/);
+    return app;
+  }
+
+  test('Search stays open with its field cleared and focused', async () => {
+    await logFromSearch();
+
+    expect(getField('Search foods')).toHaveDisplayValue('');
+    expect(getOption('All')).toBeChecked();
+    expect(TextInput.prototype.focus).toHaveBeenCalled();
+  });
+
+  test("the footer shows the day's running total", async () => {
+    await logFromSearch({ targets: [buildTarget()], entries: [buildEntry({ sodiumMg: 1000 })] });
+
+    expect(screen.getByText('Today 1,252 mg')).toBeOnTheScreen();
+    expect(screen.getByText('748 mg left')).toBeOnTheScreen();
+  });
+
+  test('an announced toast offers Undo', async () => {
+    await logFromSearch();
+    expect(listAnnouncements()).toContain('Added 252 mg · Bread, white');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Today 0 mg')).toBeOnTheScreen();
+  });
+});
+
+test('dismissing the Serving Picker keeps the search text', async () => {
+  await renderApp({ url: '/search' });
+  await openSearchResult('white bread', /^Bread, white, 1 /);
+
+  await submitSheet('Close');
+
+  expect(getField('Search foods')).toHaveDisplayValue('white bread');
+});
+
+test('an empty field lists recent foods, then common ones', async () => {
+  await renderApp({ url: '/search', entries: [buildBundledEntry()] });
+
+  expect(screen.getAllByRole('heading', { name: /Recent|Common foods/ }).map(getText)).toEqual([
+    'Recent',
+    'Common foods',
+  ]);
+  expect(listResultLabels()[0]).toBe('Bread, white, 1 medium or regular slice (28 g), 126 mg');
+});
+
+test('a category combines with the text, for user foods too', async () => {
+  await renderApp({
+    url: '/search',
+    userFoods: [
+      buildUserFood({ name: 'Chicken broth', category: 'Soups' }),
+      buildUserFood({ name: 'Chicken wrap', category: 'Sandwiches' }),
+    ],
+  });
+
+  await enterText('Search foods', 'chicken');
+  await selectOption('Soups');
+
+  const [firstLabel, ...otherLabels] = listResultLabels();
+  expect(firstLabel).toMatch(/^Chicken broth/);
+  expect(otherLabels).not.toHaveLength(0);
+  expect(otherLabels.filter((label) => !/soup|broth|stew/i.test(label))).toEqual([]);
+});
+
+test('a row that matched through a synonym shows it', async () => {
+  await renderApp({ url: '/search' });
+
+  await enterText('Search foods', 'oreo');
+
+  expect(listButtons(/^Cookie, chocolate sandwich/)[0]).toHaveTextContent(/Also: Oreo/);
+});
+
+test('a staple that has an unsalted record says that it includes salt', async () => {
+  await renderApp({ url: '/search' });
+
+  await enterText('Search foods', 'white rice');
+
+  expect(getButton(/^Rice, white, cooked, no added fat/)).toHaveTextContent(/includes salt/);
+});
+
+test('a misspelling shows the nearest spelling, labelled, and the no-match row', async () => {
+  await renderApp({ url: '/search' });
+
+  await enterText('Search foods', 'brocolli');
+
+  expect(screen.getByText('Showing results for “broccoli”')).toBeOnTheScreen();
+  expect(listResultLabels()[0]).toMatch(/^Broccoli/);
+  expect(getButton(NO_MATCH_ROW)).toBeOnTheScreen();
+});
+
+test.each(['Zzyzx', 'Zzyzx 100% a&b=c #1 (x/y)+?'])(
+  'no match for "%s" opens the Food Editor with that name',
+  async (name) => {
+    await renderApp({ url: '/search' });
+    await enterText('Search foods', name);
+
+    await pressButton(NO_MATCH_ROW);
+
+    expect(getField('Name')).toHaveDisplayValue(name);
+  },
+);
+
+test('a food created from Search is logged at once to the date being viewed', async () => {
+  await renderApp({ url: `/day/${YESTERDAY}` });
+  await pressButton('Add food');
+  await enterText('Search foods', 'Zzyzx');
+  await pressButton(NO_MATCH_ROW);
+
+  await fillFields({ Serving: '1 jar', 'Sodium in mg': '640' });
+  await pressButton('Save');
+  expect(getButton('Date: Yesterday')).toBeOnTheScreen();
+  await submitSheet(/^1 serving/);
+
+  expect(screen.getByText('May 5 · 640 mg')).toBeOnTheScreen();
+  await pressButton('Done');
+  expect(listEntryLabels()).toEqual(['Zzyzx, 640 mg, 1 jar × 1 · 2:30 PM']);
+});
+
+test('a keystroke renders the results, and not the header, the categories or the footer', async () => {
+  await renderApp();
+  await pressButton('Add food');
+  mockRecordRender.mockClear();
+
+  await enterText('Search foods', 'b');
+
+  const renderedTexts = mockRecordRender.mock.calls.map(([text]) => text);
+  const otherTexts = ['Add food', 'Quick add', 'All', 'Bakery', 'Today 0 mg', 'Done', 'History'];
+  expect(renderedTexts).toContain('USDA foods');
+  expect(otherTexts.filter((text) => renderedTexts.includes(text))).toEqual([]);
+});
