@@ -1,0 +1,45 @@
+import { getMonthRange, isCalendarDate } from '@/domain/calendarDate';
+import { summarizeDays } from '@/domain/daySummary';
+import { buildMonthGrid, listHistoryMonths } from '@/domain/monthGrid';
+
+import { TIME_ZONES } from '../support/propertyTesting';
+
+const MONTHS = listHistoryMonths({ startDate: '2026-01-31', endDate: '2026-01-31' }, '2026-12-01');
+
+describe.each([
+  ['sun', 0],
+  ['mon', 1],
+])('with weeks that start on %s', (weekStart, firstWeekday) => {
+  test.each(TIME_ZONES)("each day of a year is in its weekday's column in %s", (timeZone) => {
+    setTimeZone(timeZone);
+
+    const rows = MONTHS.flatMap((month) =>
+      buildMonthGrid(summarizeDays(getMonthRange(month), [], []), weekStart),
+    );
+
+    const cells = rows.flatMap((row) =>
+      row.flatMap((day, columnIndex) => (day ? [{ date: day.date, columnIndex }] : [])),
+    );
+    const misplacedCells = cells.filter(
+      ({ date, columnIndex }) => new Date(date).getUTCDay() !== (columnIndex + firstWeekday) % 7,
+    );
+    expect(cells).toHaveLength(365);
+    expect(misplacedCells).toEqual([]);
+  });
+});
+
+test('History reaches an entry that is dated in the month after today', () => {
+  expect(
+    listHistoryMonths({ startDate: '2026-06-01', endDate: '2026-06-01' }, '2026-05-31'),
+  ).toEqual(['2026-06-01', '2026-05-01']);
+});
+
+test.each([
+  ['2028-02-29', true],
+  ['2026-02-29', false],
+  ['2026-13-01', false],
+  ['2026-5-6', false],
+  ['2026-05-06T12:00', false],
+])('"%s" has validity %s as a date', (text, isValid) => {
+  expect(isCalendarDate(text)).toBe(isValid);
+});

@@ -1,0 +1,28 @@
+import { rankRecentFoods } from '@/domain/recentFoods';
+
+import { buildEntry } from '../support/factories';
+
+/** `names` is ordered newest first. */
+function rankNames(names) {
+  const entries = names.map((nameSnapshot) => buildEntry({ nameSnapshot }));
+  return rankRecentFoods(entries, []).map(({ draft }) => draft.nameSnapshot);
+}
+
+test('a frequent food ranks above a more recent one', () => {
+  expect(rankNames(['Tea', 'Toast', 'Toast'])).toEqual(['Toast', 'Tea']);
+});
+
+test('of two equally frequent foods, the more recent ranks first', () => {
+  expect(rankNames(['Tea', 'Toast'])).toEqual(['Tea', 'Toast']);
+});
+
+test('a food that was frequent long ago ranks below a recent one', () => {
+  expect(rankNames(['Tea', ...Array(90).fill('Quick add'), 'Toast', 'Toast'])).toEqual([
+    'Tea',
+    'Toast',
+  ]);
+});
+
+test('labels that differ only in case are one food, with the latest spelling', () => {
+  expect(rankNames(['tea', 'Tea'])).toEqual(['tea']);
+});
