@@ -1,11 +1,9 @@
-import { AccessibilityInfo, TextInput } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 const MAX_TAP_DISTANCE = 16;
 
 /** Makes the browser behave as a phone does, where a library relies on that. */
 export function installBrowserShims(): void {
-  // The sheet's text input calls this on blur, and react-native-web has only its older name.
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   // react-native-web lacks this method, and announces nothing in any case.
   AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
   document.addEventListener('scroll', resetClippedViewScroll, { capture: true });

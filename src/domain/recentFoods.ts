@@ -16,6 +16,7 @@ const HALF_LIFE_ENTRY_COUNT = 40;
 /** An entry logged within this many hours of the current hour belongs to the same meal. */
 const SAME_MEAL_HOUR_COUNT = 1;
 const SAME_MEAL_WEIGHT = 3;
+const HOURS_PER_DAY = 24;
 
 /**
  * Ranks the foods in `entries` (newest first) by frequency and recency, best first. With
@@ -46,7 +47,9 @@ export function rankRecentFoods(
 function getMealWeight(entry: Entry, currentHour: number | undefined): number {
   if (currentHour === undefined) return 1;
   const hourCount = Math.abs(getHour(getEntryTime(entry.loggedAt).time) - currentHour);
-  return hourCount <= SAME_MEAL_HOUR_COUNT ? SAME_MEAL_WEIGHT : 1;
+  return Math.min(hourCount, HOURS_PER_DAY - hourCount) <= SAME_MEAL_HOUR_COUNT
+    ? SAME_MEAL_WEIGHT
+    : 1;
 }
 
 /** Returns null for an unlabelled quick add and for a user food that has been deleted. */

@@ -22,3 +22,8 @@ export function openQuickAdd(date?: CalendarDate): void {
 export function openDay(date: CalendarDate): void {
   router.navigate(`/day/${date}`);
 }
+
+/** Shows another date in the open Day Detail, so that Back still leaves it in one step. */
+export function switchDay(date: CalendarDate): void {
+  router.setParams({ date });
+}

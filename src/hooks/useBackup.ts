@@ -10,10 +10,10 @@ import { useSubmission } from './useSubmission';
 export function useBackup() {
   const { repository, clock, files } = useServices();
   const updateSettings = useUpdateSettings();
-  const { status, submit } = useSubmission({ isRepeatable: true });
+  const { status, submitTask } = useSubmission({ isRepeatable: true });
 
   function createBackup() {
-    submit(async () => {
+    submitTask(async () => {
       const now = clock.getCurrentTime();
       await files.shareTextFile(createBackupFile(await repository.readSnapshot(), now));
       updateSettings({ lastBackupDate: toCalendarDate(now) });

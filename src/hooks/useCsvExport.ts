@@ -11,10 +11,10 @@ const countEntries = (repository: DiaryRepository) => repository.countEntries();
 export function useCsvExport() {
   const { repository, clock, files } = useServices();
   const entryCountQuery = useDiaryQuery(countEntries);
-  const { status, submit } = useSubmission({ isRepeatable: true });
+  const { status, submitTask } = useSubmission({ isRepeatable: true });
 
   function exportCsv() {
-    submit(async () => {
+    submitTask(async () => {
       const entries = await repository.listEntries();
       await files.shareTextFile(createCsvFile(entries, toCalendarDate(clock.getCurrentTime())));
     });

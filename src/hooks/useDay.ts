@@ -14,9 +14,9 @@ export function useDay(date: CalendarDate) {
   const targets = useTargets();
   const settings = useSettings();
   const hour = getHour(useClock().timeOfDay);
-  const read = useCallback(
+  const readDayData = useCallback(
     (repository: DiaryRepository) => readDay(repository, date, targets, settings, hour),
     [date, targets, settings, hour],
   );
-  return useDiaryQuery(read);
+  return useDiaryQuery(readDayData);
 }

@@ -9,14 +9,14 @@ import { useTargets } from './useTargets';
 
 export function useDaySummaries({ startDate, endDate }: DateRange) {
   const targets = useTargets();
-  const read = useCallback(
+  const readSummaries = useCallback(
     async (repository: DiaryRepository) => {
       const range = { startDate, endDate };
       return summarizeDays(range, await repository.listDayTotals(range), targets);
     },
     [startDate, endDate, targets],
   );
-  return useDiaryQuery(read);
+  return useDiaryQuery(readSummaries);
 }
 
 /** `day` is undefined until the summary of `date` has been read. */

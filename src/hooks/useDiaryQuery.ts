@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 
 import type { DiaryRepository } from '@/repositories/diaryRepository';
@@ -14,29 +15,28 @@ export type DiaryQuery<Data> =
 export const retryDiaryQueries = incrementDiaryRevision;
 
 /**
- * Runs `read` now, whenever its identity changes, and after every write. The previous result stays
- * until the next one arrives. `read` returns JSON-serializable data.
+ * Runs `readData` now, whenever its identity changes, and after every write. The previous result stays
+ * until the next one arrives.
  */
 export function useDiaryQuery<Data>(
-  read: (repository: DiaryRepository) => Promise<Data>,
+  readData: (repository: DiaryRepository) => Promise<Data>,
 ): DiaryQuery<Data> {
   const { repository } = useServices();
   const [query, setQuery] = useState<DiaryQuery<Data>>({ status: 'loading' });
 
   useEffect(() => {
     let latestRunId = 0;
-    let latestJson: string | null = null;
+    let latestResult: DiaryQuery<Data> | null = null;
 
     async function runQuery() {
       const runId = ++latestRunId;
-      const result = await read(repository).then(
+      const result = await readData(repository).then(
         (data): DiaryQuery<Data> => ({ status: 'loaded', data }),
         (error: unknown): DiaryQuery<Data> => ({ status: 'failed', error }),
       );
-      const json = JSON.stringify(result);
       // Most writes leave most results as they are, and those screens need not render again.
-      if (runId !== latestRunId || json === latestJson) return;
-      latestJson = json;
+      if (runId !== latestRunId || isDeepEqual(result, latestResult)) return;
+      latestResult = result;
       setQuery(result);
     }
 
@@ -48,7 +48,7 @@ export function useDiaryQuery<Data>(
       latestRunId += 1;
       unsubscribe();
     };
-  }, [read, repository]);
+  }, [readData, repository]);
 
   return query;
 }

@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import { createEntry, type Entry } from '@/domain/entry';
 import { getEntryTime, moveLoggedAt } from '@/domain/entryTime';
 import { parseQuickAdd } from '@/domain/quickAddForm';
@@ -23,10 +25,12 @@ export function useEntryForm(entry: Entry) {
 
   function saveChanges(changes: Partial<Entry>) {
     const loggedAt = moveLoggedAt(entry.loggedAt, values.entryTime);
-    submission.submit(() => updateEntry(createEntry(entry.id, { ...entry, ...changes }, loggedAt)));
+    submission.submitTask(() =>
+      updateEntry(createEntry(entry.id, { ...entry, ...changes }, loggedAt)),
+    );
   }
 
-  function save() {
+  function submitForm() {
     if (entry.source !== 'quick') return saveChanges({ multiplier: values.multiplier });
     const result = parseQuickAdd(values.name, values.amount);
     if (!result.isValid) return showErrors(result.errors);
@@ -37,9 +41,9 @@ export function useEntryForm(entry: Entry) {
     values,
     setField,
     getFieldProps,
-    hasChanges: JSON.stringify(values) !== JSON.stringify(initialValues),
+    hasChanges: !isDeepEqual(values, initialValues),
     submission,
-    save,
-    remove: () => submission.submit(() => deleteEntry(entry)),
+    submitForm,
+    removeEntry: () => submission.submitTask(() => deleteEntry(entry)),
   };
 }

@@ -25,14 +25,16 @@ export function useQuickAddForm(date: CalendarDate | undefined) {
   function saveEntry() {
     const result = parseQuickAdd(values.name, values.amount);
     if (!result.isValid) return showErrors(result.errors);
-    submission.submit(() => addEntry(createQuickAddDraft(result.name, result.sodiumMg), entryTime));
+    submission.submitTask(() =>
+      addEntry(createQuickAddDraft(result.name, result.sodiumMg), entryTime),
+    );
   }
 
   function saveEntryWithFood() {
     const result = parseFoodForm(values);
     if (!result.isValid) return showErrors(result.errors);
     const food = buildUserFood(result.fields);
-    submission.submit(() =>
+    submission.submitTask(() =>
       addEntry({ ...createUserFoodDraft(food, 1), source: 'quick' }, entryTime, food),
     );
   }
@@ -53,6 +55,6 @@ export function useQuickAddForm(date: CalendarDate | undefined) {
     changeSavesFood,
     hasChanges: hasFoodFormChanged(values, EMPTY_FOOD_FORM),
     submission,
-    save: savesFood ? saveEntryWithFood : saveEntry,
+    submitForm: savesFood ? saveEntryWithFood : saveEntry,
   };
 }

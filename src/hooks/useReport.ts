@@ -13,14 +13,14 @@ const DEFAULT_DAY_COUNT = 30;
 export function useReport() {
   const { repository, files } = useServices();
   const { today, uses24HourClock } = useClock();
-  const { status, submit } = useSubmission({ isRepeatable: true });
+  const { status, submitTask } = useSubmission({ isRepeatable: true });
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const [includesEntries, setIncludesEntries] = useState(false);
   const range = getReportRange(today, dayCount);
   const daysQuery = useDaySummaries(range);
 
   function shareReport() {
-    submit(async () => {
+    submitTask(async () => {
       const options = { today, dayCount, includesEntries, uses24HourClock };
       await files.sharePdf(await createReportDocument(repository, options));
     });

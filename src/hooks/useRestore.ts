@@ -18,14 +18,14 @@ export interface RestorePreview {
 
 type RestoreStep =
   | { name: 'idle' }
-  | { name: 'refused'; message: string }
+  | { name: 'invalid'; message: string }
   | { name: 'previewing'; preview: RestorePreview };
 
 export function useRestore() {
   const { repository, files } = useServices();
   const writeDiary = useDiaryWrite();
-  const reading = useSubmission({ isRepeatable: true });
-  const merging = useSubmission({ isRepeatable: true });
+  const readSubmission = useSubmission({ isRepeatable: true });
+  const mergeSubmission = useSubmission({ isRepeatable: true });
   const [step, setStep] = useState<RestoreStep>({ name: 'idle' });
   /** The completed fraction of the check or the merge that is running. */
   const [progress, setProgress] = useState<number | null>(null);
@@ -36,13 +36,13 @@ export function useRestore() {
   }
 
   function chooseFile() {
-    reading.submit(async () => {
+    readSubmission.submitTask(async () => {
       setStep({ name: 'idle' });
       const file = await files.pickFile();
       if (!file) return;
       await runWithProgress(async () => {
         const result = await readBackupFile(file, setProgress);
-        if (!result.isValid) return setStep({ name: 'refused', message: result.message });
+        if (!result.isValid) return setStep({ name: 'invalid', message: result.message });
         const { snapshot, createdDate } = result;
         const summary = await repository.previewMerge(snapshot);
         setStep({ name: 'previewing', preview: { snapshot, createdDate, summary } });
@@ -51,7 +51,7 @@ export function useRestore() {
   }
 
   function confirmRestore({ snapshot }: RestorePreview) {
-    merging.submit(async () => {
+    mergeSubmission.submitTask(async () => {
       const summary = await runWithProgress(() =>
         writeDiary((diary) => diary.mergeSnapshot(snapshot, setProgress)),
       );
@@ -61,9 +61,17 @@ export function useRestore() {
   }
 
   function cancelRestore() {
-    merging.clearFailure();
+    mergeSubmission.clearFailure();
     setStep({ name: 'idle' });
   }
 
-  return { step, progress, reading, merging, chooseFile, confirmRestore, cancelRestore };
+  return {
+    step,
+    progress,
+    readSubmission,
+    mergeSubmission,
+    chooseFile,
+    confirmRestore,
+    cancelRestore,
+  };
 }

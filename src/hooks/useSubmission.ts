@@ -6,7 +6,7 @@ export interface Submission {
   status: SubmissionStatus;
   isLocked: boolean;
   /** Runs `task` unless the submission is locked. */
-  submit(task: () => Promise<unknown>): void;
+  submitTask(task: () => Promise<unknown>): void;
   clearFailure(): void;
 }
 
@@ -19,7 +19,7 @@ export function useSubmission({ isRepeatable = false } = {}): Submission {
   // A second tap can arrive before React renders the new status.
   const isLockedRef = useRef(false);
 
-  function submit(task: () => Promise<unknown>) {
+  function submitTask(task: () => Promise<unknown>) {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     setStatus('pending');
@@ -40,5 +40,5 @@ export function useSubmission({ isRepeatable = false } = {}): Submission {
   }
 
   const isLocked = status === 'pending' || (status === 'succeeded' && !isRepeatable);
-  return { status, isLocked, submit, clearFailure };
+  return { status, isLocked, submitTask, clearFailure };
 }

@@ -41,7 +41,7 @@ export function useTargetForm() {
   }
 
   function saveTarget(target: TargetValue) {
-    submission.submit(async () => {
+    submission.submitTask(async () => {
       const effectiveFrom = toCalendarDate(clock.getCurrentTime());
       await writeDiary((repository) => repository.setTarget({ ...target, effectiveFrom }));
       Keyboard.dismiss();
@@ -51,7 +51,7 @@ export function useTargetForm() {
     });
   }
 
-  function save() {
+  function submitForm() {
     if (values.mode === 'none') return saveTarget(NO_TARGET);
     const result = parseTargetMg(values.text);
     if (result.isValid) saveTarget({ mode: values.mode, valueMg: result.sodiumMg });
@@ -64,5 +64,5 @@ export function useTargetForm() {
     values.mode !== savedValues.mode ||
     (values.mode !== 'none' && valueMg !== savedTarget?.valueMg);
 
-  return { values, setValues, valueMg, error, hasChanges, submission, save };
+  return { values, setValues, valueMg, error, hasChanges, submission, submitForm };
 }

@@ -17,7 +17,7 @@ export function useToastLifecycle(): void {
       if (!toast.isError) timeoutId = setTimeout(hideToast, TOAST_TIMEOUT_MS);
     });
     return () => {
-      // A toast whose timer has stopped would stay for good. An error has no timer.
+      // A toast whose timer has stopped would remain indefinitely. An error has no timer.
       if (!useToastStore.getState().toast?.isError) hideToast();
       unsubscribe();
     };

@@ -13,12 +13,12 @@ export function useTrends() {
   const { weekStart } = useSettings();
   const targets = useTargets();
   const [pageCount, setPageCount] = useState(1);
-  const read = useCallback(
+  const readTrendData = useCallback(
     (repository: DiaryRepository) =>
       readTrends(repository, { today, targets, weekStart, pageCount }),
     [today, targets, weekStart, pageCount],
   );
-  const query = useDiaryQuery(read);
+  const query = useDiaryQuery(readTrendData);
 
   function loadOlderWeeks() {
     if (query.data?.hasOlderWeeks) setPageCount(pageCount + 1);

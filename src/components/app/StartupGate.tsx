@@ -34,7 +34,7 @@ export function StartupGate({ children }: { children: ReactNode }) {
   if (!areFontsLoaded || (!isLoaded && !failure)) return <QueryFallback status="loading" />;
   return (
     <>
-      {/* After a later failure the screens stay mounted, so that Retry finds forms as they were. */}
+      {/* After a later failure the screens stay mounted, so that Retry preserves form state. */}
       {isLoaded && <View style={failure ? styles.hidden : styles.visible}>{children}</View>}
       {failure && <FailureScreen {...FAILURE_TEXTS[failure]} onRetry={retryDiaryQueries} />}
     </>

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -16,12 +16,15 @@ export const TABS: { name: string; title: string; icon: IconName; activeIcon: Ic
   { name: 'settings', title: 'Settings', icon: 'settings-outline', activeIcon: 'settings' },
 ];
 
+// iOS has no trait for a tab: VoiceOver reads the buttons of a tab bar as tabs.
+const IS_IOS = Platform.OS === 'ios';
+
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View
-      role="tablist"
+      accessibilityRole={IS_IOS ? 'tabbar' : 'tablist'}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
@@ -34,7 +37,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={IS_IOS ? 'button' : 'tab'}
             label={title}
             aria-selected={isActive}
             accessibilityShowsLargeContentViewer

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
 import { formatDate, formatShortDate } from '@/domain/dateText';
+import { switchDay } from '@/hooks/navigation';
 import { useClock } from '@/hooks/useClock';
 import { useDaySummary } from '@/hooks/useDaySummaries';
 
@@ -23,7 +22,7 @@ export function DayDetailHeader({ date }: { date: CalendarDate }) {
             icon="arrow-back"
             size={22}
             color="accent"
-            onPress={() => router.setParams({ date: addCalendarDays(date, -1) })}
+            onPress={() => switchDay(addCalendarDays(date, -1))}
           />
           <IconButton
             label="Next day"
@@ -31,7 +30,7 @@ export function DayDetailHeader({ date }: { date: CalendarDate }) {
             size={22}
             color="accent"
             isDisabled={nextDate > today && nextDayEntryCount === 0}
-            onPress={() => router.setParams({ date: nextDate })}
+            onPress={() => switchDay(nextDate)}
           />
         </>
       }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
@@ -12,7 +11,7 @@ import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { formatInteger } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { openDay } from '@/hooks/navigation';
+import { openDay, switchDay } from '@/hooks/navigation';
 import { useClock } from '@/hooks/useClock';
 import { useDay } from '@/hooks/useDay';
 import type { Day } from '@/services/diaryQueries/readDay';
@@ -75,7 +74,7 @@ function DayList({ day, fixedDate, today }: DayListProps) {
             day={summary}
             week={day.week}
             today={today}
-            onSelectDate={isTodayTab ? openDay : (date) => router.setParams({ date })}
+            onSelectDate={isTodayTab ? openDay : switchDay}
           />
           {summary.date <= today && (
             <LogAgainChips recentFoods={day.recentFoods} date={fixedDate} />

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 
 import { FoodIcon } from '@/components/food/FoodIcon';
 import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { getDeleteActionProps, SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { formatMg, formatMultiplier } from '@/domain/amountText';
 import { formatTimeOfDay } from '@/domain/dateText';
@@ -13,7 +13,7 @@ import { runWithRetryToast } from '@/hooks/runWithRetryToast';
 import { useClock } from '@/hooks/useClock';
 import { useEntryActions } from '@/hooks/useEntryActions';
 
-export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
+export const EntryRow = memoByValue(function EntryRow({ entry }: { entry: Entry }) {
   const { uses24HourClock } = useClock();
   const { deleteEntry } = useEntryActions();
   const handleDelete = () => runWithRetryToast(() => deleteEntry(entry));
@@ -39,6 +39,6 @@ function formatSubtitle(entry: Entry, uses24HourClock: boolean): string {
   const time = formatTimeOfDay(getEntryTime(entry.loggedAt).time, uses24HourClock);
   if (entry.servingTextSnapshot === null) return time;
   // No-break spaces keep the multiplier and the time on one line when a long serving wraps.
-  const ending = `× ${formatMultiplier(entry.multiplier)} · ${time}`.replaceAll(' ', '\u00A0');
-  return `${entry.servingTextSnapshot} ${ending}`;
+  const suffix = `× ${formatMultiplier(entry.multiplier)} · ${time}`.replaceAll(' ', '\u00A0');
+  return `${entry.servingTextSnapshot} ${suffix}`;
 }

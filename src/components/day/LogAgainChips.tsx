@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -21,7 +22,6 @@ interface LogAgainChipsProps {
 
 export function LogAgainChips({ recentFoods, date }: LogAgainChipsProps) {
   const { chips, logAgain } = useLogAgain(recentFoods, date);
-  const { isLargeText } = useTheme();
   if (chips.length === 0) return null;
   return (
     <>
@@ -34,18 +34,10 @@ export function LogAgainChips({ recentFoods, date }: LogAgainChipsProps) {
             <Chip
               key={food.key}
               label={`Log again: ${nameSnapshot}, ${amount}`}
-              leading={<Icon name="add" size={18} color="accent" />}
               maxWidth={MAX_CHIP_WIDTH}
               onPress={() => logAgain(food)}
             >
-              <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
-                <Text weight="medium" numberOfLines={1} style={styles.name}>
-                  {nameSnapshot}
-                </Text>
-                <Text color="textMuted" style={styles.amount}>
-                  {amount}
-                </Text>
-              </View>
+              <ChipContent name={nameSnapshot} amount={amount} />
             </Chip>
           );
         })}
@@ -53,6 +45,23 @@ export function LogAgainChips({ recentFoods, date }: LogAgainChipsProps) {
     </>
   );
 }
+
+const ChipContent = memo(function ChipContent({ name, amount }: { name: string; amount: string }) {
+  const { isLargeText } = useTheme();
+  return (
+    <>
+      <Icon name="add" size={18} color="accent" />
+      <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
+        <Text weight="medium" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        <Text color="textMuted" style={styles.amount}>
+          {amount}
+        </Text>
+      </View>
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   texts: { flexShrink: 1 },

@@ -31,13 +31,13 @@ export function ProgressRing({
   const { colors } = useTheme();
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
+  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
 
-  const fill = calculateRingFill(day);
-  const animatedFill = useSharedValue(fill);
+  const fillFraction = calculateRingFill(day);
+  const animatedFill = useSharedValue(fillFraction);
   useEffect(() => {
-    animatedFill.set(withTiming(fill, { duration: DURATION_MS.ring }));
-  }, [animatedFill, fill]);
+    animatedFill.set(withTiming(fillFraction, { duration: DURATION_MS.ring }));
+  }, [animatedFill, fillFraction]);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - animatedFill.get()),
   }));
@@ -46,10 +46,13 @@ export function ProgressRing({
     <View style={[styles.ring, { width: size, height: size }]}>
       <View style={styles.drawing}>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors[day.state === 'noTarget' ? noTargetColor : 'track']} />
-          {fill > 0 && (
+          <Circle
+            {...circleProps}
+            stroke={colors[day.state === 'noTarget' ? noTargetColor : 'track']}
+          />
+          {fillFraction > 0 && (
             <AnimatedCircle
-              {...circle}
+              {...circleProps}
               stroke={colors[DAY_STATE_COLORS[day.state].fill]}
               strokeLinecap="round"
               strokeDasharray={[circumference, circumference]}

@@ -12,10 +12,15 @@ import { MultiplierButtons } from './MultiplierButtons';
 import { WhenRow } from './WhenRow';
 
 export function EntryForm({ entry }: { entry: Entry }) {
-  const { values, setField, getFieldProps, hasChanges, submission, save, remove } =
+  const { values, setField, getFieldProps, hasChanges, submission, submitForm, removeEntry } =
     useEntryForm(entry);
   return (
-    <FormScreen title="Edit entry" submission={submission} hasChanges={hasChanges} onSave={save}>
+    <FormScreen
+      title="Edit entry"
+      submission={submission}
+      hasChanges={hasChanges}
+      onSave={submitForm}
+    >
       {entry.source === 'quick' || entry.foodRef === null ? (
         <Card>
           <FieldLabel text="Sodium" />
@@ -57,7 +62,7 @@ export function EntryForm({ entry }: { entry: Entry }) {
         icon="trash-outline"
         variant="danger"
         isDisabled={submission.isLocked}
-        onPress={remove}
+        onPress={removeEntry}
       />
     </FormScreen>
   );

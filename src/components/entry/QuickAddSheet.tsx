@@ -27,7 +27,7 @@ export function QuickAddSheet({ date }: { date: CalendarDate | undefined }) {
     <Sheet
       submission={form.submission}
       hasUnsavedChanges={form.hasChanges}
-      footer={<SaveButton submission={form.submission} onPress={form.save} />}
+      footer={<SaveButton submission={form.submission} onPress={form.submitForm} />}
     >
       <View style={styles.titleRow}>
         <Text role="heading" variant="title">

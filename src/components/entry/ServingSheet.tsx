@@ -40,7 +40,7 @@ export function ServingSheet({ draft, initialDate, children, secondaryAction }: 
         date={entryTime.date ?? today}
         submission={submission}
         onAdd={(multiplier) =>
-          submission.submit(() => addEntry({ ...draft, multiplier }, entryTime))
+          submission.submitTask(() => addEntry({ ...draft, multiplier }, entryTime))
         }
       />
       {secondaryAction}

@@ -25,13 +25,13 @@ export function WhenRow({ value, onChange }: WhenRowProps) {
   const styles = useStyles();
   const { today, timeOfDay, uses24HourClock } = useClock();
   const [openMode, setOpenMode] = useState<'date' | 'time' | null>(null);
-  const [isDateRefused, setIsDateRefused] = useState(false);
+  const [isDateInvalid, setIsDateInvalid] = useState(false);
   const date = value.date ?? today;
   const time = value.time ?? timeOfDay;
 
   function openDialog(mode: 'date' | 'time') {
     Keyboard.dismiss();
-    setIsDateRefused(false);
+    setIsDateInvalid(false);
     setOpenMode(mode);
   }
 
@@ -40,7 +40,7 @@ export function WhenRow({ value, onChange }: WhenRowProps) {
     const pickedDate = toCalendarDate(pickedValue);
     // A chosen time belongs to the date shown, even if midnight passes before the save.
     if (openMode === 'time') onChange({ date, time: toTimeOfDay(pickedValue) });
-    else if (pickedDate > today && pickedDate !== date) setIsDateRefused(true);
+    else if (pickedDate > today && pickedDate !== date) setIsDateInvalid(true);
     else onChange({ ...value, date: pickedDate });
   }
 
@@ -64,7 +64,7 @@ export function WhenRow({ value, onChange }: WhenRowProps) {
           />
         </View>
       </View>
-      {isDateRefused && <InlineError message="Choose today or an earlier date" />}
+      {isDateInvalid && <InlineError message="Choose today or an earlier date" />}
       {openMode && (
         <DateTimeDialog
           mode={openMode}

@@ -36,10 +36,10 @@ export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps
   const [savedFood, setSavedFood] = useState<UserFood | null>(null);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  function save() {
+  function submitForm() {
     const result = parseFoodForm(values);
     if (!result.isValid) return showErrors(result.errors);
-    submission.submit(async () => {
+    submission.submitTask(async () => {
       const food = buildUserFood(result.fields, existingFood);
       await saveUserFood(food);
       setSavedFood(food);
@@ -51,7 +51,7 @@ export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps
       title={existingFood ? 'Edit food' : 'New food'}
       submission={submission}
       hasChanges={hasFoodFormChanged(values, initialValues)}
-      onSave={save}
+      onSave={submitForm}
       onClose={savedFood && onSaved ? () => onSaved(savedFood) : undefined}
     >
       <Card>
@@ -110,7 +110,7 @@ export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps
           food={existingFood}
           onConfirm={() => {
             setIsConfirmingDelete(false);
-            submission.submit(() => deleteUserFood(existingFood));
+            submission.submitTask(() => deleteUserFood(existingFood));
           }}
           onCancel={() => setIsConfirmingDelete(false)}
         />

@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 
 import { IconTile, TILE_SIZE } from '@/components/ui/IconTile';
 import type { ColorToken } from '@/constants/colors';
@@ -42,10 +43,13 @@ export function FoodGlyph({ category, isQuickAdd, size = 18, color = 'accent' }:
 }
 
 /** The glyph of a food's category, in a tinted tile of `size`. */
-export function FoodIcon({ size = TILE_SIZE, ...glyphProps }: Omit<FoodGlyphProps, 'color'>) {
+export const FoodIcon = memo(function FoodIcon({
+  size = TILE_SIZE,
+  ...glyphProps
+}: Omit<FoodGlyphProps, 'color'>) {
   return (
     <IconTile size={size}>
       <FoodGlyph {...glyphProps} size={Math.round(size * 0.56)} />
     </IconTile>
   );
-}
+});

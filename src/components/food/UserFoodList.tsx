@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
+import { KeyboardSpacer } from '@/components/ui/KeyboardSpacer';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
@@ -32,6 +33,7 @@ export function UserFoodList({ foods }: { foods: UserFood[] }) {
       </View>
       <FlatList
         {...SCREEN_SCROLL_PROPS}
+        ListFooterComponent={KeyboardSpacer}
         data={matchingFoods}
         keyExtractor={(food) => food.id}
         renderItem={({ item, index }) => (

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { getDayStateIcon } from '@/components/day/DayStateBadge';
 import { describeDay } from '@/components/day/describeDay';
 import { Icon } from '@/components/ui/Icon';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
@@ -19,7 +20,13 @@ export const CELL_HEIGHT = 52;
 /** The screen width that one character of a total needs, at the caption size, across seven cells. */
 const SCREEN_WIDTH_PER_CHARACTER = 70;
 
-export function CalendarCell({ day, today }: { day: DaySummary; today: CalendarDate }) {
+export const CalendarCell = memoByValue(function CalendarCell({
+  day,
+  today,
+}: {
+  day: DaySummary;
+  today: CalendarDate;
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -70,7 +77,7 @@ export function CalendarCell({ day, today }: { day: DaySummary; today: CalendarD
       </View>
     </Pressable>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   cell: { minWidth: 0, height: CELL_HEIGHT, padding: 2 },

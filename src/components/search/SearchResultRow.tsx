@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { Keyboard } from 'react-native';
 
 import { FoodIcon } from '@/components/food/FoodIcon';
 import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -12,22 +12,21 @@ import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { isBundledFood } from '@/domain/food';
 import { getServingPickerHref } from '@/hooks/navigation';
-import { splitMatchedText } from '@/services/foodSearch';
 
 import type { SearchRow } from './searchRows';
 
 interface SearchResultRowProps extends SearchRow {
-  /** The search text, whose words are shown in bold. */
-  text: string;
+  /** The food's name, split so that the words that match the search text are shown in bold. */
+  nameParts: { text: string; isMatch: boolean }[];
   date: CalendarDate | undefined;
 }
 
-export const SearchResultRow = memo(function SearchResultRow({
+export const SearchResultRow = memoByValue(function SearchResultRow({
   food,
   matchedSynonym,
   sectionTitle,
   isLastInSection,
-  text,
+  nameParts,
   date,
 }: SearchResultRowProps) {
   const hasUnsaltedForm = isBundledFood(food) && food.unsaltedFdcId !== undefined;
@@ -47,7 +46,7 @@ export const SearchResultRow = memo(function SearchResultRow({
           label={[food.name, synonymText, subtitle, formatMg(food.sodiumMgPerServing)]
             .filter(Boolean)
             .join(', ')}
-          title={splitMatchedText(food.name, text).map((part, index) =>
+          title={nameParts.map((part, index) =>
             part.isMatch ? (
               <Text key={index} weight="bold">
                 {part.text}

@@ -3,6 +3,7 @@ import { memo, useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { NoMatchRow } from '@/components/food/NoMatchRow';
+import { KeyboardSpacer } from '@/components/ui/KeyboardSpacer';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
@@ -10,7 +11,7 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import type { FoodCategory } from '@/domain/foodCategory';
 import { getDateParams } from '@/hooks/navigation';
 import type { SearchContext } from '@/hooks/useSearchContext';
-import { loadFoodCatalog, queryFoodCatalog } from '@/services/foodSearch';
+import { loadFoodCatalog, queryFoodCatalog, splitMatchedText } from '@/services/foodSearch';
 
 import { SearchResultRow } from './SearchResultRow';
 import { buildSearchRows, type SearchRow } from './searchRows';
@@ -71,12 +72,17 @@ export const SearchResults = memo(function SearchResults({
   return (
     <FlatList
       {...SCREEN_SCROLL_PROPS}
+      ListFooterComponent={KeyboardSpacer}
       ref={listRef}
       data={rows}
       // With index keys, a keystroke updates the mounted rows instead of replacing them.
       keyExtractor={(_row, index) => String(index)}
       renderItem={({ item }) => (
-        <SearchResultRow {...item} text={results.correctedText ?? text} date={date} />
+        <SearchResultRow
+          {...item}
+          nameParts={splitMatchedText(item.food.name, results.correctedText ?? text)}
+          date={date}
+        />
       )}
       ListHeaderComponent={
         rows.length === 0 || results.correctedText !== null ? noMatchHeader : undefined

@@ -9,8 +9,15 @@ import { useRestore } from '@/hooks/useRestore';
 import { RestoreDialog } from './RestoreDialog';
 
 export function RestoreCard() {
-  const { step, progress, reading, merging, chooseFile, confirmRestore, cancelRestore } =
-    useRestore();
+  const {
+    step,
+    progress,
+    readSubmission,
+    mergeSubmission,
+    chooseFile,
+    confirmRestore,
+    cancelRestore,
+  } = useRestore();
   return (
     <Card>
       <CardHeading icon="download-outline" title="Restore" subtitle="From a backup file" />
@@ -18,9 +25,11 @@ export function RestoreCard() {
         You see what the file will add before anything is saved. Nothing on this phone is deleted or
         overwritten.
       </Text>
-      {step.name === 'refused' && <InlineError message={step.message} />}
-      {reading.status === 'failed' && <InlineError message="Couldn't read that file — try again" />}
-      {reading.isLocked && progress !== null ? (
+      {step.name === 'invalid' && <InlineError message={step.message} />}
+      {readSubmission.status === 'failed' && (
+        <InlineError message="Couldn't read that file — try again" />
+      )}
+      {readSubmission.isLocked && progress !== null ? (
         <LabelledProgress label="Checking the file…" fraction={progress} />
       ) : (
         <Button
@@ -33,7 +42,7 @@ export function RestoreCard() {
       {step.name === 'previewing' && (
         <RestoreDialog
           preview={step.preview}
-          submission={merging}
+          submission={mergeSubmission}
           progress={progress ?? 0}
           onConfirm={() => confirmRestore(step.preview)}
           onCancel={cancelRestore}

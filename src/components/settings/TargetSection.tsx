@@ -17,7 +17,7 @@ const MODE_OPTIONS = (['none', ...ACTIVE_TARGET_MODES] as const).map((mode) => (
 const EFFECT_NOTE = 'A change applies from today; past days keep their target.';
 
 export function TargetSection() {
-  const { values, setValues, valueMg, error, hasChanges, submission, save } = useTargetForm();
+  const { values, setValues, valueMg, error, hasChanges, submission, submitForm } = useTargetForm();
   const saltNote = valueMg === null ? '' : `Equal to ${formatSaltEquivalent(valueMg)} of salt. `;
   return (
     <>
@@ -54,7 +54,7 @@ export function TargetSection() {
           />
         )}
         {(values.mode !== 'none' || hasChanges) && (
-          <SaveButton label="Save target" submission={submission} onPress={save} />
+          <SaveButton label="Save target" submission={submission} onPress={submitForm} />
         )}
       </Card>
     </>

@@ -1,8 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
 import { RADIUS, SPACING } from '@/constants/spacing';
@@ -13,7 +13,7 @@ import { includesLoggedDay } from '@/domain/periodSummary';
 import type { WeeklyAverage } from '@/domain/weeklyAverages';
 import { useTheme } from '@/hooks/useTheme';
 
-export const WeekRow = memo(function WeekRow({
+export const WeekRow = memoByValue(function WeekRow({
   week,
   today,
 }: {

@@ -1,8 +1,10 @@
+import { memo } from 'react';
+
 import { formatInteger } from '@/domain/amountText';
 
 import { Text } from './Text';
 
-export function Amount({ sodiumMg }: { sodiumMg: number }) {
+export const Amount = memo(function Amount({ sodiumMg }: { sodiumMg: number }) {
   return (
     <Text variant="amount" isTabular>
       {formatInteger(sodiumMg)}
@@ -11,4 +13,4 @@ export function Amount({ sodiumMg }: { sodiumMg: number }) {
       </Text>
     </Text>
   );
-}
+});

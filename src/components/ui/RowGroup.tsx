@@ -10,7 +10,7 @@ interface RowGroupItemProps {
   children: ReactNode;
 }
 
-/** Draws one slice of a card, so that the rows of a virtualized list look like one card. */
+/** Draws one row's border and background, so that the rows of a virtualized list look like one card. */
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
   const styles = useStyles();
   return (

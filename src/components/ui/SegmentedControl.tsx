@@ -21,31 +21,36 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Pressable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => !isSelected && onChange(option.value)}
-            style={styles.segment}
-          >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text
-                variant="secondary"
-                weight="semibold"
-                color={isSelected ? 'text' : 'textMuted'}
-                align="center"
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Pressable>
-        );
-      })}
+    // Without the outer view, Yoga stretches the growing segments across a parent row.
+    <View>
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.label}
+              role="radio"
+              label={option.label}
+              accessibilityHint={label}
+              aria-checked={isSelected}
+              onPress={() => !isSelected && onChange(option.value)}
+              style={styles.segment}
+            >
+              {/* Android drops the radius of a flattened view when it gains a background. */}
+              <View collapsable={false} style={[styles.thumb, isSelected && styles.selectedThumb]}>
+                <Text
+                  variant="secondary"
+                  weight="semibold"
+                  color={isSelected ? 'text' : 'textMuted'}
+                  align="center"
+                >
+                  {option.label}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
     </View>
   );
 }

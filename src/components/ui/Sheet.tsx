@@ -1,10 +1,10 @@
-import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS } from '@/constants/motion';
-import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
+import { SPACING } from '@/constants/spacing';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { Submission } from '@/hooks/useSubmission';
 
@@ -16,7 +16,7 @@ import {
   SheetFooter,
   SheetHandle,
 } from './SheetParts';
-import { TextInputContext, type TextInputProps } from './textInputContext';
+import { SheetScrollView } from './SheetScrollView';
 import { ToastHost } from './ToastHost';
 
 interface SheetProps {
@@ -29,12 +29,12 @@ interface SheetProps {
 }
 
 const ANIMATION_CONFIG = { duration: DURATION_MS.sheet };
-const SHEET_INPUT = { Input: BottomSheetTextInput as ComponentType<TextInputProps> };
 
 /** The body of a sheet route. Closing the sheet pops the route. */
 export function Sheet({ submission, hasUnsavedChanges = false, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const topInset = insets.top + SPACING.sm;
   const sheetRef = useRef<BottomSheet>(null);
   const [isDismissed, setIsDismissed] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -74,22 +74,19 @@ export function Sheet({ submission, hasUnsavedChanges = false, footer, children 
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          topInset={insets.top + SPACING.sm}
+          topInset={topInset}
           animationConfigs={ANIMATION_CONFIG}
           enablePanDownToClose={!hasUnsavedChanges && !submission.isLocked}
-          enableBlurKeyboardOnGesture
-          keyboardBlurBehavior="restore"
+          enableOverDrag={false}
           onClose={() => setIsDismissed(true)}
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           footerComponent={SheetFooter}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: footerHeight + SPACING.xs }]}>
-              <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
-            </View>
-          </BottomSheetScrollView>
+          <SheetScrollView topInset={topInset} footerHeight={footerHeight}>
+            {children}
+          </SheetScrollView>
         </BottomSheet>
         {isClosing ? (
           <View style={StyleSheet.absoluteFill} />
@@ -111,6 +108,5 @@ export function Sheet({ submission, hasUnsavedChanges = false, footer, children 
 
 const styles = StyleSheet.create({
   route: { flex: 1 },
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING },
   toastAnchor: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });

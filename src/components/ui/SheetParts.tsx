@@ -6,15 +6,17 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/spacing';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { Pressable } from './Pressable';
+
+export const SHEET_HANDLE_HEIGHT = 25;
 
 interface SheetState {
   footer: ReactNode;
@@ -52,12 +54,15 @@ export function SheetHandle() {
   );
 }
 
+/**
+ * Grows by the keyboard's height, which lifts the sheet. The library's own keyboard handling misses
+ * a keyboard that is already open on Android, and mismeasures it under iOS's cross-fade setting.
+ */
 export function SheetFooter({ animatedFooterPosition }: BottomSheetFooterProps) {
   const { footer, setFooterHeight } = useRequiredContext(SheetContext, 'SheetContext');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const paddingBottom = SPACING.sm + (isKeyboardVisible ? 0 : insets.bottom);
+  const paddingBottom = SPACING.sm + Math.max(useKeyboardHeight(), insets.bottom);
   return (
     <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
       <View
@@ -78,7 +83,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  handleArea: { alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  handleArea: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', paddingTop: SPACING.sm },
   handle: { width: 36, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.border },
   footer: {
     paddingHorizontal: SCREEN_PADDING,

@@ -10,6 +10,8 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 
 const DELETE_DISTANCE = 88;
+const UNREACHABLE_DRAG_OFFSET = 10_000;
+const EDGE_EXCLUSION = { right: -SPACING.lg };
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 /** Returns the row props that offer the swipe's action to screen readers. */
@@ -24,6 +26,9 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={DELETE_DISTANCE}
+      // The system's back gestures keep rightward drags and the right edge.
+      dragOffsetFromLeft={UNREACHABLE_DRAG_OFFSET}
+      hitSlop={EDGE_EXCLUSION}
       containerStyle={styles.container}
       childrenContainerStyle={styles.row}
       onSwipeableWillOpen={() => {

@@ -1,16 +1,16 @@
-import { use, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { use, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { getTextStyle } from '@/constants/typography';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 
+import { FieldFocusContext } from './fieldFocusContext';
 import { FieldLabel } from './FieldLabel';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
-import { TextInputContext, type TextInputProps } from './textInputContext';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'style'> {
   label: string;
   /** Set where the surroundings or the placeholder already name the field. */
   isLabelHidden?: boolean;
@@ -35,10 +35,14 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps) {
-  const { Input } = use(TextInputContext);
+  const reportFocus = use(FieldFocusContext);
   const { colors, fontScale, scheme } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const [bottomY, setBottomY] = useState(0);
+  useEffect(() => {
+    if (isFocused) reportFocus?.(bottomY);
+  }, [isFocused, bottomY, reportFocus]);
   // A line height misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } =
     appearance === 'figure'
@@ -46,7 +50,10 @@ export function TextField({
       : getTextStyle('control', fontScale, 'regular');
 
   return (
-    <View style={styles.field}>
+    <View
+      onLayout={({ nativeEvent: { layout } }) => setBottomY(layout.y + layout.height)}
+      style={styles.field}
+    >
       {!isLabelHidden && <FieldLabel text={label} />}
       <View
         style={[
@@ -57,7 +64,7 @@ export function TextField({
         ]}
       >
         {leading}
-        <Input
+        <TextInput
           returnKeyType="done"
           {...inputProps}
           aria-label={label}

@@ -20,7 +20,7 @@ function AndroidDateTimePicker({ onValueChange, onDismiss, ...options }: DateTim
   return null;
 }
 
-/** The wheels follow the system's 12- or 24-hour setting, and fit a 320 pt screen. */
+/** The spinner follows the system's 12- or 24-hour setting, and fits a 320 pt screen. */
 function IosDateTimePicker({ mode, value, maximumDate, onValueChange }: DateTimePickerProps) {
   return (
     <DateTimePicker
@@ -29,12 +29,12 @@ function IosDateTimePicker({ mode, value, maximumDate, onValueChange }: DateTime
       value={value}
       maximumDate={maximumDate}
       onValueChange={(_event, nextValue) => onValueChange(nextValue)}
-      style={styles.wheels}
+      style={styles.spinner}
     />
   );
 }
 
-const styles = StyleSheet.create({ wheels: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ spinner: { alignSelf: 'center' } });
 
 export const DeviceDateTimePicker =
   Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker;

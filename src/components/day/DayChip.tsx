@@ -1,0 +1,86 @@
+import { View } from 'react-native';
+
+import { memoByValue } from '@/components/ui/memoByValue';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING } from '@/constants/spacing';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { formatDate } from '@/domain/dateText';
+import { canOpenDay, type DaySummary } from '@/domain/daySummary';
+import { createStylesHook } from '@/hooks/useTheme';
+
+import { DayStateBadge, getDayStateIcon } from './DayStateBadge';
+import { describeDay } from './describeDay';
+import { ProgressRing } from './ProgressRing';
+
+const MAX_TEXT_SCALE = 1.3;
+
+interface DayChipProps {
+  day: DaySummary;
+  isSelected: boolean;
+  today: CalendarDate;
+  onSelectDate(date: CalendarDate): void;
+}
+
+export const DayChip = memoByValue(function DayChip({
+  day,
+  isSelected,
+  today,
+  onSelectDate,
+}: DayChipProps) {
+  const styles = useStyles();
+  const isEnabled = canOpenDay(day, today);
+  const isJudged = day.state === 'met' || day.state === 'notMet';
+  // Today's state is not final, and the ring's caption already gives it in words.
+  const hasBadge = isJudged && !(isSelected && day.date === today);
+  return (
+    <Pressable
+      label={describeDay(day, today)}
+      aria-selected={isSelected}
+      disabled={!isEnabled}
+      onPress={() => onSelectDate(day.date)}
+      style={[styles.chip, isSelected && styles.selectedChip, !isEnabled && styles.disabledChip]}
+    >
+      <Text
+        variant="caption"
+        weight={isSelected ? 'bold' : 'medium'}
+        color={isSelected ? 'text' : 'textMuted'}
+        maxScale={MAX_TEXT_SCALE}
+      >
+        {formatDate(day.date, 'weekdayInitial')}
+      </Text>
+      <ProgressRing day={day} size={34} strokeWidth={3}>
+        <Text variant="caption" weight="semibold" maxScale={MAX_TEXT_SCALE}>
+          {formatDate(day.date, 'dayOfMonth')}
+        </Text>
+        {hasBadge && (
+          <View style={styles.badge}>
+            <DayStateBadge state={day.state} icon={getDayStateIcon(day)} size={14} />
+          </View>
+        )}
+      </ProgressRing>
+    </Pressable>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  chip: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    borderRadius: RADIUS.field,
+  },
+  selectedChip: { backgroundColor: colors.surfaceRaised },
+  disabledChip: { opacity: 0.55 },
+  badge: {
+    position: 'absolute',
+    right: -5,
+    bottom: -5,
+    padding: 1.5,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+}));
