@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { getButton, getHeading } from './support/locators';
 import { openPreview } from './support/preview';
-import { scrollUntilInView } from './support/scrolling';
+import { scrollUntilMounted } from './support/scrolling';
 
 const MAX_MOUNTED_MONTH_COUNT = 20;
 
@@ -11,7 +11,7 @@ test('History scrolls to the first month of ten years with few months mounted', 
   await openPreview(page, '/history?demo=ten-years');
   const monthHeadings = page.getByRole('heading', { name: /^\w+ \d{4}$/ });
 
-  await scrollUntilInView(page, getHeading(page, 'January 2017'));
+  await scrollUntilMounted(page, getHeading(page, 'January 2017'));
 
   await expect(getButton(page, /January 20, 2017, [\d,]+ mg/)).toBeVisible();
   await expect(monthHeadings.last()).toHaveText('January 2017');

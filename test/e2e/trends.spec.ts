@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { openPreview } from './support/preview';
-import { scrollUntilInView } from './support/scrolling';
+import { scrollUntilMounted } from './support/scrolling';
 
 test('a tap on a point of the chart shows the average of its week', async ({ page }) => {
   await openPreview(page, '/trends?demo=under');
@@ -21,10 +21,11 @@ test('a tap on a point of the chart shows the average of its week', async ({ pag
 test('Trends loads older weeks as its list scrolls', async ({ page }) => {
   await openPreview(page, '/trends?demo=ten-years');
   await expect(page.getByRole('slider')).toBeVisible();
-  const weekOfThirdPage = page.getByLabel(/^Nov 3 – 9, 2025, /);
-  await expect(weekOfThirdPage).toHaveCount(0);
+  // A page has 26 weeks, so the weeks of 2024 and earlier are several pages back.
+  const oldWeeks = page.getByLabel(/, 20(1\d|2[0-4]), average .* 7 of 7 days logged/);
+  await expect(oldWeeks).toHaveCount(0);
 
-  await scrollUntilInView(page, weekOfThirdPage, { stepPx: 500 });
+  await scrollUntilMounted(page, oldWeeks.first());
 
-  await expect(weekOfThirdPage).toContainText('7/7 days');
+  await expect(oldWeeks.first()).toContainText('7/7 days');
 });

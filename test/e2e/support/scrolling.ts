@@ -1,11 +1,13 @@
 import { expect } from './fixtures';
 
-/** Turns the wheel over the middle of the screen until `locator` is in view. */
-export async function scrollUntilInView(page, locator, { stepPx = 5_000 } = {}) {
+const WHEEL_STEP_PX = 5_000;
+
+/** Turns the wheel over the middle of the screen until a virtualized list has mounted `locator`. */
+export async function scrollUntilMounted(page, locator) {
   const { width, height } = page.viewportSize();
   await page.mouse.move(width / 2, height / 2);
   await expect(async () => {
-    await page.mouse.wheel(0, stepPx);
-    await expect(locator).toBeInViewport({ timeout: 100 });
+    await page.mouse.wheel(0, WHEEL_STEP_PX);
+    await expect(locator).toBeAttached({ timeout: 100 });
   }).toPass({ intervals: [0] });
 }
