@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUserFoodEntry } from '../support/diaryFixtures';
 import { buildBundledEntry, buildEntry, buildUserFood } from '../support/factories';
-import { renderApp, YESTERDAY } from '../support/renderApp';
+import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import { listButtonLabels, listEntryLabels } from '../support/screenQueries';
-import { advanceTime, deleteRow, openTab, pressButton } from '../support/userActions';
+import { advanceTime, deleteRow, openTab, pressButton, resumeAppAt } from '../support/userActions';
 
 const listChipLabels = () => listButtonLabels(/^Log again: /);
 
@@ -102,14 +102,31 @@ test('two different chips can be tapped without a pause', async () => {
   expect(listEntryLabels()).toHaveLength(2);
 });
 
-test('the chips keep their order after a tap, until the screen is left', async () => {
+test.each([
+  ['the screen is left', () => openTab('Settings').then(() => openTab('Today'))],
+  ['the app resumes', () => resumeAppAt(`${TODAY}T14:35`)],
+])('the chips keep their order after a tap, until %s', async (_event, leaveAndReturn) => {
   await renderApp({ entries: ['Tea', 'Toast'].map(buildLabelledEntry) });
   const initialLabels = listChipLabels();
 
   await pressButton(initialLabels[1]);
   expect(listChipLabels()).toEqual(initialLabels);
-  await openTab('Settings');
-  await openTab('Today');
+  await leaveAndReturn();
 
   expect(listChipLabels()).toEqual([...initialLabels].reverse());
+});
+
+test('the foods of the current meal come first', async () => {
+  await renderApp({
+    now: `${TODAY}T08:00`,
+    entries: [
+      buildEntry({ nameSnapshot: 'Toast', loggedAt: `${YESTERDAY}T08:15:00.000-04:00` }),
+      buildEntry({ nameSnapshot: 'Soup', loggedAt: `${YESTERDAY}T19:00:00.000-04:00` }),
+    ],
+  });
+  expect(listChipLabels()[0]).toMatch(/Toast/);
+
+  await resumeAppAt(`${TODAY}T19:00`);
+
+  expect(listChipLabels()[0]).toMatch(/Soup/);
 });

@@ -26,3 +26,18 @@ test('a food that was frequent long ago ranks below a recent one', () => {
 test('labels that differ only in case are one food, with the latest spelling', () => {
   expect(rankNames(['tea', 'Tea'])).toEqual(['tea']);
 });
+
+test.each([
+  ['08:30', 7, 'Toast'],
+  ['08:30', 9, 'Toast'],
+  ['08:30', 10, 'Soup'],
+  ['23:30', 0, 'Toast'],
+])('with toast at %s and two soups at 18:00, hour %d leads with %s', (time, hour, name) => {
+  const entries = [
+    buildEntry({ nameSnapshot: 'Soup', loggedAt: '2026-05-05T18:00:00.000-04:00' }),
+    buildEntry({ nameSnapshot: 'Soup', loggedAt: '2026-05-04T18:00:00.000-04:00' }),
+    buildEntry({ nameSnapshot: 'Toast', loggedAt: `2026-05-03T${time}:00.000-04:00` }),
+  ];
+
+  expect(rankRecentFoods(entries, [], hour)[0].draft.nameSnapshot).toBe(name);
+});

@@ -9,11 +9,14 @@ import { buildSnapshot } from './factories';
 import { createPickedFile } from './pickedFile';
 import { getButton, getField, listButtons, listVisibleElements } from './screenQueries';
 
+/** iOS has no tab role: a tab is a button inside a tab bar. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 export const waitForSheetToClose = () => advanceTime(DURATION_MS.sheet);
 
 export const pressButton = (name) => fireEvent.press(getButton(name));
-export const openTab = (name) => fireEvent.press(screen.getByRole('tab', { name }));
+export const openTab = (name) => fireEvent.press(screen.getByRole(TAB_ROLE, { name }));
 export const selectOption = (name) => fireEvent.press(screen.getByRole('radio', { name }));
 export const toggleSwitch = (name) => fireEvent.press(screen.getByRole('switch', { name }));
 export const enterText = (label, text) => fireEvent.changeText(getField(label), text);
