@@ -68,6 +68,7 @@ const NAME_RULES: [usdaCategoryIds: number[], pattern: RegExp, category: FoodCat
   [[6], /^(?!soup).*\b(sauce|gravy|dip)\b/i, 'Sauces & fats'],
   [[9], /^(avocados|olives|plantains)/i, 'Vegetables'],
   [[9, 11], /^[^,]*\b(juice|nectar)\b/i, 'Drinks'],
+  [[11], /^edamame/i, 'Beans & nuts'],
   [[11], /^(catsup|ketchup|pickle relish)/i, 'Sauces & fats'],
   [[16], /^(soy sauce|miso)/i, 'Sauces & fats'],
   [[16], /soymilk|^silk/i, 'Dairy & eggs'],

@@ -10,7 +10,7 @@ import { selectDefaultServing } from './defaultServing';
 import { createWeightEstimator } from './expectedWeight';
 import { summarizeRecipes } from './recipes';
 import { listServings } from './servings';
-import { listSynonyms, listUnsaltedSynonyms } from './synonyms';
+import { listSynonyms } from './synonyms';
 import { assignUniqueNames } from './uniqueNames';
 import type { UnsaltedPair } from './unsaltedPairs';
 import type { UsdaRecord } from './usdaRecord';
@@ -34,9 +34,7 @@ export function createCatalog(
   const foods = [...names].map(([record, name]): BundledFood => {
     const servings = listServings(record);
     const defaultServing = selectDefaultServing(servings, record, estimateGrams(record));
-    const synonyms = unsaltedFdcIds.has(record.fdcId)
-      ? listUnsaltedSynonyms(name)
-      : listSynonyms(record.additionalDescriptions, name);
+    const synonyms = listSynonyms(record.additionalDescriptions, name);
     const ingredientReportCount =
       record.dataset === 'srLegacy' && reportCountByIngredientCode.get(record.ingredientCode);
 

@@ -51,8 +51,12 @@ function scoreFit({ servingText }: Serving, record: UsdaRecord): number {
     /\b(cooked|boiled|prepared)\b/.test(record.description);
   const isCupOfMeat =
     servingText.startsWith('1 cup') && ['Meat', 'Seafood'].includes(getFoodCategory(record));
+  const isWholeUnitOfMashedFood =
+    servingText.startsWith(`1 ${firstWord}`) && /\bmashed\b/.test(record.description);
+  const isOunceOfDrink = servingText.startsWith('1 fl oz') && getFoodCategory(record) === 'Drinks';
 
-  if (isSpoonOfCookedFood || isCupOfMeat) return -UNUSUAL_MEASURE_PENALTY;
+  if (isSpoonOfCookedFood || isCupOfMeat || isWholeUnitOfMashedFood || isOunceOfDrink)
+    return -UNUSUAL_MEASURE_PENALTY;
   return isOwnUnit ? OWN_UNIT_BONUS : 0;
 }
 

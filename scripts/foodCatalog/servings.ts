@@ -1,6 +1,7 @@
 import type { Serving } from '@/domain/bundledFood';
 import { MAX_SERVING_MG } from '@/domain/limits';
 
+import { formatHouseholdVolume } from './householdVolume';
 import { rewordPortion } from './rewording';
 import type { UsdaPortion, UsdaRecord } from './usdaRecord';
 
@@ -18,7 +19,8 @@ export function getTypicalGrams(record: UsdaRecord): number | undefined {
 }
 
 /** Returns the usable servings in USDA's order, each with a text that is unique in the record. */
-export function listServings({ portions, sodiumMgPer100Grams }: UsdaRecord): Serving[] {
+export function listServings(record: UsdaRecord): Serving[] {
+  const { portions, sodiumMgPer100Grams } = record;
   if (sodiumMgPer100Grams === undefined) return [];
 
   const usablePortions = portions.filter(
@@ -31,7 +33,7 @@ export function listServings({ portions, sodiumMgPer100Grams }: UsdaRecord): Ser
   return usablePortions
     .filter((portion) => !(isTypicalPortion(portion) && namedWeights.includes(portion.grams)))
     .map((portion) => ({
-      servingText: formatServingText(portion),
+      servingText: formatServingText(portion, record),
       servingGrams: portion.grams,
       sodiumMgPerServing: Math.round((sodiumMgPer100Grams * portion.grams) / 100),
     }))
@@ -42,8 +44,11 @@ export function listServings({ portions, sodiumMgPer100Grams }: UsdaRecord): Ser
     );
 }
 
-function formatServingText({ description, grams }: UsdaPortion): string {
+function formatServingText(portion: UsdaPortion, record: UsdaRecord): string {
+  const { description, grams } = portion;
   const label = rewordPortion(description);
   const weight = `${grams.toLocaleString('en-US', { maximumFractionDigits: grams < 10 ? 2 : 0 })} g`;
-  return label.endsWith(')') ? `${label.slice(0, -1)}, ${weight})` : `${label} (${weight})`;
+  const volume = isTypicalPortion(portion) ? formatHouseholdVolume(record, grams) : undefined;
+  const size = volume ? `${volume}, ${weight}` : weight;
+  return label.endsWith(')') ? `${label.slice(0, -1)}, ${size})` : `${label} (${size})`;
 }

@@ -17,8 +17,3 @@ export function listSynonyms(additionalDescriptions: string[], name: string): st
     .filter((synonym) => !REDUCED_SODIUM_CLAIM.test(synonym) || REDUCED_SODIUM_CLAIM.test(name));
   return [...new Set(synonyms)].sort();
 }
-
-/** Many unsalted records, such as plain cooked rice, do not say so in their name. */
-export function listUnsaltedSynonyms(name: string): string[] {
-  return REDUCED_SODIUM_CLAIM.test(name) ? [] : ['no salt added'];
-}

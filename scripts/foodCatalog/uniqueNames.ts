@@ -5,7 +5,9 @@ import type { UsdaRecord } from './usdaRecord';
 const MATERIAL_DIFFERENCE_MG = 40;
 const MATERIAL_DIFFERENCE_RATIO = 1.25;
 const SR_LEGACY_SUFFIX = ' (2018 data)';
+/** An entry keeps only the name of its food, so the name must record the diarist's choice. */
 const UNSALTED_SUFFIX = ', no salt added';
+const SALT_MENTION = /salt/i;
 
 function differsMaterially(first: UsdaRecord, second: UsdaRecord): boolean {
   const amounts = [first.sodiumMgPer100Grams ?? 0, second.sodiumMgPer100Grams ?? 0];
@@ -35,11 +37,12 @@ export function assignUniqueNames(
     if ((surveyRecordsByShortName.get(name)?.length ?? 0) > 1) {
       name = rewordNameInFull(record.description);
     }
+    if (unsaltedFdcIds.has(record.fdcId) && !SALT_MENTION.test(name)) name += UNSALTED_SUFFIX;
 
     const namesake = recordByLowerCaseName.get(name.toLowerCase());
     if (namesake && record.dataset === 'srLegacy') {
       if (!differsMaterially(record, namesake)) continue;
-      name += unsaltedFdcIds.has(record.fdcId) ? UNSALTED_SUFFIX : SR_LEGACY_SUFFIX;
+      name += SR_LEGACY_SUFFIX;
     }
     if (recordByLowerCaseName.has(name.toLowerCase())) {
       throw new Error(`fdcId ${record.fdcId} repeats the name "${name}"`);

@@ -1,6 +1,6 @@
 import type { BundledFood } from '@/domain/bundledFood';
 
-import type { UnsaltedPair } from './unsaltedPairs';
+import { SEASONED_PAIRS, type UnsaltedPair } from './unsaltedPairs';
 
 /** Meat and leafy greens hold up to about 130 mg per 100 g of their own. */
 const MAX_UNSALTED_MG_PER_100_GRAMS = 135;
@@ -29,7 +29,9 @@ function listFoodWords({ name }: BundledFood): string[] {
 
 function findPairProblem(salted?: BundledFood, unsalted?: BundledFood): string | null {
   if (!salted || !unsalted) return 'both records must be in the catalog';
-  if (!salted.hasAddedSalt) return 'the recipe of the salted record lists no table salt';
+  const isSeasoned = SEASONED_PAIRS.some(([fdcId]) => fdcId === salted.fdcId);
+  if (!salted.hasAddedSalt && !isSeasoned)
+    return 'the recipe of the salted record lists no table salt';
   if (unsalted.hasAddedSalt || SALTED_OR_UNCOOKED_NAME.test(unsalted.name)) {
     return `"${unsalted.name}" is salted or uncooked`;
   }

@@ -78,7 +78,12 @@ describe('servings', () => {
     [2707598, 'Bread, white', '1 medium or regular slice (28 g)', 126],
     [173468, 'Salt, table', '1 dash (0.4 g)', 155],
     [2708408, 'Rice, white, cooked, no added fat', '1 cup, cooked (158 g)', 387],
-    [168878, 'Rice, white, long-grain, regular, enriched, cooked', '1 cup (158 g)', 2],
+    [
+      168878,
+      'Rice, white, long-grain, regular, enriched, cooked, no salt added',
+      '1 cup (158 g)',
+      2,
+    ],
   ])('of %i, %s, default to %s with %i mg', (fdcId, name, servingText, sodiumMgPerServing) => {
     expect(findBundledFood(catalog, fdcId)).toMatchObject({
       name,
@@ -94,6 +99,10 @@ describe('servings', () => {
     ['Pizza, cheese, from restaurant or fast food, medium crust', '1 piece (119 g)'],
     ['Peanut butter', '1 tablespoon (16 g)'],
     ['Chicken nuggets, from fast food', 'Typical amount (80 g)'],
+    ['Orange juice, 100%', 'Typical amount (8 fl oz, 248 g)'],
+    ['Energy drink, sugar free (Monster)', '1 can or bottle (16 fl oz, 480 g)'],
+    ['Hummus, plain', 'Typical amount (1/4 cup, 60 g)'],
+    ['Potato, mashed', '1 cup (250 g)'],
     ['Crackers, saltine', 'Typical amount (18 g)'],
   ])('of %s default to %s', (name, expectedText) => {
     expect(findByName(name).servingText).toBe(expectedText);
@@ -114,6 +123,13 @@ describe('foods cooked with salt', () => {
 
   test('pass the validation of the build', () => {
     expect(() => validateUnsaltedPairs(UNSALTED_PAIRS, foods)).not.toThrow();
+  });
+
+  test('pair only with records whose name mentions salt', () => {
+    const names = pairedFoods.map(
+      ({ unsaltedFdcId }) => findBundledFood(catalog, unsaltedFdcId).name,
+    );
+    expect(names.filter((name) => !/salt/i.test(name))).toEqual([]);
   });
 
   test('keep both records of rice noodles apart by name', () => {

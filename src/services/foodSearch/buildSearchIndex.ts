@@ -1,9 +1,13 @@
 import type { BundledFood } from '@/domain/bundledFood';
 
+import { listBrandWords, listOneWordBrands } from './brandWords';
+import { findDuplicateRecords } from './generalRecords';
 import { assignWordRoles, type NameWord } from './nameRoles';
 import {
   calculateOmissionPenalty,
+  DUPLICATE_RECORD_PENALTY,
   scoreMatchedRole,
+  scoreOneWordBrand,
   scorePopularity,
   scoreSynonymWord,
 } from './rankingSignals';
@@ -15,7 +19,12 @@ import { isStopWord, listInflections, splitWords } from './words';
 
 export type SearchableFood = Pick<
   BundledFood,
-  'name' | 'synonyms' | 'reportCount' | 'ingredientReportCount'
+  | 'name'
+  | 'servingText'
+  | 'sodiumMgPerServing'
+  | 'synonyms'
+  | 'reportCount'
+  | 'ingredientReportCount'
 >;
 
 type WordPoints = [word: string, points: number];
@@ -57,12 +66,16 @@ function scoreSynonymWords(
       word,
       scoreSynonymWord(synonym, newWords.length, getNameUsage(word)),
     ]),
+    ...listOneWordBrands(synonym)
+      .filter(isNew)
+      .map((word): WordPoints => [word, scoreOneWordBrand(getNameUsage(word))]),
     ...groupKeys.filter(isNew).map((key): WordPoints => [key, 0]),
   ];
 }
 
 export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex {
   const countVariantReports = createVariantReportCounter(foods);
+  const duplicates = findDuplicateRecords(foods);
   const analyses = foods.map((food) => {
     const nameWords = assignWordRoles(food.name);
     return {
@@ -70,6 +83,7 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex 
       reportCount: food.reportCount ?? 0,
       baseScore:
         scorePopularity(food, countVariantReports(food)) -
+        (duplicates.has(food) ? DUPLICATE_RECORD_PENALTY : 0) -
         sumOmissionPenalties(nameWords.filter(({ isAlternative }) => !isAlternative)),
       pointsByNameWord: scoreNameWords(nameWords),
     };
@@ -101,5 +115,6 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex 
     words,
     postings: words.map((word) => postingsByWord.get(word)!),
     baseScores: analyses.map(({ baseScore }) => baseScore),
+    brandWords: listBrandWords(foods),
   };
 }

@@ -1,4 +1,5 @@
-import type { Food } from '@/domain/food';
+import { formatBundledFoodId } from '@/domain/bundledFood';
+import { isBundledFood, type Food } from '@/domain/food';
 
 import type { SearchIndex } from './searchIndex';
 import { foldText } from './words';
@@ -8,9 +9,21 @@ export interface FoodCollection<Item extends Food> {
   foods: readonly Item[];
   index: SearchIndex;
   foodIndexById: ReadonlyMap<string, number>;
+  /** For the id of an unsalted record, the foods that offer it as "No salt added". */
+  saltedIndexesByFoodId: ReadonlyMap<string, number[]>;
   /** The folded names, one on each line, so that one native scan finds a substring in any. */
   foldedNames: string;
   foodIndexByLineOffset: ReadonlyMap<number, number>;
+}
+
+function mapSaltedIndexes(foods: readonly Food[]): Map<string, number[]> {
+  const saltedIndexes = new Map<string, number[]>();
+  foods.forEach((food, foodIndex) => {
+    if (!isBundledFood(food) || !food.unsaltedFdcId) return;
+    const unsaltedId = formatBundledFoodId(food.unsaltedFdcId);
+    saltedIndexes.set(unsaltedId, [...(saltedIndexes.get(unsaltedId) ?? []), foodIndex]);
+  });
+  return saltedIndexes;
 }
 
 export function createFoodCollection<Item extends Food>(
@@ -26,7 +39,8 @@ export function createFoodCollection<Item extends Food>(
     foodIndexByLineOffset.set(lineOffset, foodIndex);
     lineOffset = foldedNames.indexOf('\n', lineOffset) + 1;
   });
-  return { foods, index, foodIndexById, foldedNames, foodIndexByLineOffset };
+  const saltedIndexesByFoodId = mapSaltedIndexes(foods);
+  return { foods, index, foodIndexById, saltedIndexesByFoodId, foldedNames, foodIndexByLineOffset };
 }
 
 export function findFoodById<Item extends Food>(

@@ -27,7 +27,7 @@ function selectSynonym(synonyms: string[], matchers: TermMatcher[]): string | nu
 
 /** Returns a function that gives the synonym through which a food matched, or null for its name. */
 export function createSynonymFinder(readings: QueryReading[]) {
-  const matchersByReading = readings.map((terms) => terms.map(createTermMatcher));
+  const matchersByReading = readings.map(({ terms }) => terms.map(createTermMatcher));
 
   return ({ name, synonyms }: BundledFood): string | null => {
     if (!synonyms) return null;

@@ -63,8 +63,8 @@ export function queryFoodCatalog(catalog: FoodCatalog, query: FoodQuery): FoodSe
   const results = findMatches(catalog, query);
   if (hasMatches(results)) return results;
 
-  const indexes = [getUserFoodCollection(query.userFoods).index, catalog.index];
-  for (const correctedText of listCorrections(indexes, query.text)) {
+  const userFoodIndex = getUserFoodCollection(query.userFoods).index;
+  for (const correctedText of listCorrections(catalog.index, userFoodIndex, query.text)) {
     const correctedResults = findMatches(catalog, { ...query, text: correctedText });
     if (hasMatches(correctedResults)) return { ...correctedResults, correctedText };
   }

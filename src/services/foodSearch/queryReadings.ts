@@ -1,10 +1,16 @@
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 
+import { removeLeadingAmount } from './leadingAmount';
+import { OMITTED_AMOUNT_PENALTY, REWRITTEN_QUERY_PENALTY } from './rankingSignals';
 import { findGroupPhrases, USDA_WORDS_BY_PHRASE } from './synonyms';
 import { isStopWord, listInflections, splitWords } from './words';
 
-/** The terms of one interpretation of the typed text. A food matches by matching every term. */
-export type QueryReading = string[];
+/** One interpretation of the typed text. A food matches by matching every term. */
+export interface QueryReading {
+  terms: string[];
+  /** The points that a food loses for matching this reading and not the text as typed. */
+  penalty: number;
+}
 
 const MIN_COMPOUND_PART_LENGTH = 3;
 
@@ -60,7 +66,26 @@ function listSplitForms(terms: string[], isKnownWord: (word: string) => boolean)
   });
 }
 
-/** Returns the text as typed, and then its rewritten forms. */
+function listTerms(words: string[]): string[] {
+  return removeStopWords(replaceGroupPhrases(words));
+}
+
+function addRewrittenForms(
+  { terms, penalty }: QueryReading,
+  isKnownWord: (word: string) => boolean,
+): QueryReading[] {
+  const forms = [
+    ...listUsdaWordings(terms),
+    ...listJoinedForms(terms),
+    ...listSplitForms(terms, isKnownWord),
+  ];
+  return [
+    { terms, penalty },
+    ...forms.map((form) => ({ terms: form, penalty: penalty + REWRITTEN_QUERY_PENALTY })),
+  ];
+}
+
+/** Returns the text as typed, then its rewritten forms, then the same without a leading amount. */
 export function listQueryReadings(
   text: string,
   isKnownWord: (word: string) => boolean,
@@ -68,14 +93,13 @@ export function listQueryReadings(
   const words = splitWords(text);
   if (words.length === 0) return [];
 
-  const terms = removeStopWords(replaceGroupPhrases(words));
+  const readings = [{ terms: listTerms(words), penalty: 0 }];
   // The rewritten forms grow with the square of the length, and pasted text can be long.
-  if (text.length > MAX_NAME_LENGTH) return [terms];
+  if (text.length > MAX_NAME_LENGTH) return readings;
 
-  return [
-    terms,
-    ...listUsdaWordings(terms),
-    ...listJoinedForms(terms),
-    ...listSplitForms(terms, isKnownWord),
-  ];
+  const foodWords = removeLeadingAmount(words);
+  if (foodWords.length < words.length) {
+    readings.push({ terms: listTerms(foodWords), penalty: OMITTED_AMOUNT_PENALTY });
+  }
+  return readings.flatMap((reading) => addRewrittenForms(reading, isKnownWord));
 }

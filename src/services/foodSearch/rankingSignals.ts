@@ -37,6 +37,10 @@ const MATCH_BONUSES: Partial<Record<WordRole, number>> = {
 const WHOLE_SYNONYM_BONUS = 12;
 const WHOLE_BRAND_SYNONYM_BONUS = 30;
 const COMMON_SYNONYM_WORD_WEIGHT = 5;
+const ONE_WORD_BRAND_BONUS = 40;
+
+/** For a general record with the name and the figure of a more common one. */
+export const DUPLICATE_RECORD_PENALTY = 40;
 
 export function estimateReportCount(food: ReportCounts): number {
   return food.reportCount ?? (food.ingredientReportCount ?? 0) ** INGREDIENT_POPULARITY_EXPONENT;
@@ -70,15 +74,24 @@ export function scoreSynonymWord(synonym: string, newWordCount: number, nameUsag
   return Math.round(bonus / newWordCount - COMMON_SYNONYM_WORD_WEIGHT * Math.log1p(nameUsage));
 }
 
+/** The query "v8" equals the synonym "V8", and is only a part of "V8 Smoothies". */
+export function scoreOneWordBrand(nameUsage: number): number {
+  return Math.round(ONE_WORD_BRAND_BONUS - COMMON_SYNONYM_WORD_WEIGHT * Math.log1p(nameUsage));
+}
+
 // Signals applied to each query.
 
 export const PREFIX_MATCH_PENALTY = 25;
 export const INFLECTION_MATCH_PENALTY = 1;
 /** For a reading of the query that joins, splits or replaces a word. */
 export const REWRITTEN_QUERY_PENALTY = 8;
+/** For a reading without the leading amount, so that a name such as "Cup of Noodles" wins. */
+export const OMITTED_AMOUNT_PENALTY = 20;
+/** "Low sodium" and "reduced sodium" find each other, but are different claims on a label. */
+export const TYPED_SODIUM_CLAIM_BONUS = 15;
 
 const LOGGED_FOOD_BONUS = 30;
-const LOG_COUNT_WEIGHT = 15;
+const LOG_COUNT_WEIGHT = 25;
 
 export function scoreDiaristHistory(logCount: number): number {
   return logCount > 0 ? Math.round(LOGGED_FOOD_BONUS + LOG_COUNT_WEIGHT * Math.log1p(logCount)) : 0;

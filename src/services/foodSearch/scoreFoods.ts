@@ -1,5 +1,4 @@
 import type { QueryReading } from './queryReadings';
-import { REWRITTEN_QUERY_PENALTY } from './rankingSignals';
 import { findWordMatches, type SearchIndex, type WordMatch } from './searchIndex';
 
 /** The foods that matched. `scores` is indexed by food index, and is NO_MATCH for the others. */
@@ -49,7 +48,7 @@ function applyTerm(previousScores: ArrayLike<number>, wordMatches: WordMatch[]):
   return { foodIndexes, scores };
 }
 
-function scoreReading(index: SearchIndex, terms: QueryReading): ScoredFoods | null {
+function scoreReading(index: SearchIndex, { terms }: QueryReading): ScoredFoods | null {
   const matchesByTerm: WordMatch[][] = [];
   for (const term of new Set(terms)) {
     const wordMatches = findWordMatches(index, term);
@@ -75,13 +74,21 @@ export function scoreFoods(index: SearchIndex, readings: QueryReading[]): Scored
   for (const reading of rewrittenReadings) {
     const scored = scoreReading(index, reading);
     scored?.foodIndexes.forEach((foodIndex) => {
-      const score = scored.scores[foodIndex]! - REWRITTEN_QUERY_PENALTY;
+      const score = scored.scores[foodIndex]! - reading.penalty;
       const bestScore = best.scores[foodIndex]!;
       if (bestScore === NO_MATCH) best.foodIndexes.push(foodIndex);
       if (score > bestScore) best.scores[foodIndex] = score;
     });
   }
   return best;
+}
+
+/** Makes the food at `foodIndex` match at least as well as the one at `sourceIndex`. */
+export function inheritScore(scored: ScoredFoods, foodIndex: number, sourceIndex: number): void {
+  const { foodIndexes, scores } = scored;
+  if (scores[sourceIndex]! <= scores[foodIndex]!) return;
+  if (scores[foodIndex] === NO_MATCH) foodIndexes.push(foodIndex);
+  scores[foodIndex] = scores[sourceIndex]!;
 }
 
 export function addBonus({ scores }: ScoredFoods, foodIndex: number, points: number): void {

@@ -3,10 +3,11 @@ import type { FoodCategory } from '@/domain/foodCategory';
 
 import { visitSubstringMatches, type FoodCollection } from './foodCollection';
 import { listQueryReadings, type QueryReading } from './queryReadings';
-import { scoreDiaristHistory } from './rankingSignals';
-import { addBonus, scoreFoods, selectBest } from './scoreFoods';
+import { scoreDiaristHistory, TYPED_SODIUM_CLAIM_BONUS } from './rankingSignals';
+import { addBonus, inheritScore, scoreFoods, selectBest, type ScoredFoods } from './scoreFoods';
 import { findPostings } from './searchIndex';
-import { listInflections } from './words';
+import { findLowSodiumPhrase } from './synonyms';
+import { listInflections, splitWords } from './words';
 
 export interface CollectionQuery {
   text: string;
@@ -19,6 +20,39 @@ export interface CollectionResults<Item> {
   readings: QueryReading[];
 }
 
+function rewardTypedSodiumClaim(
+  scored: ScoredFoods,
+  collection: FoodCollection<Food>,
+  text: string,
+): void {
+  const phrase = findLowSodiumPhrase(splitWords(text));
+  if (!phrase) return;
+  visitSubstringMatches(collection, phrase, (foodIndex) => {
+    addBonus(scored, foodIndex, TYPED_SODIUM_CLAIM_BONUS);
+    return true;
+  });
+}
+
+/**
+ * The diarist reaches an unsalted record through its salted form, and searches by that name again,
+ * so a logged unsalted record starts from the score of its salted form.
+ */
+function rewardLoggedFoods(
+  scored: ScoredFoods,
+  { foodIndexById, saltedIndexesByFoodId }: FoodCollection<Food>,
+  logCountByFoodId: ReadonlyMap<string, number>,
+): void {
+  for (const foodId of logCountByFoodId.keys()) {
+    saltedIndexesByFoodId
+      .get(foodId)
+      ?.forEach((saltedIndex) => inheritScore(scored, foodIndexById.get(foodId)!, saltedIndex));
+  }
+  logCountByFoodId.forEach((logCount, foodId) => {
+    const foodIndex = foodIndexById.get(foodId);
+    if (foodIndex !== undefined) addBonus(scored, foodIndex, scoreDiaristHistory(logCount));
+  });
+}
+
 /**
  * Returns the `limit` best foods: the word matches by score, then the plain substring matches in
  * list order. Empty text is a substring of every name.
@@ -28,18 +62,16 @@ export function searchCollection<Item extends Food>(
   { text, category, logCountByFoodId }: CollectionQuery,
   limit: number,
 ): CollectionResults<Item> {
-  const { foods, index, foodIndexById } = collection;
+  const { foods, index } = collection;
   const isInCategory = (foodIndex: number) => !category || foods[foodIndex]!.category === category;
   const readings = listQueryReadings(text, (word) =>
     listInflections(word).some((form) => findPostings(index, form)),
   );
 
   const scored = scoreFoods(index, readings);
+  rewardTypedSodiumClaim(scored, collection, text);
+  rewardLoggedFoods(scored, collection, logCountByFoodId);
   if (category) scored.foodIndexes = scored.foodIndexes.filter(isInCategory);
-  logCountByFoodId.forEach((logCount, foodId) => {
-    const foodIndex = foodIndexById.get(foodId);
-    if (foodIndex !== undefined) addBonus(scored, foodIndex, scoreDiaristHistory(logCount));
-  });
 
   const foodIndexes = new Set(selectBest(scored, limit));
   if (foodIndexes.size < limit) {

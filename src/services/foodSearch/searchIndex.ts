@@ -9,6 +9,8 @@ export interface SearchIndex {
   postings: number[][];
   /** For each food, its score before any word is matched. */
   baseScores: number[];
+  /** The words that occur only as brands. */
+  brandWords: string[];
 }
 
 export interface WordMatch {

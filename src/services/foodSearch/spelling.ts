@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import { removeLeadingAmount } from './leadingAmount';
 import { findWordMatches, type SearchIndex } from './searchIndex';
 import { findGroupPhrases } from './synonyms';
 import { isStopWord, splitWords } from './words';
@@ -8,6 +9,16 @@ const MIN_WORD_LENGTH = 3;
 const MAX_CORRECTABLE_WORD_COUNT = 8;
 const MAX_SPELLINGS_PER_WORD = 3;
 const SALT_WORD = /salt|sodium/;
+/** Words that describe a food and leave its sodium much the same. */
+const NEUTRAL_WORDS = new Set(
+  'big chopped cold diced fresh homemade iced large leftover medium mini natural organic plain regular ripe sliced small warm'.split(
+    ' ',
+  ),
+);
+/** Alone, each of these covers foods with very different sodium. */
+const BROAD_FOOD_WORDS = new Set(
+  'bar dip dressing drink juice milk mix paste powder salad sauce seasoning soup water'.split(' '),
+);
 
 function getMaxEditCount(word: string): number {
   return word.length <= 4 ? 1 : word.length <= 8 ? 2 : 3;
@@ -49,40 +60,70 @@ function listNearestWords(indexes: SearchIndex[], typedWord: string): string[] {
     .map(({ word }) => word);
 }
 
-/** Respells each word that starts no indexed word. A word with no near spelling is left out. */
-function listRespellings(indexes: SearchIndex[], words: string[]): string[][] {
+function listUnknownWords(indexes: SearchIndex[], words: string[]): string[] {
   const phrases = findGroupPhrases(words);
   const isKnown = (word: string, wordIndex: number) =>
     isStopWord(word) ||
     phrases.some(({ start, end }) => start <= wordIndex && wordIndex < end) ||
     indexes.some((index) => findWordMatches(index, word).length > 0);
-  if (words.every(isKnown)) return [];
+  return words.filter((word, wordIndex) => !isKnown(word, wordIndex));
+}
 
-  const optionsByWord = words.map((word, wordIndex) =>
-    isKnown(word, wordIndex) ? [word] : listNearestWords(indexes, word),
+/** Replaces each of `unknownWords` that has a near spelling. */
+function listRespellings(
+  indexes: SearchIndex[],
+  words: string[],
+  unknownWords: string[],
+): string[][] {
+  const optionsByWord = words.map((word) =>
+    unknownWords.includes(word) ? listNearestWords(indexes, word) : [],
   );
   return Array.from({ length: MAX_SPELLINGS_PER_WORD }, (_, rank) =>
-    optionsByWord.flatMap((options) => options[rank] ?? options[0] ?? []),
+    optionsByWord.map((options, wordIndex) => options[rank] ?? options[0] ?? words[wordIndex]!),
   );
 }
 
 /**
- * Leaves out one word, such as a brand that USDA does not list for that food, trying the first word
- * first. A query about salt is never shortened, because the rest of it names a different figure.
+ * Leaves out words that are unlikely to change the food: each one in turn, and then all of them.
+ * Those are brands, neutral words, and unknown words before the last, which is usually the food
+ * itself. A query about salt is never shortened, because the rest of it names a different figure.
  */
-function listShortenings(words: string[]): string[][] {
+function listShortenings(
+  words: string[],
+  unknownWords: string[],
+  brandWords: string[],
+): string[][] {
   if (words.some((word) => SALT_WORD.test(word))) return [];
-  return words.map((_, omittedIndex) => words.filter((_word, index) => index !== omittedIndex));
+  const optionalWords = words.filter(
+    (word, wordIndex) =>
+      NEUTRAL_WORDS.has(word) ||
+      (wordIndex < words.length - 1 && (unknownWords.includes(word) || brandWords.includes(word))),
+  );
+  return [...optionalWords.map((word) => [word]), optionalWords]
+    .map((omittedWords) => words.filter((word) => !omittedWords.includes(word)))
+    .filter((remainingWords) => !remainingWords.every((word) => BROAD_FOOD_WORDS.has(word)));
 }
 
 /** Returns the texts to try when `text` matches nothing, nearest first. */
-export function listCorrections(indexes: SearchIndex[], text: string): string[] {
-  const words = splitWords(text);
-  if (words.length > MAX_CORRECTABLE_WORD_COUNT) return [];
+export function listCorrections(
+  catalogIndex: SearchIndex,
+  userFoodIndex: SearchIndex,
+  text: string,
+): string[] {
+  const typedWords = splitWords(text);
+  if (typedWords.length > MAX_CORRECTABLE_WORD_COUNT) return [];
+
+  const indexes = [userFoodIndex, catalogIndex];
+  const words = removeLeadingAmount(typedWords);
+  const unknownWords = listUnknownWords(indexes, words);
+  const respellings = listRespellings(indexes, words, unknownWords);
+  const shortenings = [words, respellings[0]!].flatMap((spelling) =>
+    listShortenings(spelling, unknownWords, catalogIndex.brandWords),
+  );
 
   const isMeaningful = (word: string) => word.length >= MIN_WORD_LENGTH && !isStopWord(word);
-  const corrections = [...listRespellings(indexes, words), ...listShortenings(words)]
+  const corrections = [...respellings, ...shortenings]
     .filter((correctedWords) => correctedWords.some(isMeaningful))
     .map((correctedWords) => correctedWords.join(' '));
-  return [...new Set(corrections)];
+  return [...new Set(corrections)].filter((correction) => correction !== words.join(' '));
 }

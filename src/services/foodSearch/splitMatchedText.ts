@@ -13,7 +13,9 @@ const DISPLAYED_WORD = /([\p{L}\p{M}\d%'‘’]+)/u;
 
 function findMatchedWords(name: string, text: string): Set<string> {
   const nameWords = splitWords(name);
-  const terms = listQueryReadings(text, (word) => nameWords.includes(word)).flat();
+  const terms = listQueryReadings(text, (word) => nameWords.includes(word)).flatMap(
+    (reading) => reading.terms,
+  );
   const phraseWords = findGroupPhrases(nameWords)
     .filter(({ key }) => terms.includes(key))
     .flatMap(({ start, end }) => nameWords.slice(start, end));

@@ -77,9 +77,11 @@ const USDA_WORDING: Record<string, string[]> = {
   porridge: ['oatmeal'],
   prawn: ['shrimp'],
   'protein bar': ['nutrition bar'],
-  roast: ['roasted'],
+  roast: ['roasted', 'baked broiled roasted'],
+  roasted: ['baked broiled roasted'],
   'sea salt': ['table salt'],
   soda: ['soft drink'],
+  spaghetti: ['pasta'],
   sparkling: ['carbonated'],
   stock: ['broth'],
   sub: ['submarine'],
@@ -87,7 +89,9 @@ const USDA_WORDING: Record<string, string[]> = {
   tofu: ['soybean curd'],
   veggie: ['vegetable'],
   wiener: ['hot dog'],
+  'wild rice': ['rice wild 100%'],
   yoghurt: ['yogurt'],
+  zucchini: ['summer squash green'],
 };
 
 export const USDA_WORDS_BY_PHRASE: ReadonlyMap<string, string[][]> = new Map(
@@ -121,4 +125,10 @@ export function findGroupPhrases(words: string[]): PhraseLocation[] {
     start += phrase.phraseWords.length - 1;
   }
   return locations;
+}
+
+/** Returns the phrase of `words` that means low sodium, as it was typed. */
+export function findLowSodiumPhrase(words: string[]): string | undefined {
+  const phrase = findGroupPhrases(words).find(({ key }) => key === 'lowsodium');
+  return phrase && words.slice(phrase.start, phrase.end).join(' ');
 }

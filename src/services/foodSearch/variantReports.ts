@@ -1,8 +1,8 @@
 import type { BundledFood } from '@/domain/bundledFood';
 
-type CountedFood = Pick<BundledFood, 'name' | 'reportCount'>;
+import { removeUnspecifiedDetail } from './generalRecords';
 
-const UNSPECIFIED_DETAIL = /, [^,]* not specified$/;
+type CountedFood = Pick<BundledFood, 'name' | 'reportCount'>;
 
 /**
  * Returns a function that sums the reports of a food's variants: the foods whose name continues
@@ -19,5 +19,5 @@ export function createVariantReportCounter(foods: readonly CountedFood[]) {
     }
   }
   return ({ name }: CountedFood): number =>
-    reportCountByGeneralName.get(name.replace(UNSPECIFIED_DETAIL, '')) ?? 0;
+    reportCountByGeneralName.get(removeUnspecifiedDetail(name)) ?? 0;
 }

@@ -1,4 +1,5 @@
 import { createCatalog } from '../../../scripts/foodCatalog/createCatalog';
+import { SEASONED_PAIRS } from '../../../scripts/foodCatalog/unsaltedPairs';
 import { buildRecord } from './usdaFixture';
 
 const TABLE_SALT_CODE = '2047';
@@ -83,6 +84,18 @@ describe('unsalted pairs', () => {
   test('name an unsalted namesake for what it is', () => {
     const namesake = { ...unsalted, description: 'Rice, cooked' };
     expect(createNames([salted, namesake], [[1, 2]])[1]).toBe('Rice, cooked, no salt added');
+  });
+
+  test.each([
+    ['Rice, white', 'Rice, white, no salt added'],
+    ['Rice, white, without salt', 'Rice, white, without salt'],
+  ])('name the unsalted record "%s" as "%s"', (description, expectedName) => {
+    expect(createNames([salted, { ...unsalted, description }], [[1, 2]])[1]).toBe(expectedName);
+  });
+
+  test('accept a seasoned record whose recipe has no table salt', () => {
+    const [[fdcId]] = SEASONED_PAIRS;
+    expect(() => createFoods([{ fdcId }, unsalted], [[fdcId, 2]])).not.toThrow();
   });
 
   test('default the unsalted record to the serving nearest the salted one', () => {

@@ -44,3 +44,21 @@ test('rounds the weight in the text only', () => {
 test('adds the weight to a closing parenthesis', () => {
   expect(listServingTexts({ '1 can (12 fl oz)': 372 })).toEqual(['1 can (12 fl oz, 372 g)']);
 });
+
+describe('the typical amount', () => {
+  const [JUICE_ID, DIP_ID, CRACKER_ID] = [7002, 8412, 5204];
+
+  test.each([
+    ['of a drink gives fluid ounces', JUICE_ID, { '1 fl oz (NFS)': 31 }, 248, '8 fl oz, 248 g'],
+    ['ignores the weight with ice', JUICE_ID, { '1 fl oz (with ice)': 23 }, 248, '248 g'],
+    ['of a sauce gives spoons', DIP_ID, { '1 tablespoon': 15 }, 5, '1 tsp, 5 g'],
+    ['of a sauce gives a part of a cup', DIP_ID, { '1 cup': 260 }, 65, '1/4 cup, 65 g'],
+    ['marks a rounded volume', DIP_ID, { '1 cup': 234 }, 32, 'about 2 tbsp, 32 g'],
+    ['omits a volume that no measure is near', DIP_ID, { '1 cup': 240 }, 85, '85 g'],
+    ['of a solid food gives no volume', CRACKER_ID, { '1 cup': 72 }, 18, '18 g'],
+  ])('%s', (_, categoryId, volumePortion, grams, expectedSize) => {
+    const portions = { ...volumePortion, 'Quantity not specified': grams };
+    const [, typicalServing] = listServings(buildRecord({ categoryId, portions }));
+    expect(typicalServing.servingText).toBe(`Typical amount (${expectedSize})`);
+  });
+});

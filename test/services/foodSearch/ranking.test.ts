@@ -22,6 +22,10 @@ test.each([
   ['a brand', 'doritos', 'Tortilla chips, nacho cheese flavor (Doritos)'],
   ['table salt over salted foods', 'salt', 'Salt, table'],
   ['the reduced-sodium form', 'low salt soy sauce', 'Soy sauce, reduced sodium'],
+  ['the sodium claim as typed', 'low sodium broth', 'Soup, chicken broth, low sodium, canned'],
+  ['a brand that equals the whole text', 'v8', 'Tomato and vegetable juice, 100%'],
+  ['the food that USDA names differently', 'spaghetti', 'Pasta, cooked'],
+  ['a name over its reworded form', 'spaghetti sauce', 'Spaghetti sauce'],
 ])('ranks first %s', (_, text, expectedName) => {
   expect(searchBundledNames(text)[0]).toBe(expectedName);
 });
@@ -32,6 +36,41 @@ test('ranks a food that the diarist logs above a more common one', () => {
   );
   const logCountByFoodId = new Map([[food.id, 3]]);
   expect(searchBundledNames('milk', { logCountByFoodId })[0]).toBe(food.name);
+});
+
+test.each(['french fries', 'scrambled eggs'])(
+  'lists one general record in the first rows for "%s"',
+  (text) => {
+    const names = searchBundledNames(text).slice(0, 3);
+    expect(names.filter((name) => name.endsWith('not specified'))).toHaveLength(1);
+  },
+);
+
+describe('a plain staple', () => {
+  const staples = [
+    ...['rice', 'pasta', 'spaghetti', 'oatmeal', 'grits', 'broccoli', 'peas', 'black beans'],
+    ...['baked potato', 'sweet potato', 'chicken', 'chicken breast', 'grilled chicken'],
+    ...['steak', 'pork chop', 'salmon', 'wild rice', 'roast chicken'],
+  ];
+  const findFirstFood = (text, overrides) => searchFoods(text, overrides).bundledMatches[0].food;
+
+  test.each(staples)('"%s" leads with a food that has an unsalted record', (text) => {
+    expect(findFirstFood(text).unsaltedFdcId).toBeDefined();
+  });
+
+  test.each(staples)('"%s" leads with the unsalted record once that is logged', (text) => {
+    const unsaltedId = `b-${findFirstFood(text).unsaltedFdcId}`;
+    const logCountByFoodId = new Map([[unsaltedId, 1]]);
+    expect(findFirstFood(text, { logCountByFoodId }).id).toBe(unsaltedId);
+  });
+
+  test('leads with the salted record when that is logged more often', () => {
+    const logCountByFoodId = new Map([
+      ['b-168878', 1],
+      ['b-2708408', 5],
+    ]);
+    expect(findFirstFood('rice', { logCountByFoodId }).id).toBe('b-2708408');
+  });
 });
 
 test('does not list a logged food that the text does not match', () => {
