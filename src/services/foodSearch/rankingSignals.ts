@@ -82,6 +82,8 @@ export function scoreOneWordBrand(nameUsage: number): number {
 // Signals applied to each query.
 
 export const PREFIX_MATCH_PENALTY = 25;
+/** Only the last word is still being typed: the "pot" of "pot roast" is not the start of "potato". */
+export const FINISHED_WORD_PREFIX_PENALTY = 60;
 export const INFLECTION_MATCH_PENALTY = 1;
 /** For a reading of the query that joins, splits or replaces a word. */
 export const REWRITTEN_QUERY_PENALTY = 8;

@@ -1,4 +1,5 @@
 import type { QueryReading } from './queryReadings';
+import { FINISHED_WORD_PREFIX_PENALTY, PREFIX_MATCH_PENALTY } from './rankingSignals';
 import { findWordMatches, type SearchIndex, type WordMatch } from './searchIndex';
 
 /** The foods that matched. `scores` is indexed by food index, and is NO_MATCH for the others. */
@@ -51,7 +52,9 @@ function applyTerm(previousScores: ArrayLike<number>, wordMatches: WordMatch[]):
 function scoreReading(index: SearchIndex, { terms }: QueryReading): ScoredFoods | null {
   const matchesByTerm: WordMatch[][] = [];
   for (const term of new Set(terms)) {
-    const wordMatches = findWordMatches(index, term);
+    const prefixPenalty =
+      term === terms.at(-1) ? PREFIX_MATCH_PENALTY : FINISHED_WORD_PREFIX_PENALTY;
+    const wordMatches = findWordMatches(index, term, prefixPenalty);
     if (wordMatches.length === 0) return null;
     matchesByTerm.push(wordMatches);
   }

@@ -35,7 +35,11 @@ export function findPostings({ words, postings }: SearchIndex, word: string): nu
 }
 
 /** Finds the indexed words that equal `term`, are its singular or plural, or start with it. */
-export function findWordMatches(index: SearchIndex, term: string): WordMatch[] {
+export function findWordMatches(
+  index: SearchIndex,
+  term: string,
+  prefixPenalty = PREFIX_MATCH_PENALTY,
+): WordMatch[] {
   const inflections = listInflections(term);
   const matches: WordMatch[] = [];
   for (const form of inflections) {
@@ -50,7 +54,7 @@ export function findWordMatches(index: SearchIndex, term: string): WordMatch[] {
     wordIndex++
   ) {
     if (!inflections.includes(words[wordIndex]!)) {
-      matches.push({ postings: postings[wordIndex]!, penalty: PREFIX_MATCH_PENALTY });
+      matches.push({ postings: postings[wordIndex]!, penalty: prefixPenalty });
     }
   }
   return matches;

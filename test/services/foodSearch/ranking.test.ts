@@ -18,6 +18,7 @@ test.each([
   ['the head noun over a modifier', 'ham', 'Ham'],
   ['a whole word over a prefix', 'lemon', 'Lemon, raw'],
   ['the most reported food for a prefix', 'bana', 'Banana, raw'],
+  ['a finished word over a prefix of a common food', 'pot roast', 'Beef, pot roast'],
   ['a percentage as typed', '2% milk', 'Milk, reduced fat (2%)'],
   ['a brand', 'doritos', 'Tortilla chips, nacho cheese flavor (Doritos)'],
   ['table salt over salted foods', 'salt', 'Salt, table'],
