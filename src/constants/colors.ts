@@ -48,7 +48,7 @@ const lightColors: Colors = {
   notMetFill: '#D97706',
   notMetTint: '#D9770621',
   danger: '#C42B2B',
-  dangerTint: '#C42B2B1F',
+  dangerTint: '#C42B2B17',
   toast: '#1F2328',
   onToast: '#F0F6FC',
   toastAccent: '#8CC8F8',

@@ -33,15 +33,16 @@ export function parseEntryTime({ date, time }: EntryTime): Date {
   return parseISO(`${date}T${time}`);
 }
 
-/** Fills the fields that `selection` omits from `now`. */
-export function resolveEntryTime(selection: Partial<EntryTime>, now: Date): EntryTime {
-  return { date: selection.date ?? toCalendarDate(now), time: selection.time ?? toTimeOfDay(now) };
-}
-
-/** Returns `loggedAt` for a new entry. The seconds of `now` order entries within one minute. */
+/**
+ * Returns `loggedAt` for a new entry. `now` supplies the fields that `selection` omits, and the
+ * seconds, which order entries within one minute.
+ */
 export function createLoggedAt(selection: Partial<EntryTime>, now: Date): string {
-  if (selection.date === undefined && selection.time === undefined) return formatLoggedAt(now);
-  const instant = parseEntryTime(resolveEntryTime(selection, now));
+  const current = { date: toCalendarDate(now), time: toTimeOfDay(now) };
+  const { date = current.date, time = current.time } = selection;
+  // In the repeated hour of a clock change, parsing the wall-clock time could give the other instant.
+  if (date === current.date && time === current.time) return formatLoggedAt(now);
+  const instant = parseEntryTime({ date, time });
   instant.setSeconds(now.getSeconds(), now.getMilliseconds());
   return formatLoggedAt(instant);
 }

@@ -39,20 +39,22 @@ export function toFoodFormValues(fields: UserFoodFields): FoodFormValues {
   };
 }
 
-/** Shortens USDA's texts to the limits of a user food. The serving keeps its gram weight. */
+/** Shortens USDA's texts to the limits of a user food. */
 export function copyBundledFood(food: BundledFood, serving: Serving): UserFoodFields {
-  const weightSuffix = / \([^()]*\)$/.exec(serving.servingText)?.[0] ?? '';
-  const description = serving.servingText.slice(
-    0,
-    serving.servingText.length - weightSuffix.length,
-  );
   return {
     name: truncateText(food.name, MAX_NAME_LENGTH),
     category: food.category,
-    servingText:
-      truncateText(description, MAX_SERVING_TEXT_LENGTH - weightSuffix.length) + weightSuffix,
+    servingText: shortenServingText(serving.servingText),
     sodiumMgPerServing: serving.sodiumMgPerServing,
   };
+}
+
+/** Drops the notes in parentheses but keeps the weight: "1 piece (1/6 of pan, 206 g)" → "1 piece (206 g)". */
+function shortenServingText(servingText: string): string {
+  if (servingText.length <= MAX_SERVING_TEXT_LENGTH) return servingText;
+  const weightSuffix = ` (${servingText.replace(/^.*[ (]([\d.,]+ g)\)$/, '$1')})`;
+  const description = servingText.replace(/ \(.*$/, '');
+  return truncateText(description, MAX_SERVING_TEXT_LENGTH - weightSuffix.length) + weightSuffix;
 }
 
 export function parseFoodForm(values: FoodFormValues): FoodFormResult {

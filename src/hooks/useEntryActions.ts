@@ -7,6 +7,7 @@ import { createEntry, type Entry, type EntryDraft } from '@/domain/entry';
 import { createLoggedAt, type EntryTime } from '@/domain/entryTime';
 import type { UserFood } from '@/domain/userFood';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
+import { incrementAddedEntryCount } from '@/stores/diaryStore';
 import { showToast, useToastStore } from '@/stores/toastStore';
 
 import { runWithRetryToast } from './runWithRetryToast';
@@ -30,6 +31,7 @@ export function useEntryActions() {
       await writeDiary((repository) =>
         newFood ? repository.addEntryWithUserFood(entry, newFood) : repository.addEntries([entry]),
       );
+      incrementAddedEntryCount();
       playHaptic();
       showToast({
         message: formatAddedMessage(entry, now),

@@ -6,6 +6,8 @@ import type { Target } from '@/domain/target';
 interface DiaryState {
   /** Incremented by every committed write. Queries read again when it changes. */
   diaryRevision: number;
+  /** The number of entries logged since launch. Search starts afresh when it changes. */
+  addedEntryCount: number;
   /** False until `targets` and `settings` have been read from the database. */
   isLoaded: boolean;
   targets: Target[];
@@ -14,6 +16,7 @@ interface DiaryState {
 
 export const useDiaryStore = create<DiaryState>(() => ({
   diaryRevision: 0,
+  addedEntryCount: 0,
   isLoaded: false,
   targets: [],
   settings: DEFAULT_SETTINGS,
@@ -21,4 +24,8 @@ export const useDiaryStore = create<DiaryState>(() => ({
 
 export function incrementDiaryRevision(): void {
   useDiaryStore.setState((state) => ({ diaryRevision: state.diaryRevision + 1 }));
+}
+
+export function incrementAddedEntryCount(): void {
+  useDiaryStore.setState((state) => ({ addedEntryCount: state.addedEntryCount + 1 }));
 }

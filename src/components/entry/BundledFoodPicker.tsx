@@ -13,7 +13,7 @@ import { SPACING } from '@/constants/spacing';
 import type { BundledFood, Serving } from '@/domain/bundledFood';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { createBundledFoodDraft } from '@/domain/entry';
-import { listServings } from '@/domain/servings';
+import { findClosestServing, listServings } from '@/domain/servings';
 import { getDateParams } from '@/hooks/navigation';
 import type { BundledServingChoices } from '@/services/diaryQueries/readServingChoices';
 
@@ -32,22 +32,32 @@ export function BundledFoodPicker({ choices, date }: BundledFoodPickerProps) {
   const { width } = useWindowDimensions();
   const [food, setFood] = useState(unsaltedFood?.id === lastFoodId ? unsaltedFood : choices.food);
   const [chosenServingText, setChosenServingText] = useState<string | null>(null);
-  const servings = listServings(food, food.id === lastFoodId ? lastServingText : null);
+  const [firstServingText, setFirstServingText] = useState(
+    food.id === lastFoodId ? lastServingText : null,
+  );
+  const servings = listServings(food, firstServingText);
   const serving =
     servings.find(({ servingText }) => servingText === chosenServingText) ?? servings[0];
+
+  // The two records publish different servings, and the choice of salt must not change the portion.
+  function switchFood(nextFood: BundledFood) {
+    setFood(nextFood);
+    setFirstServingText(findClosestServing(nextFood, serving.servingGrams).servingText);
+    setChosenServingText(null);
+  }
 
   return (
     <ServingSheet
       draft={createBundledFoodDraft(food, serving, 1)}
       initialDate={date}
-      secondaryAction={
+      renderSecondaryAction={(chosenDate) => (
         <Button
           label="Save as my food"
           icon="bookmark-outline"
           variant="plain"
-          onPress={() => openFoodCopy(food, serving, date)}
+          onPress={() => openFoodCopy(food, serving, chosenDate)}
         />
-      }
+      )}
     >
       <FoodHeading foodId={food.id} name={food.name} category={food.category} />
       {unsaltedFood && (
@@ -58,7 +68,7 @@ export function BundledFoodPicker({ choices, date }: BundledFoodPickerProps) {
             { value: unsaltedFood, label: 'No salt added' },
           ]}
           value={food}
-          onChange={setFood}
+          onChange={switchFood}
         />
       )}
       {!unsaltedFood && food.hasAddedSalt && (

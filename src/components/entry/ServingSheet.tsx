@@ -19,10 +19,16 @@ interface ServingSheetProps {
   initialDate: CalendarDate | undefined;
   /** The food's heading and its choice of servings. */
   children: ReactNode;
-  secondaryAction?: ReactNode;
+  /** Receives the date chosen in the sheet. */
+  renderSecondaryAction?(date: CalendarDate | undefined): ReactNode;
 }
 
-export function ServingSheet({ draft, initialDate, children, secondaryAction }: ServingSheetProps) {
+export function ServingSheet({
+  draft,
+  initialDate,
+  children,
+  renderSecondaryAction,
+}: ServingSheetProps) {
   const { today } = useClock();
   const { addEntry } = useEntryActions();
   const submission = useSubmission();
@@ -43,7 +49,7 @@ export function ServingSheet({ draft, initialDate, children, secondaryAction }: 
           submission.submitTask(() => addEntry({ ...draft, multiplier }, entryTime))
         }
       />
-      {secondaryAction}
+      {renderSecondaryAction?.(entryTime.date)}
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { FoodCategory } from '@/domain/foodCategory';
-import { useReturnAfterWrite } from '@/hooks/useReturnAfterWrite';
+import { useReturnAfterAdd } from '@/hooks/useReturnAfterAdd';
 import { useSearchContext } from '@/hooks/useSearchContext';
 
 import { SearchResults } from './SearchResults';
@@ -22,7 +22,7 @@ export function SearchPanel({ date }: { date: CalendarDate | undefined }) {
   // The field shows a keystroke first; the rows follow at once and yield to the next keystroke.
   const deferredText = useDeferredValue(text);
 
-  useReturnAfterWrite(
+  useReturnAfterAdd(
     useCallback(() => {
       setText('');
       setCategory(null);
