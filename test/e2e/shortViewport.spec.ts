@@ -36,7 +36,8 @@ test('with the keypad up, Quick Add reaches every field and one tap on Save coun
 
   for (const [name, text] of Object.entries(FIELD_TEXTS)) {
     await scrollAboveSave(page, getField(page, name));
-    await getField(page, name).tap();
+    // Chromium reads quick taps at one position as a double tap, which leaves the field no caret.
+    await getField(page, name).click();
     await page.keyboard.type(text);
     await expect(getField(page, name)).toHaveValue(text);
   }
