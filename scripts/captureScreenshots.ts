@@ -3,11 +3,10 @@ import path from 'node:path';
 
 import { SCENES, type Scene } from './screenshots/scenes';
 import { getChromiumLaunchOptions } from './support/chromium';
+import { START_TIME, TIME_ZONE } from './support/previewClock';
 import { startPreviewServer } from './support/previewServer';
 
-const FIXED_TIME = '2027-01-07T13:05:00-05:00';
-const TIME_ZONE = 'America/New_York';
-const ANIMATION_WAIT_MS = 600;
+const ANIMATION_WAIT_MS = 400;
 
 /** An iPhone 14 and a first-generation iPhone SE, each with its safe-area insets. */
 const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
@@ -43,11 +42,13 @@ async function captureScene(
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.phone.insets });
 
   const url = new URL(scene.url, baseUrl);
-  url.searchParams.set('now', FIXED_TIME);
+  url.searchParams.set('now', START_TIME);
   url.searchParams.set('fontScale', String(variant.fontScale));
   await page.goto(url.href);
   await page.getByRole('heading').first().waitFor();
   await scene.prepare?.(page);
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
+  if (!scene.isLoading) await page.getByLabel('Loading').first().waitFor({ state: 'detached' });
   await page.waitForTimeout(ANIMATION_WAIT_MS);
   await page.screenshot({ path: filePath });
   await context.close();

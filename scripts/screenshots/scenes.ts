@@ -16,6 +16,8 @@ import {
 export interface Scene {
   url: string;
   prepare?: Step;
+  /** The picture is of the loading state, so the capture does not wait for data. */
+  isLoading?: boolean;
 }
 
 const BACKUP_FIXTURE_PATH = path.join(__dirname, '../../test/fixtures/version1/backup.json');
@@ -38,7 +40,7 @@ export const SCENES: Record<string, Scene> = {
   'today-undo': { url: '/?demo=under', prepare: swipeFirstEntry },
   'today-backup-prompt': { url: '/?demo=ten-years' },
   'today-save-error': { url: '/?demo=under&storage=failing', prepare: pressButton(/^Log again/) },
-  'today-loading': { url: '/?storage=slow' },
+  'today-loading': { url: '/?storage=slow', isLoading: true },
   'today-read-error': { url: '/?storage=failing-reads' },
   'database-unopenable': { url: '/?storage=unopenable' },
   'database-newer': { url: '/?storage=newer' },

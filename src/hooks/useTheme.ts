@@ -10,6 +10,8 @@ export interface Theme {
   colors: Colors;
   fontScale: number;
   isLargeText: boolean;
+  /** False where the screen is too narrow for its text size to spare width for icon tiles. */
+  showsIconTiles: boolean;
 }
 
 export const ThemeContext = createContext<Theme | null>(null);

@@ -1,6 +1,6 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -10,6 +10,8 @@ import { ClockContext, useClockReading } from '@/hooks/useClock';
 import { ServicesContext } from '@/hooks/useServices';
 import { ThemeContext, type Theme } from '@/hooks/useTheme';
 import type { AppServices } from '@/services/appServices';
+
+const MIN_WIDTH_FOR_ICON_TILES = 330;
 
 export function AppProviders({
   services,
@@ -21,6 +23,7 @@ export function AppProviders({
   const { clock, useFontScale } = services;
   const clockReading = useClockReading(clock);
   const fontScale = useFontScale();
+  const showsIconTiles = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_ICON_TILES;
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = useMemo<Theme>(
     () => ({
@@ -28,8 +31,9 @@ export function AppProviders({
       colors: COLORS[scheme],
       fontScale,
       isLargeText: fontScale >= LARGE_TEXT_SCALE,
+      showsIconTiles,
     }),
-    [scheme, fontScale],
+    [scheme, fontScale, showsIconTiles],
   );
 
   // The native root view shows behind screen transitions and the keyboard.

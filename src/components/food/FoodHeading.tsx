@@ -20,11 +20,11 @@ interface FoodHeadingProps {
 
 /** A food's name and where its figure comes from. */
 export function FoodHeading({ foodId, name, category, servingText }: FoodHeadingProps) {
-  const { isLargeText } = useTheme();
+  const { showsIconTiles } = useTheme();
   const fdcId = parseFdcId(foodId);
   return (
     <View style={styles.heading}>
-      {!isLargeText && <FoodIcon category={category} size={48} />}
+      {showsIconTiles && <FoodIcon category={category} size={48} />}
       <View style={styles.texts}>
         <Text
           role="heading"

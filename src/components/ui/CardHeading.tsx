@@ -14,10 +14,10 @@ interface CardHeadingProps {
 }
 
 export function CardHeading({ icon, title, subtitle }: CardHeadingProps) {
-  const { isLargeText } = useTheme();
+  const { showsIconTiles } = useTheme();
   return (
     <View style={styles.heading}>
-      {!isLargeText && <MenuIcon name={icon} />}
+      {showsIconTiles && <MenuIcon name={icon} />}
       <View style={styles.texts}>
         <Text role="heading" variant="amount">
           {title}

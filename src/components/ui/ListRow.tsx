@@ -13,7 +13,7 @@ interface ListRowContentProps {
   subtitle?: string;
   /** Shown under the subtitle. */
   detail?: ReactNode;
-  /** An icon tile. It is left out at large text, where the title needs the width. */
+  /** An icon tile. It is left out where the title needs the width. */
   leading?: ReactNode;
   /** An amount or a control. It moves under the title at large text. */
   trailing?: ReactNode;
@@ -69,10 +69,10 @@ function ListRowContent({
   accessoryIcon,
   isDisabled = false,
 }: ListRowContentProps & { isDisabled?: boolean }) {
-  const { isLargeText } = useTheme();
+  const { isLargeText, showsIconTiles } = useTheme();
   return (
     <>
-      {!isLargeText && leading}
+      {showsIconTiles && leading}
       <View style={styles.texts}>
         <Text weight="medium" color={isDisabled ? 'textMuted' : 'text'}>
           {title}

@@ -45,8 +45,8 @@ export function TextField({
   }, [isFocused, bottomY, reportFocus]);
   // A line height misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } =
-    appearance === 'figure'
-      ? getTextStyle('figure', fontScale, inputProps.value ? 'bold' : 'regular')
+    appearance === 'figure' && inputProps.value
+      ? getTextStyle('figure', fontScale)
       : getTextStyle('control', fontScale, 'regular');
 
   return (

@@ -1,14 +1,12 @@
 import type { BrowserContextOptions, Page } from '@playwright/test';
 
 import { SCENES } from '../../../scripts/screenshots/scenes';
-
-/** A Thursday. The preview's clock starts here on every page load. */
-export const START_TIME = '2027-01-07T13:05:00-05:00';
+import { START_TIME, TIME_ZONE } from '../../../scripts/support/previewClock';
 
 export const PHONE_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: 'en-US',
-  timezoneId: 'America/New_York',
+  timezoneId: TIME_ZONE,
   hasTouch: true,
 } satisfies BrowserContextOptions;
 
