@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { NoMatchRow } from '@/components/food/NoMatchRow';
@@ -16,6 +16,10 @@ import { loadFoodCatalog, queryFoodCatalog, splitMatchedText } from '@/services/
 import { SearchResultRow } from './SearchResultRow';
 import { buildSearchRows, type SearchRow } from './searchRows';
 
+const FIRST_SCREEN_ROW_COUNT = 9;
+/** In screen heights. */
+const SCROLLING_WINDOW_SIZE = 5;
+
 interface SearchResultsProps {
   text: string;
   category: FoodCategory | null;
@@ -30,6 +34,7 @@ export const SearchResults = memo(function SearchResults({
   date,
 }: SearchResultsProps) {
   const listRef = useRef<FlatList<SearchRow>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const logCountByFoodId = useMemo(() => new Map(context.logCounts), [context]);
   const { userFoods } = context;
   const results = queryFoodCatalog(loadFoodCatalog(), {
@@ -87,7 +92,10 @@ export const SearchResults = memo(function SearchResults({
       ListHeaderComponent={
         rows.length === 0 || results.correctedText !== null ? noMatchHeader : undefined
       }
-      windowSize={2}
+      // At the top, where the diarist types, only the visible rows are mounted and updated.
+      initialNumToRender={FIRST_SCREEN_ROW_COUNT}
+      windowSize={isScrolled ? SCROLLING_WINDOW_SIZE : 1}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
     />
   );
 });
