@@ -1,6 +1,6 @@
 import type { FoodCategory } from './foodCategory';
 
-export const TOP_SOURCE_COUNT = 5;
+const TOP_SOURCE_COUNT = 5;
 
 /** The entries of one food within a date range, added up. */
 export interface SodiumSource {

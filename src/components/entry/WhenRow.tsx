@@ -20,7 +20,7 @@ interface WhenRowProps {
   onChange(value: Partial<EntryTime>): void;
 }
 
-/** Chooses an entry's date and time. It never reports a date in the future. */
+/** Chooses an entry's date and time. It never moves the date into the future. */
 export function WhenRow({ value, onChange }: WhenRowProps) {
   const styles = useStyles();
   const { today, timeOfDay, uses24HourClock } = useClock();
@@ -28,6 +28,8 @@ export function WhenRow({ value, onChange }: WhenRowProps) {
   const [isDateInvalid, setIsDateInvalid] = useState(false);
   const date = value.date ?? today;
   const time = value.time ?? timeOfDay;
+  // After travel west an entry can be dated later than today, and it may keep that date.
+  const latestDate = date > today ? date : today;
 
   function openDialog(mode: 'date' | 'time') {
     Keyboard.dismiss();
@@ -40,7 +42,7 @@ export function WhenRow({ value, onChange }: WhenRowProps) {
     const pickedDate = toCalendarDate(pickedValue);
     // A chosen time belongs to the date shown, even if midnight passes before the save.
     if (openMode === 'time') onChange({ date, time: toTimeOfDay(pickedValue) });
-    else if (pickedDate > today && pickedDate !== date) setIsDateInvalid(true);
+    else if (pickedDate > latestDate) setIsDateInvalid(true);
     else onChange({ ...value, date: pickedDate });
   }
 
@@ -70,9 +72,7 @@ export function WhenRow({ value, onChange }: WhenRowProps) {
           mode={openMode}
           initialValue={parseEntryTime({ date, time })}
           maximumDate={
-            openMode === 'date'
-              ? parseEntryTime({ date: date > today ? date : today, time: '23:59' })
-              : undefined
+            openMode === 'date' ? parseEntryTime({ date: latestDate, time: '23:59' }) : undefined
           }
           onConfirm={confirmDialog}
           onCancel={() => setOpenMode(null)}

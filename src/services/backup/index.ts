@@ -1,3 +1,2 @@
-export type { BackupResult } from './backupFormat';
 export { createBackupFile } from './createBackupFile';
 export { readBackupFile } from './readBackupFile';
