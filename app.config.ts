@@ -64,7 +64,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The router's list of routes is a development aid, which a link could otherwise open.
+    ['expo-router', { sitemap: false }],
     // The interface is in English only, so a right-to-left device language must not mirror it.
     ['expo-localization', { supportsRTL: false }],
     [
