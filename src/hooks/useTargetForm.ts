@@ -34,6 +34,7 @@ export function useTargetForm() {
   const baseline = JSON.stringify(savedValues);
   if (edit && edit.baseline !== baseline) setEdit(null);
   const values = edit?.values ?? savedValues;
+  const parsedValue = parseTargetMg(values.text);
 
   function setValues(changes: Partial<TargetFormValues>) {
     setEdit({ baseline, values: { ...values, ...changes } });
@@ -53,12 +54,10 @@ export function useTargetForm() {
 
   function submitForm() {
     if (values.mode === 'none') return saveTarget(NO_TARGET);
-    const result = parseTargetMg(values.text);
-    if (result.isValid) saveTarget({ mode: values.mode, valueMg: result.sodiumMg });
-    else setError(result.message);
+    if (parsedValue.isValid) saveTarget({ mode: values.mode, valueMg: parsedValue.sodiumMg });
+    else setError(parsedValue.message);
   }
 
-  const parsedValue = parseTargetMg(values.text);
   const valueMg = parsedValue.isValid ? parsedValue.sodiumMg : null;
   const hasChanges =
     values.mode !== savedValues.mode ||

@@ -6,7 +6,7 @@ import type { Target } from '@/domain/target';
 interface DiaryState {
   /** Incremented by every committed write. Queries read again when it changes. */
   diaryRevision: number;
-  /** The number of entries logged since launch. Search starts afresh when it changes. */
+  /** The number of entries logged since launch. Search clears its text when it changes. */
   addedEntryCount: number;
   /** False until `targets` and `settings` have been read from the database. */
   isLoaded: boolean;

@@ -37,12 +37,10 @@ export const SearchResults = memo(function SearchResults({
   const [isScrolled, setIsScrolled] = useState(false);
   const logCountByFoodId = useMemo(() => new Map(context.logCounts), [context]);
   const { userFoods } = context;
-  const results = queryFoodCatalog(loadFoodCatalog(), {
-    text,
-    category,
-    userFoods,
-    logCountByFoodId,
-  });
+  const results = useMemo(
+    () => queryFoodCatalog(loadFoodCatalog(), { text, category, userFoods, logCountByFoodId }),
+    [text, category, userFoods, logCountByFoodId],
+  );
   const name = text.trim();
   const rows = buildSearchRows(results, name !== '');
 

@@ -60,7 +60,7 @@ export function Sheet({ submission, hasUnsavedChanges = false, footer, children 
     Keyboard.dismiss();
     sheetRef.current?.forceClose();
     // A timer pops the route, because the library does not call onClose if the sheet has not been
-    // measured yet. Until then the backdrop absorbs the second tap of a double tap.
+    // measured yet. Until then an overlay absorbs the second tap of a double tap.
     const timeoutId = setTimeout(goBack, DURATION_MS.sheet);
     return () => clearTimeout(timeoutId);
   }, [isClosing, goBack]);
