@@ -1,7 +1,7 @@
 import { BUNDLE_CHECKS } from './bundleChecks';
 import { exportProductionBundles } from './productionBundles';
 import { runChecks } from './releaseCheck';
-import { runInTemporaryDirectory } from './temporaryDirectory';
+import { runInTemporaryDirectory } from '../support/temporaryDirectory';
 
 void runInTemporaryDirectory(async (outputDirectory) => {
   for (const bundle of await exportProductionBundles(outputDirectory)) {

@@ -2,7 +2,7 @@ import { ANDROID_CHECKS } from './androidChecks';
 import { IOS_CHECKS } from './iosChecks';
 import { generateNativeProjects, readAndroidProject, readIosProject } from './nativeProjects';
 import { runChecks } from './releaseCheck';
-import { runInTemporaryDirectory } from './temporaryDirectory';
+import { runInTemporaryDirectory } from '../support/temporaryDirectory';
 
 void runInTemporaryDirectory(async (outputDirectory) => {
   await generateNativeProjects(outputDirectory);

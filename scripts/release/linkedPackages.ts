@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, runExpoCommand } from './expoCli';
+import { PROJECT_DIRECTORY, runExpoCommand } from '../support/expoCli';
 import type { Platform } from './platforms';
 
 export interface LinkedPackage {

@@ -3,7 +3,7 @@ import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import { cp, readdir, readFile, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, runExpoCommand } from './expoCli';
+import { PROJECT_DIRECTORY, runExpoCommand } from '../support/expoCli';
 import { type LinkedPackage, listLinkedPackages } from './linkedPackages';
 
 export type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { runExpoCommand } from './expoCli';
+import { runExpoCommand } from '../support/expoCli';
 import { type Platform, PLATFORMS } from './platforms';
 
 export interface ProductionBundle {

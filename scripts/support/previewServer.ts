@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
@@ -7,12 +6,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sirv from 'sirv';
 
+import { PROJECT_DIRECTORY, runExpoCommand } from './expoCli';
+
 export interface PreviewServer {
   url: string;
   stop(): void;
 }
 
-const DEV_DIRECTORY = path.join(__dirname, '../../dev');
+const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 
 /**
  * Exports the dev entry for the web, in production mode, and serves it on loopback. If PREVIEW_URL
@@ -22,21 +23,10 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop() {} };
 
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'sodiary-preview-'));
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      '--platform',
-      'web',
-      '--output-dir',
-      outputDirectory,
-    ],
-    {
-      cwd: DEV_DIRECTORY,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
+  runExpoCommand(
+    'cli',
+    ['export', '--platform', 'web', '--output-dir', outputDirectory],
+    DEV_DIRECTORY,
   );
   const server = createServer(sirv(outputDirectory, { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
