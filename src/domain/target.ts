@@ -26,6 +26,17 @@ export function getTargetForDate(targets: Target[], date: CalendarDate): ActiveT
   return { mode: target.mode, valueMg: target.valueMg };
 }
 
+/** The calendar dates in force on Earth at one instant differ by at most two days. */
+const MAX_TRAVEL_DAY_COUNT = 2;
+
+/**
+ * Returns the dates whose records a target saved on `today` replaces. After travel west, an earlier
+ * save can be dated later than today. A record beyond that implies a wrong clock, so it is kept.
+ */
+export function getReplacedTargetRange(today: CalendarDate): DateRange {
+  return { startDate: today, endDate: addCalendarDays(today, MAX_TRAVEL_DAY_COUNT) };
+}
+
 export function isTargetMet(totalMg: number, { mode, valueMg }: ActiveTarget): boolean {
   return mode === 'under' ? totalMg <= valueMg : totalMg >= valueMg;
 }

@@ -57,7 +57,7 @@ export interface DiaryRepository {
 
   /** Ascending by `effectiveFrom`. */
   listTargets(): Promise<Target[]>;
-  /** Replaces every record dated `target.effectiveFrom` or later. */
+  /** Replaces the records in `getReplacedTargetRange(target.effectiveFrom)`. */
   setTarget(target: Target): Promise<void>;
 
   getSettings(): Promise<Settings>;

@@ -20,7 +20,7 @@ import {
 } from './sqlite/entryAggregates';
 import { selectSettings, writeSettings } from './sqlite/settings';
 import { mergeSnapshot, previewMerge, selectSnapshot } from './sqlite/snapshots';
-import { replaceTargetsFrom, selectTargets } from './sqlite/targets';
+import { saveTarget, selectTargets } from './sqlite/targets';
 import { selectUserFood, selectUserFoods, USER_FOODS_TABLE } from './sqlite/userFoods';
 
 export function createSqliteDiaryRepository(
@@ -54,7 +54,7 @@ export function createSqliteDiaryRepository(
     deleteUserFood: (id) => write((db) => deleteRow(db, USER_FOODS_TABLE, id)),
 
     listTargets: () => read(selectTargets),
-    setTarget: (target) => write((db) => replaceTargetsFrom(db, target)),
+    setTarget: (target) => write((db) => saveTarget(db, target)),
 
     getSettings: () => read(selectSettings),
     updateSettings: (changes) => write((db) => writeSettings(db, changes)),

@@ -4,6 +4,7 @@ import { isDateInRange, type DateRange } from '@/domain/calendarDate';
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
 import type { Entry } from '@/domain/entry';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { getReplacedTargetRange } from '@/domain/target';
 import type { UserFood } from '@/domain/userFood';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import {
@@ -101,10 +102,9 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
 
     listTargets: async () => copyValue(diary.targets),
     async setTarget(target) {
-      const earlierTargets = diary.targets.filter(
-        (row) => row.effectiveFrom < target.effectiveFrom,
-      );
-      commitChanges({ targets: [...earlierTargets, v.parse(targetSchema, target)] });
+      const range = getReplacedTargetRange(target.effectiveFrom);
+      const keptTargets = diary.targets.filter((row) => !isDateInRange(row.effectiveFrom, range));
+      commitChanges({ targets: [...keptTargets, v.parse(targetSchema, target)] });
     },
 
     getSettings: async () => ({ ...DEFAULT_SETTINGS, ...diary.settings }),

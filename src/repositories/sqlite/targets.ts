@@ -1,6 +1,6 @@
 import type { SqlDatabase } from '@/db/sqlDatabase';
 import { buildSelectSql, insertRows, type Table } from '@/db/table';
-import type { Target } from '@/domain/target';
+import { getReplacedTargetRange, type Target } from '@/domain/target';
 
 export const TARGETS_TABLE: Table<Target> = {
   name: 'targets',
@@ -13,7 +13,11 @@ export function selectTargets(database: SqlDatabase) {
   return database.getAllAsync<Target>(`${SELECT_TARGETS} ORDER BY effective_from`, []);
 }
 
-export async function replaceTargetsFrom(database: SqlDatabase, target: Target): Promise<void> {
-  await database.runAsync('DELETE FROM targets WHERE effective_from >= ?', [target.effectiveFrom]);
+export async function saveTarget(database: SqlDatabase, target: Target): Promise<void> {
+  const { startDate, endDate } = getReplacedTargetRange(target.effectiveFrom);
+  await database.runAsync('DELETE FROM targets WHERE effective_from BETWEEN ? AND ?', [
+    startDate,
+    endDate,
+  ]);
   await insertRows(database, TARGETS_TABLE, [target]);
 }

@@ -46,7 +46,7 @@ describe.each(REPOSITORY_FACTORIES)('the %s repository', (_, createRepository) =
 
     test.each([
       ['the same day', '2026-05-06'],
-      ['a later day', '2026-05-07'],
+      ['two days later', '2026-05-08'],
     ])('replaces a record dated %s and keeps earlier ones', async (_, effectiveFrom) => {
       const target = buildTarget({ effectiveFrom: '2026-05-06', mode: 'none' });
       await repository.setTarget(earlierTarget);
@@ -54,6 +54,16 @@ describe.each(REPOSITORY_FACTORIES)('the %s repository', (_, createRepository) =
       await repository.setTarget(target);
       expect(await repository.listTargets()).toEqual([earlierTarget, target]);
     });
+
+    test.each(['1970-01-01', '2026-04-28'])(
+      'keeps later records when the clock is set back to %s',
+      async (effectiveFrom) => {
+        const target = buildTarget({ effectiveFrom });
+        await repository.setTarget(earlierTarget);
+        await repository.setTarget(target);
+        expect(await repository.listTargets()).toEqual([target, earlierTarget]);
+      },
+    );
 
     test('keeps the current record if its replacement is refused', async () => {
       await repository.setTarget(earlierTarget);
