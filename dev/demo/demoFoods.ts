@@ -56,7 +56,7 @@ const FDC_IDS = {
 
 const CREATED_AT = '2015-01-01T12:00:00.000Z';
 
-/** Foods that a demo diarist typed in. Their figures are examples, not USDA's. */
+/** Foods that a demo user typed in. Their values are examples, not USDA's. */
 const USER_FOODS = {
   lentilSoup: buildUserFood('lentil-soup', "Mom's lentil soup", 'Soups', '1 bowl', 340),
   saltTablet: buildUserFood('salt-tablet', 'Salt tablet', 'Salt & spices', '1 tablet (1 g)', 400),

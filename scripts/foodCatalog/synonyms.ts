@@ -13,7 +13,7 @@ export function listSynonyms(additionalDescriptions: string[], name: string): st
     .filter((description) => !SCOPE_NOTE.test(description.trim()))
     .map((description) => rewordName(description).replace(/, all (flavors|types|varieties)$/, ''))
     .filter((synonym) => !name.toLowerCase().includes(synonym.toLowerCase()))
-    // The survey files "salt free" rice cakes under the regular ones, whose figure includes salt.
+    // The survey files "salt free" rice cakes under the regular ones, whose value includes salt.
     .filter((synonym) => !REDUCED_SODIUM_CLAIM.test(synonym) || REDUCED_SODIUM_CLAIM.test(name));
   return [...new Set(synonyms)].sort();
 }

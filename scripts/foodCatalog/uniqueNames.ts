@@ -5,7 +5,7 @@ import type { UsdaRecord } from './usdaRecord';
 const MATERIAL_DIFFERENCE_MG = 40;
 const MATERIAL_DIFFERENCE_RATIO = 1.25;
 const SR_LEGACY_SUFFIX = ' (2018 data)';
-/** An entry keeps only the name of its food, so the name must record the diarist's choice. */
+/** An entry keeps only the name of its food, so the name must record the user's choice. */
 const UNSALTED_SUFFIX = ', no salt added';
 const SALT_MENTION = /salt/i;
 

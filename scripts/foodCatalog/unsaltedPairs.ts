@@ -1,7 +1,7 @@
 export type UnsaltedPair = [saltedFdcId: number, unsaltedFdcId: number];
 
 /**
- * Chicken with no cooking method. USDA's figure is that of seasoned rotisserie chicken, so it
+ * Chicken with no cooking method. USDA's value is that of seasoned rotisserie chicken, so it
  * includes salt although the recipe lists none. The pair is the same part, roasted plain.
  */
 export const SEASONED_PAIRS: UnsaltedPair[] = [

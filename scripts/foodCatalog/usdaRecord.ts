@@ -11,7 +11,7 @@ export interface UsdaRecord {
   ingredientCode: string;
   description: string;
   categoryId: number;
-  /** Undefined when USDA publishes no figure, which is not the same as 0. */
+  /** Undefined when USDA publishes no value, which is not the same as 0. */
   sodiumMgPer100Grams: number | undefined;
   /** In USDA's display order. */
   portions: UsdaPortion[];

@@ -8,7 +8,7 @@ const SALTED_OR_UNCOOKED_NAME = /\b(with (added )?salt|added solution|canned|raw
 const PREPARATION_WORDS =
   /\b(added|and|baked|boiled|broiled|cooked|eaten|fat|fresh|frozen|grilled|lean|only|regular|roasted|salt|skin|water|with|without)\b/g;
 
-/** Uses the heaviest serving, whose figure has the least rounding error. */
+/** Uses the heaviest serving, whose value has the least rounding error. */
 function calculateMgPer100Grams(food: BundledFood): number {
   const serving = food.alternateServings.reduce(
     (heaviest, other) => (other.servingGrams > heaviest.servingGrams ? other : heaviest),

@@ -11,7 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FailureScreen } from '@/components/app/FailureScreen';
 import { StartupGate } from '@/components/app/StartupGate';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/theme';
 import { useToastLifecycle } from '@/hooks/useToastLifecycle';
 
 /** Puts the tabs under a screen that a link opens, so that Back leads to Today. */

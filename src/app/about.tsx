@@ -3,7 +3,7 @@ import { AppIdentity } from '@/components/about/AppIdentity';
 import { LinkGroup } from '@/components/about/LinkGroup';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
-import { FactRow } from '@/components/ui/FactRow';
+import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -35,7 +35,7 @@ export default function AboutRoute() {
           <Card>
             <CardHeading icon="library-outline" title="Food data" />
             <Text color="textMuted">{`${USDA_CITATION} Public domain (CC0 1.0).`}</Text>
-            <FactRow name="Data version" value={loadFoodCatalog().dataVersion} />
+            <KeyValueRow name="Data version" value={loadFoodCatalog().dataVersion} />
           </Card>
         </VerticalStack>
         <SectionHeader title="Sources" />

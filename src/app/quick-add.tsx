@@ -1,6 +1,6 @@
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QuickAddSheet } from '@/components/entry/QuickAddSheet';
-import { useDateParam } from '@/hooks/useDateParam';
+import { useDateParam } from '@/hooks/ui/useDateParam';
 
 export default function QuickAddRoute() {
   const { date, isValid } = useDateParam();

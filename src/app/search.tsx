@@ -4,10 +4,10 @@ import { SearchPanel } from '@/components/search/SearchPanel';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
+import { useClock } from '@/contexts/clock';
 import { formatRelativeDate } from '@/domain/dateText';
-import { openQuickAdd } from '@/hooks/navigation';
-import { useClock } from '@/hooks/useClock';
-import { useDateParam } from '@/hooks/useDateParam';
+import { openQuickAdd } from '@/hooks/ui/navigation';
+import { useDateParam } from '@/hooks/ui/useDateParam';
 
 export default function SearchRoute() {
   const { date, isValid } = useDateParam();

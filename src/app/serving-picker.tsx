@@ -4,7 +4,7 @@ import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
 import { BundledFoodPicker } from '@/components/entry/BundledFoodPicker';
 import { UserFoodPicker } from '@/components/entry/UserFoodPicker';
-import { useDateParam } from '@/hooks/useDateParam';
+import { useDateParam } from '@/hooks/ui/useDateParam';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
 import { readServingChoices } from '@/services/diaryQueries/readServingChoices';
 

@@ -20,7 +20,7 @@ interface TextPreset {
 
 const TEXT_PRESETS = {
   total: { size: 42, lineHeight: 48, weight: 'bold', letterSpacing: -1.4, maxScale: 1.3 },
-  figure: { size: 32, lineHeight: 40, weight: 'bold', letterSpacing: -0.8, maxScale: 1.3 },
+  number: { size: 32, lineHeight: 40, weight: 'bold', letterSpacing: -0.8, maxScale: 1.3 },
   screenTitle: { size: 28, lineHeight: 34, weight: 'bold', letterSpacing: -0.6, maxScale: 1.4 },
   title: { size: 20, lineHeight: 26, weight: 'semibold', letterSpacing: -0.3, maxScale: 1.6 },
   amount: { size: 17, lineHeight: 22, weight: 'semibold', letterSpacing: -0.2 },

@@ -8,8 +8,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
-import type { WeekStart } from './settings';
-
 /** A local date as YYYY-MM-DD. String order equals chronological order. */
 export type CalendarDate = string;
 
@@ -18,6 +16,10 @@ export interface DateRange {
   startDate: CalendarDate;
   endDate: CalendarDate;
 }
+
+export const WEEK_STARTS = ['mon', 'sun'] as const;
+
+export type WeekStart = (typeof WEEK_STARTS)[number];
 
 export const DAYS_PER_WEEK = 7;
 

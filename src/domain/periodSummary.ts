@@ -7,7 +7,7 @@ export interface PeriodSummary {
   /** The rounded mean of the logged days; 0 if `loggedDayCount` is 0. */
   averageMg: number;
   /** The number of logged days that had a target. */
-  judgedDayCount: number;
+  targetDayCount: number;
   metDayCount: number;
 }
 
@@ -18,12 +18,12 @@ export function summarizePeriod(days: DaySummary[]): PeriodSummary {
     totalMg,
     loggedDayCount: loggedDays.length,
     averageMg: loggedDays.length === 0 ? 0 : Math.round(totalMg / loggedDays.length),
-    judgedDayCount: loggedDays.filter((day) => day.target !== null).length,
+    targetDayCount: loggedDays.filter((day) => day.target !== null).length,
     metDayCount: loggedDays.filter((day) => day.state === 'met').length,
   };
 }
 
-/** With today as `date`, tells whether the period's figures include an unfinished day. */
+/** With today as `date`, tells whether the period's values include an unfinished day. */
 export function includesLoggedDay(days: DaySummary[], date: CalendarDate): boolean {
   return days.some((day) => day.date === date && day.state !== 'empty');
 }

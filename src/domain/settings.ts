@@ -1,8 +1,4 @@
-import type { CalendarDate } from './calendarDate';
-
-export const WEEK_STARTS = ['mon', 'sun'] as const;
-
-export type WeekStart = (typeof WEEK_STARTS)[number];
+import type { CalendarDate, WeekStart } from './calendarDate';
 
 export interface Settings {
   weekStart: WeekStart;

@@ -1,7 +1,6 @@
-import { getWeekRange, type DateRange } from './calendarDate';
+import { getWeekRange, type DateRange, type WeekStart } from './calendarDate';
 import { summarizeDays, type DaySummary, type DayTotal } from './daySummary';
 import { summarizePeriod, type PeriodSummary } from './periodSummary';
-import type { WeekStart } from './settings';
 import type { Target } from './target';
 
 export const TREND_WEEK_COUNT = 12;

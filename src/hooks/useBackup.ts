@@ -1,9 +1,9 @@
+import { useClock } from '@/contexts/clock';
+import { useServices } from '@/contexts/services';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { formatShortDate } from '@/domain/dateText';
 import { createBackupFile } from '@/services/backup';
 
-import { useClock } from './useClock';
-import { useServices } from './useServices';
 import { useSettings, useUpdateSettings } from './useSettings';
 import { useSubmission } from './useSubmission';
 

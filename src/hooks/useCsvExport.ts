@@ -1,9 +1,9 @@
+import { useServices } from '@/contexts/services';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import { createCsvFile } from '@/services/csvExport';
 
 import { useDiaryQuery } from './useDiaryQuery';
-import { useServices } from './useServices';
 import { useSubmission } from './useSubmission';
 
 const countEntries = (repository: DiaryRepository) => repository.countEntries();

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 
+import { useClock } from '@/contexts/clock';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { getHour } from '@/domain/entryTime';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import { readDay } from '@/services/diaryQueries/readDay';
 
-import { useClock } from './useClock';
 import { useDiaryQuery } from './useDiaryQuery';
 import { useSettings } from './useSettings';
 import { useTargets } from './useTargets';

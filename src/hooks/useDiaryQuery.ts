@@ -1,10 +1,9 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 
+import { useServices } from '@/contexts/services';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import { incrementDiaryRevision, useDiaryStore } from '@/stores/diaryStore';
-
-import { useServices } from './useServices';
 
 export type DiaryQuery<Data> =
   | { status: 'loading'; data?: undefined }

@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
 
+import { useServices } from '@/contexts/services';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import { incrementDiaryRevision } from '@/stores/diaryStore';
-
-import { useServices } from './useServices';
 
 /** Returns a function that runs a write and, once it has committed, refreshes every query. */
 export function useDiaryWrite() {

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useServices } from '@/contexts/services';
 import { formatEntryCount, formatMg } from '@/domain/amountText';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { formatShortDate } from '@/domain/dateText';
@@ -12,7 +13,6 @@ import { showToast, useToastStore } from '@/stores/toastStore';
 
 import { runWithRetryToast } from './runWithRetryToast';
 import { useDiaryWrite } from './useDiaryWrite';
-import { useServices } from './useServices';
 
 /** Each action rejects if its write fails. */
 export function useEntryActions() {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { announceMessage } from './useAnnouncement';
+import { announceMessage } from './ui/useAnnouncement';
 
 type FormErrors<Values> = Partial<Record<keyof Values, string>>;
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { useClock } from '@/contexts/clock';
+import { useServices } from '@/contexts/services';
 import { summarizePeriod } from '@/domain/periodSummary';
 import { createReportDocument, getReportRange } from '@/services/report';
 
-import { useClock } from './useClock';
 import { useDaySummaries } from './useDaySummaries';
-import { useServices } from './useServices';
 import { useSubmission } from './useSubmission';
 
 const DEFAULT_DAY_COUNT = 30;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useServices } from '@/contexts/services';
 import { formatEntryCount } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { DiarySnapshot, MergeSummary } from '@/domain/diarySnapshot';
@@ -7,7 +8,6 @@ import { readBackupFile } from '@/services/backup';
 import { showToast } from '@/stores/toastStore';
 
 import { useDiaryWrite } from './useDiaryWrite';
-import { useServices } from './useServices';
 import { useSubmission } from './useSubmission';
 
 export interface RestorePreview {

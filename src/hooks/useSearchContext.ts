@@ -18,7 +18,7 @@ async function readSearchContext(repository: DiaryRepository) {
 
 export type SearchContext = Awaited<ReturnType<typeof readSearchContext>>;
 
-/** Reads the diarist's own inputs to search: their foods, and how often they log each food. */
+/** Reads the user's own inputs to search: their foods, and how often they log each food. */
 export function useSearchContext() {
   return useDiaryQuery(readSearchContext);
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { hideToast, useToastStore } from '@/stores/toastStore';
 
-import { announceMessage } from './useAnnouncement';
+import { announceMessage } from './ui/useAnnouncement';
 
 const TOAST_TIMEOUT_MS = 5_000;
 

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
+import { useClock } from '@/contexts/clock';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import { readTrends } from '@/services/diaryQueries/readTrends';
 
-import { useClock } from './useClock';
 import { useDiaryQuery } from './useDiaryQuery';
 import { useSettings } from './useSettings';
 import { useTargets } from './useTargets';

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useServices } from '@/contexts/services';
 import type { UserFoodFields } from '@/domain/foodForm';
 import type { UserFood } from '@/domain/userFood';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
@@ -7,7 +8,6 @@ import { showToast } from '@/stores/toastStore';
 
 import { useDiaryQuery } from './useDiaryQuery';
 import { useDiaryWrite } from './useDiaryWrite';
-import { useServices } from './useServices';
 
 const readUserFoods = (repository: DiaryRepository) => repository.listUserFoods();
 

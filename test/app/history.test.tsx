@@ -48,7 +48,7 @@ describe('a month with every state', () => {
     'Wednesday, May 6, 2026, no entries',
   ];
 
-  test('judges each day by the target in force on it', async () => {
+  test('compares each day with the target in force on it', async () => {
     await renderApp(diary);
 
     expect(listDayLabels().slice(0, 6)).toEqual(dayLabels);

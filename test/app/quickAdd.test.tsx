@@ -64,7 +64,7 @@ test('switching the unit clears the value and explains sodium chloride', async (
   expect(screen.getByText(/Sodium chloride is salt.*amount eaten/)).toBeOnTheScreen();
 });
 
-test('a salt value that could be a figure in mg is refused with that reason', async () => {
+test('a salt value that could be a value in mg is refused with that reason', async () => {
   await renderApp({ url: '/quick-add' });
   await selectOption('g salt');
 

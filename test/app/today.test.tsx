@@ -49,7 +49,7 @@ describe('the ring', () => {
   test.each([
     ['under', 'Stay under 2,000 mg, 2,000 mg left'],
     ['atLeast', 'Reach at least 2,000 mg, 2,000 mg to go'],
-  ])('shows the %s target of an empty day without judging it', async (mode, targetText) => {
+  ])('shows the %s target of an empty day without a result', async (mode, targetText) => {
     await renderApp({ targets: [buildTarget({ mode })] });
 
     expect(getRingLabel()).toBe(`0 mg sodium so far, ${targetText}`);

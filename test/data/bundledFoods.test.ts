@@ -52,7 +52,7 @@ describe('the catalog', () => {
 });
 
 describe('servings', () => {
-  test('have a weight and a whole mg figure that an entry accepts', () => {
+  test('have a weight and a whole mg value that an entry accepts', () => {
     const isInvalid = ({ servingGrams, sodiumMgPerServing: mg }) =>
       !(servingGrams > 0 && Number.isInteger(mg) && mg >= 0 && mg <= MAX_SERVING_MG);
     expect(listNamesWhere((food) => listServings(food).some(isInvalid))).toEqual([]);

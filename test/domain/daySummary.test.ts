@@ -45,7 +45,7 @@ test("a logged day is met exactly when its total is on the target's side", () =>
   );
 });
 
-test('a day with no entries is never judged', () => {
+test('a day with no entries has the state empty', () => {
   assertProperty({ target: fc.option(activeTargetArbitrary) }, ({ target }) => {
     expect(summarizeTotal(0, target, 0).state).toBe('empty');
   });

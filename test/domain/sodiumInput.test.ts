@@ -47,7 +47,7 @@ describe('grams of salt', () => {
     );
   });
 
-  test.each(['1,500', '1.500', '12,000'])('"%s" is refused as a possible figure in mg', (text) => {
+  test.each(['1,500', '1.500', '12,000'])('"%s" is refused as a possible value in mg', (text) => {
     expect(parseSaltGrams(text).message).toMatch(/could be a figure in mg/);
   });
 

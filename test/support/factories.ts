@@ -1,6 +1,10 @@
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
-import { createEntry, createQuickAddDraft, DEFAULT_QUICK_ADD_NAME } from '@/domain/entry';
-import type { Entry } from '@/domain/entry';
+import {
+  createEntry,
+  createQuickAddDraft,
+  DEFAULT_QUICK_ADD_NAME,
+  type Entry,
+} from '@/domain/entry';
 import { createLoggedAt } from '@/domain/entryTime';
 import type { Target } from '@/domain/target';
 import type { UserFood } from '@/domain/userFood';

@@ -4,7 +4,7 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { openSearch } from '@/hooks/navigation';
+import { openSearch } from '@/hooks/ui/navigation';
 import { useLoggedDateRange } from '@/hooks/useLoggedDateRange';
 
 export default function HistoryRoute() {

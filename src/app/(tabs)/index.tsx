@@ -1,7 +1,7 @@
 import { DayScreen } from '@/components/day/DayScreen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
+import { useClock } from '@/contexts/clock';
 import { formatDate } from '@/domain/dateText';
-import { useClock } from '@/hooks/useClock';
 
 export default function TodayRoute() {
   const { today } = useClock();

@@ -5,8 +5,8 @@ import { FoodForm } from '@/components/food/FoodForm';
 import { copyBundledFood, EMPTY_FOOD_FORM, toFoodFormValues } from '@/domain/foodForm';
 import { listServings } from '@/domain/servings';
 import type { UserFood } from '@/domain/userFood';
-import { getServingPickerHref } from '@/hooks/navigation';
-import { useDateParam } from '@/hooks/useDateParam';
+import { getServingPickerHref } from '@/hooks/ui/navigation';
+import { useDateParam } from '@/hooks/ui/useDateParam';
 import { findBundledFood, loadFoodCatalog } from '@/services/foodSearch';
 
 type NewFoodParams = {

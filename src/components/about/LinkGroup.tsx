@@ -1,6 +1,6 @@
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/contexts/services';
 import { showToast } from '@/stores/toastStore';
 
 import type { AboutLink } from './aboutLinks';

@@ -6,9 +6,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { COLORS } from '@/constants/colors';
 import { LARGE_TEXT_SCALE } from '@/constants/typography';
-import { ClockContext, useClockReading } from '@/hooks/useClock';
-import { ServicesContext } from '@/hooks/useServices';
-import { ThemeContext, type Theme } from '@/hooks/useTheme';
+import { ClockContext, useClockState } from '@/contexts/clock';
+import { ServicesContext } from '@/contexts/services';
+import { ThemeContext, type Theme } from '@/contexts/theme';
 import type { AppServices } from '@/services/appServices';
 
 const MIN_WIDTH_FOR_ICON_TILES = 330;
@@ -21,7 +21,7 @@ export function AppProviders({
   children: ReactNode;
 }) {
   const { clock, useFontScale } = services;
-  const clockReading = useClockReading(clock);
+  const clockState = useClockState(clock);
   const fontScale = useFontScale();
   const showsIconTiles = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_ICON_TILES;
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -42,7 +42,7 @@ export function AppProviders({
   return (
     <ServicesContext value={services}>
       <ThemeContext value={theme}>
-        <ClockContext value={clockReading}>
+        <ClockContext value={clockState}>
           <GestureHandlerRootView
             style={[styles.root, { backgroundColor: theme.colors.background }]}
           >

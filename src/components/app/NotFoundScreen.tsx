@@ -2,7 +2,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/ui/useGoBack';
 
 const NOT_FOUND_TEXTS = {
   page: { title: 'Page not found', message: 'This link doesn’t lead anywhere in Sodiary.' },

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { useAppFonts } from '@/hooks/useAppFonts';
+import { useAppFonts } from '@/hooks/ui/useAppFonts';
 import { retryDiaryQueries } from '@/hooks/useDiaryQuery';
 import { useDiaryStoreSync, type DiaryFailure } from '@/hooks/useDiaryStoreSync';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { openQuickAdd, openSearch } from '@/hooks/navigation';
+import { openQuickAdd, openSearch } from '@/hooks/ui/navigation';
 
 export function AddButtons({ date }: { date: CalendarDate | undefined }) {
   return (

@@ -4,12 +4,12 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { createStylesHook } from '@/contexts/theme';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { DaySummary } from '@/domain/daySummary';
 import type { ActiveTarget } from '@/domain/target';
 import { formatTarget, formatTargetCaption, TARGET_MODE_LABELS } from '@/domain/targetText';
-import { createStylesHook } from '@/hooks/useTheme';
 
 import { SodiumRing } from './SodiumRing';
 import { WeekStrip } from './WeekStrip';

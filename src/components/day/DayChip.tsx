@@ -4,10 +4,10 @@ import { memoByValue } from '@/components/ui/memoByValue';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { createStylesHook } from '@/contexts/theme';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
 import { canOpenDay, type DaySummary } from '@/domain/daySummary';
-import { createStylesHook } from '@/hooks/useTheme';
 
 import { DayStateBadge, getDayStateIcon } from './DayStateBadge';
 import { describeDay } from './describeDay';
@@ -30,9 +30,9 @@ export const DayChip = memoByValue(function DayChip({
 }: DayChipProps) {
   const styles = useStyles();
   const isEnabled = canOpenDay(day, today);
-  const isJudged = day.state === 'met' || day.state === 'notMet';
+  const hasResult = day.state === 'met' || day.state === 'notMet';
   // Today's state is not final, and the ring's caption already gives it in words.
-  const hasBadge = isJudged && !(isSelected && day.date === today);
+  const hasBadge = hasResult && !(isSelected && day.date === today);
   return (
     <Pressable
       label={describeDay(day, today)}

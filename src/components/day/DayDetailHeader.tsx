@@ -1,9 +1,9 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { StackHeader } from '@/components/ui/ScreenHeader';
+import { useClock } from '@/contexts/clock';
 import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
 import { formatDate, formatShortDate } from '@/domain/dateText';
-import { switchDay } from '@/hooks/navigation';
-import { useClock } from '@/hooks/useClock';
+import { switchDay } from '@/hooks/ui/navigation';
 import { useDaySummary } from '@/hooks/useDaySummaries';
 
 export function DayDetailHeader({ date }: { date: CalendarDate }) {

@@ -9,10 +9,10 @@ import { RowGroupItem } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useClock } from '@/contexts/clock';
 import { formatInteger } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { openDay, switchDay } from '@/hooks/navigation';
-import { useClock } from '@/hooks/useClock';
+import { openDay, switchDay } from '@/hooks/ui/navigation';
 import { useDay } from '@/hooks/useDay';
 import type { Day } from '@/services/diaryQueries/readDay';
 

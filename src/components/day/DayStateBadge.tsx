@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
 import { RADIUS } from '@/constants/spacing';
+import { useTheme } from '@/contexts/theme';
 import type { DayState, DaySummary } from '@/domain/daySummary';
-import { useTheme } from '@/hooks/useTheme';
 
 /** The glyphs that show a day's state without colour. A day with no entries has none. */
 export const DAY_STATE_ICONS = {

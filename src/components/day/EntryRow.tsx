@@ -5,12 +5,12 @@ import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
 import { memoByValue } from '@/components/ui/memoByValue';
 import { getDeleteActionProps, SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { useClock } from '@/contexts/clock';
 import { formatMg, formatMultiplier } from '@/domain/amountText';
 import { formatTimeOfDay } from '@/domain/dateText';
 import type { Entry } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
 import { runWithRetryToast } from '@/hooks/runWithRetryToast';
-import { useClock } from '@/hooks/useClock';
 import { useEntryActions } from '@/hooks/useEntryActions';
 
 export const EntryRow = memoByValue(function EntryRow({ entry }: { entry: Entry }) {

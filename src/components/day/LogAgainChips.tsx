@@ -6,12 +6,12 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/theme';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { calculateEntrySodiumMg } from '@/domain/entry';
 import type { RecentFood } from '@/domain/recentFoods';
-import { useLogAgain } from '@/hooks/useLogAgain';
-import { useTheme } from '@/hooks/useTheme';
+import { useLogAgain } from '@/hooks/ui/useLogAgain';
 
 const MAX_CHIP_WIDTH = 256;
 

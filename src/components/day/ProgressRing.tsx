@@ -6,8 +6,8 @@ import Svg, { Circle } from 'react-native-svg';
 import type { ColorToken } from '@/constants/colors';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
 import { DURATION_MS } from '@/constants/motion';
+import { useTheme } from '@/contexts/theme';
 import { calculateRingFill, type DaySummary } from '@/domain/daySummary';
-import { useTheme } from '@/hooks/useTheme';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

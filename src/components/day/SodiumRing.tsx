@@ -1,9 +1,9 @@
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
+import { useTheme } from '@/contexts/theme';
 import { formatInteger } from '@/domain/amountText';
 import type { DaySummary } from '@/domain/daySummary';
 import { formatTargetCaption } from '@/domain/targetText';
-import { useTheme } from '@/hooks/useTheme';
 
 import { ProgressRing } from './ProgressRing';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { Banner } from '@/components/ui/Banner';
-import { useClock } from '@/hooks/useClock';
+import { useClock } from '@/contexts/clock';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 import { useTargets } from '@/hooks/useTargets';
 

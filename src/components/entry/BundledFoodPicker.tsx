@@ -14,7 +14,7 @@ import type { BundledFood, Serving } from '@/domain/bundledFood';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { createBundledFoodDraft } from '@/domain/entry';
 import { findClosestServing, listServings } from '@/domain/servings';
-import { getDateParams } from '@/hooks/navigation';
+import { getDateParams } from '@/hooks/ui/navigation';
 import type { BundledServingChoices } from '@/services/diaryQueries/readServingChoices';
 
 import { ServingSheet } from './ServingSheet';

@@ -4,9 +4,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { SPACING } from '@/constants/spacing';
+import { useClock } from '@/contexts/clock';
+import { useServices } from '@/contexts/services';
 import { getFirstWeekdayIndex } from '@/domain/calendarDate';
-import { useClock } from '@/hooks/useClock';
-import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 
 interface DateTimeDialogProps {

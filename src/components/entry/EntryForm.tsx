@@ -6,10 +6,10 @@ import { FieldLabel } from '@/components/ui/FieldLabel';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import type { Entry } from '@/domain/entry';
-import { useEntryForm } from '@/hooks/useEntryForm';
+import { useEntryForm } from '@/hooks/forms/useEntryForm';
 
+import { DateTimeRow } from './DateTimeRow';
 import { MultiplierButtons } from './MultiplierButtons';
-import { WhenRow } from './WhenRow';
 
 export function EntryForm({ entry }: { entry: Entry }) {
   const { values, setField, getFieldProps, hasChanges, submission, submitForm, removeEntry } =
@@ -52,7 +52,7 @@ export function EntryForm({ entry }: { entry: Entry }) {
         </Card>
       )}
       <Card>
-        <WhenRow
+        <DateTimeRow
           value={values.entryTime}
           onChange={(entryTime) => setField('entryTime', { ...values.entryTime, ...entryTime })}
         />

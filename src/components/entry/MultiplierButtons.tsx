@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { createStylesHook, useTheme } from '@/contexts/theme';
 import { formatMg, formatMultiplier } from '@/domain/amountText';
 import { calculateEntrySodiumMg, MULTIPLIERS, type Multiplier } from '@/domain/entry';
-import { createStylesHook, useTheme } from '@/hooks/useTheme';
 
 const SPOKEN_MULTIPLIERS: Record<Multiplier, string> = {
   0.5: 'Half a serving',

@@ -10,9 +10,9 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { SodiumInput } from '@/domain/sodiumInput';
-import { useQuickAddForm } from '@/hooks/useQuickAddForm';
+import { useQuickAddForm } from '@/hooks/forms/useQuickAddForm';
 
-import { WhenRow } from './WhenRow';
+import { DateTimeRow } from './DateTimeRow';
 
 export function QuickAddSheet({ date }: { date: CalendarDate | undefined }) {
   const form = useQuickAddForm(date);
@@ -51,7 +51,7 @@ export function QuickAddSheet({ date }: { date: CalendarDate | undefined }) {
           {...getFieldProps('servingText')}
         />
       )}
-      <WhenRow value={form.entryTime} onChange={form.setEntryTime} />
+      <DateTimeRow value={form.entryTime} onChange={form.setEntryTime} />
       <SwitchRow
         label="Also save as my food"
         icon="bookmark-outline"

@@ -3,15 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { InlineError } from '@/components/ui/InlineError';
 import { Sheet } from '@/components/ui/Sheet';
 import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
+import { useClock } from '@/contexts/clock';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { EntryDraft } from '@/domain/entry';
 import type { EntryTime } from '@/domain/entryTime';
-import { useClock } from '@/hooks/useClock';
 import { useEntryActions } from '@/hooks/useEntryActions';
 import { useSubmission } from '@/hooks/useSubmission';
 
 import { AddAmountPanel } from './AddAmountPanel';
-import { WhenRow } from './WhenRow';
+import { DateTimeRow } from './DateTimeRow';
 
 interface ServingSheetProps {
   /** The chosen food and serving. The tapped button replaces its multiplier. */
@@ -40,7 +40,7 @@ export function ServingSheet({
       footer={submission.status === 'failed' && <InlineError message={SAVE_ERROR_MESSAGE} />}
     >
       {children}
-      <WhenRow value={entryTime} onChange={setEntryTime} />
+      <DateTimeRow value={entryTime} onChange={setEntryTime} />
       <AddAmountPanel
         baseMg={draft.baseMg}
         date={entryTime.date ?? today}

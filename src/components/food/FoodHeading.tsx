@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
+import { useTheme } from '@/contexts/theme';
 import { parseFdcId } from '@/domain/bundledFood';
 import type { FoodCategory } from '@/domain/foodCategory';
-import { useTheme } from '@/hooks/useTheme';
 
 import { FoodIcon } from './FoodIcon';
 
@@ -18,7 +18,7 @@ interface FoodHeadingProps {
   servingText?: string | null;
 }
 
-/** A food's name and where its figure comes from. */
+/** A food's name and where its value comes from. */
 export function FoodHeading({ foodId, name, category, servingText }: FoodHeadingProps) {
   const { showsIconTiles } = useTheme();
   const fdcId = parseFdcId(foodId);

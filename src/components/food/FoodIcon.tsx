@@ -6,8 +6,8 @@ import { memo } from 'react';
 
 import { IconTile, TILE_SIZE } from '@/components/ui/IconTile';
 import type { ColorToken } from '@/constants/colors';
+import { useTheme } from '@/contexts/theme';
 import type { FoodCategory } from '@/domain/foodCategory';
-import { useTheme } from '@/hooks/useTheme';
 
 const CATEGORY_GLYPHS: Record<FoodCategory, MaterialDesignIconsIconName> = {
   Bakery: 'bread-slice',

@@ -17,7 +17,7 @@ interface SodiumInputProps {
   onChange(value: SodiumInput): void;
 }
 
-/** Switching the unit clears the text, so that a figure is never read in the wrong unit. */
+/** Switching the unit clears the text, so that a value is never read in the wrong unit. */
 export function SodiumUnitControl({ value, onChange }: SodiumInputProps) {
   return (
     <View style={styles.unitControl}>
@@ -40,7 +40,7 @@ export function SodiumField({ value, onChange, ...fieldProps }: SodiumFieldProps
       {...fieldProps}
       label={isSalt ? 'Salt in grams' : 'Sodium in mg'}
       isLabelHidden
-      appearance="figure"
+      appearance="number"
       inputMode={isSalt ? 'decimal' : 'numeric'}
       placeholder="Amount"
       value={value.text}

@@ -8,12 +8,12 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
 import { RADIUS } from '@/constants/spacing';
+import { createStylesHook, useTheme } from '@/contexts/theme';
 import { formatInteger } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
 import { canOpenDay, type DaySummary } from '@/domain/daySummary';
-import { openDay } from '@/hooks/navigation';
-import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { openDay } from '@/hooks/ui/navigation';
 
 export const CELL_HEIGHT = 52;
 

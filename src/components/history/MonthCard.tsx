@@ -5,13 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { InlineReadError } from '@/components/ui/QueryFallback';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
+import { useTheme } from '@/contexts/theme';
 import { formatCount, formatMg } from '@/domain/amountText';
 import { getMonthRange, type CalendarDate } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
 import { includesLoggedDay, summarizePeriod } from '@/domain/periodSummary';
 import { useDaySummaries } from '@/hooks/useDaySummaries';
-import { useTheme } from '@/hooks/useTheme';
 
 import { MonthDayList } from './MonthDayList';
 import { MonthGrid, MonthGridPlaceholder } from './MonthGrid';
@@ -45,10 +45,10 @@ export const MonthCard = memo(function MonthCard({ firstDate, today }: MonthCard
 });
 
 function formatMonthSummary(days: DaySummary[], today: CalendarDate): string {
-  const { averageMg, loggedDayCount, judgedDayCount, metDayCount } = summarizePeriod(days);
+  const { averageMg, loggedDayCount, targetDayCount, metDayCount } = summarizePeriod(days);
   if (loggedDayCount === 0) return 'No entries';
   const dayCountText =
-    judgedDayCount === 0
+    targetDayCount === 0
       ? `${formatCount(loggedDayCount, 'day')} logged`
       : `${formatCount(metDayCount, 'day')} met`;
   const suffix = includesLoggedDay(days, today) ? ' so far' : '';

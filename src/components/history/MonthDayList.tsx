@@ -10,7 +10,7 @@ import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
 import { canOpenDay, type DaySummary } from '@/domain/daySummary';
-import { openDay } from '@/hooks/navigation';
+import { openDay } from '@/hooks/ui/navigation';
 
 /** Replaces the grid at large text, newest day first. */
 export function MonthDayList({ days, today }: { days: DaySummary[]; today: CalendarDate }) {

@@ -4,10 +4,10 @@ import { Text } from '@/components/ui/Text';
 import { getWeekRange, listDates, type CalendarDate, type DateRange } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
-import { buildMonthGrid, countMonthRows } from '@/domain/monthGrid';
 import { useSettings } from '@/hooks/useSettings';
 
 import { CalendarCell, CELL_HEIGHT } from './CalendarCell';
+import { buildMonthGrid, countMonthRows } from './monthLayout';
 
 const WEEKDAY_ROW_HEIGHT = 24;
 

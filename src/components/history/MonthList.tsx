@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
+import { useClock } from '@/contexts/clock';
 import type { DateRange } from '@/domain/calendarDate';
-import { listHistoryMonths } from '@/domain/monthGrid';
-import { useClock } from '@/hooks/useClock';
 
 import { Legend } from './Legend';
 import { MonthCard } from './MonthCard';
+import { listHistoryMonths } from './monthLayout';
 
 export function MonthList({ loggedRange }: { loggedRange: DateRange }) {
   const { today } = useClock();

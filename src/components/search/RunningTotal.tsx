@@ -5,15 +5,15 @@ import { Button } from '@/components/ui/Button';
 import { InlineReadError } from '@/components/ui/QueryFallback';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
+import { useClock } from '@/contexts/clock';
+import { useTheme } from '@/contexts/theme';
 import { formatEntryCount, formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { formatShortDate } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
 import { formatTargetCaption } from '@/domain/targetText';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useClock } from '@/hooks/useClock';
+import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useDaySummary } from '@/hooks/useDaySummaries';
-import { useTheme } from '@/hooks/useTheme';
 
 /** The footer shares the screen with the keyboard, so its text grows less. */
 const MAX_TEXT_SCALE = 1.3;

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { isBundledFood } from '@/domain/food';
-import { getServingPickerHref } from '@/hooks/navigation';
+import { getServingPickerHref } from '@/hooks/ui/navigation';
 
 import type { SearchRow } from './searchRows';
 

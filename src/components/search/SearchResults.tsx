@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { FoodCategory } from '@/domain/foodCategory';
-import { getDateParams } from '@/hooks/navigation';
+import { getDateParams } from '@/hooks/ui/navigation';
 import type { SearchContext } from '@/hooks/useSearchContext';
 import { loadFoodCatalog, queryFoodCatalog, splitMatchedText } from '@/services/foodSearch';
 
@@ -90,7 +90,7 @@ export const SearchResults = memo(function SearchResults({
       ListHeaderComponent={
         rows.length === 0 || results.correctedText !== null ? noMatchHeader : undefined
       }
-      // At the top, where the diarist types, only the visible rows are mounted and updated.
+      // At the top, where the user types, only the visible rows are mounted and updated.
       initialNumToRender={FIRST_SCREEN_ROW_COUNT}
       windowSize={isScrolled ? SCROLLING_WINDOW_SIZE : 1}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}

@@ -1,4 +1,4 @@
-import { FactRow } from '@/components/ui/FactRow';
+import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { Text } from '@/components/ui/Text';
 import { formatMg } from '@/domain/amountText';
 import type { PeriodSummary } from '@/domain/periodSummary';
@@ -13,10 +13,13 @@ export function ReportSummary({ summary, dayCount }: { summary: PeriodSummary; d
   }
   return (
     <>
-      <FactRow name="Average per logged day" value={formatMg(summary.averageMg)} />
-      <FactRow name="Days logged" value={`${summary.loggedDayCount} of ${dayCount}`} />
-      {summary.judgedDayCount > 0 && (
-        <FactRow name="Days met" value={`${summary.metDayCount} of ${summary.judgedDayCount}`} />
+      <KeyValueRow name="Average per logged day" value={formatMg(summary.averageMg)} />
+      <KeyValueRow name="Days logged" value={`${summary.loggedDayCount} of ${dayCount}`} />
+      {summary.targetDayCount > 0 && (
+        <KeyValueRow
+          name="Days met"
+          value={`${summary.metDayCount} of ${summary.targetDayCount}`}
+        />
       )}
     </>
   );

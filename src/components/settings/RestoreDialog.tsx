@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { FactRow } from '@/components/ui/FactRow';
+import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { LabelledProgress } from '@/components/ui/LabelledProgress';
 import { SaveButton } from '@/components/ui/SaveButton';
 import { Text } from '@/components/ui/Text';
@@ -40,11 +40,11 @@ export function RestoreDialog({
   return (
     <Dialog title="Restore this backup?" onDismiss={() => !submission.isLocked && onCancel()}>
       <Text color="textMuted">The backup of {createdText} will add:</Text>
-      <FactRow name="Entries" value={formatInteger(entryCount)} />
-      {entryDateRange && <FactRow name="Dates" value={formatFullDateRange(entryDateRange)} />}
-      <FactRow name="My foods" value={formatInteger(userFoodCount)} />
-      <FactRow name="Targets" value={formatInteger(targetCount)} />
-      {settingCount > 0 && <FactRow name="Settings" value="Any not set here" />}
+      <KeyValueRow name="Entries" value={formatInteger(entryCount)} />
+      {entryDateRange && <KeyValueRow name="Dates" value={formatFullDateRange(entryDateRange)} />}
+      <KeyValueRow name="My foods" value={formatInteger(userFoodCount)} />
+      <KeyValueRow name="Targets" value={formatInteger(targetCount)} />
+      {settingCount > 0 && <KeyValueRow name="Settings" value="Any not set here" />}
       <Text variant="secondary" color="textMuted">
         Entries and foods that you deleted since the backup come back. Nothing on this phone is
         deleted or overwritten.

@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/TextField';
 import { formatSaltEquivalent } from '@/domain/sodiumInput';
 import { ACTIVE_TARGET_MODES } from '@/domain/target';
 import { TARGET_MODE_LABELS } from '@/domain/targetText';
-import { useTargetForm } from '@/hooks/useTargetForm';
+import { useTargetForm } from '@/hooks/forms/useTargetForm';
 
 const MODE_OPTIONS = (['none', ...ACTIVE_TARGET_MODES] as const).map((mode) => ({
   value: mode,
@@ -41,7 +41,7 @@ export function TargetSection() {
           <TextField
             label="Daily target in mg"
             isLabelHidden
-            appearance="figure"
+            appearance="number"
             inputMode="numeric"
             placeholder="Amount"
             autoFocus={hasChanges && values.text === ''}

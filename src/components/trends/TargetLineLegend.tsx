@@ -3,7 +3,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/theme';
 
 export const TARGET_LINE_PROPS = { strokeWidth: 1.5, strokeDasharray: [5, 4] };
 

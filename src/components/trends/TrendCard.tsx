@@ -10,12 +10,12 @@ import { formatDateRange } from '@/domain/dateText';
 import { includesLoggedDay } from '@/domain/periodSummary';
 import { getTargetForDate } from '@/domain/target';
 import { formatTarget } from '@/domain/targetText';
-import { calculateTrendLayout, isNextWeek } from '@/domain/trendLayout';
 import { TREND_WEEK_COUNT, type WeeklyAverage } from '@/domain/weeklyAverages';
 import { useTargets } from '@/hooks/useTargets';
 
 import { TargetLineLegend } from './TargetLineLegend';
 import { TrendChart } from './TrendChart';
+import { calculateTrendLayout, isNextWeek } from './trendLayout';
 
 /** `weeks` is sorted oldest first. */
 export function TrendCard({ weeks, today }: { weeks: WeeklyAverage[]; today: CalendarDate }) {
@@ -37,7 +37,7 @@ export function TrendCard({ weeks, today }: { weeks: WeeklyAverage[]; today: Cal
         <Text variant="secondary" color="textMuted">
           {heading}
         </Text>
-        <Text variant="figure">
+        <Text variant="number">
           {formatInteger(week.averageMg)}
           <Text color="textMuted" maxScale={1.5}>
             {' mg'}

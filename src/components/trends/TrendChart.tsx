@@ -7,12 +7,12 @@ import {
 } from 'react-native';
 
 import { getTextStyle } from '@/constants/typography';
-import type { TrendLayout } from '@/domain/trendLayout';
+import { useTheme } from '@/contexts/theme';
 import type { WeeklyAverage } from '@/domain/weeklyAverages';
-import { useTheme } from '@/hooks/useTheme';
 
 import { TrendDrawing } from './TrendDrawing';
 import { calculateTrendGeometry } from './trendGeometry';
+import type { TrendLayout } from './trendLayout';
 
 const CHART_HEIGHT = 184;
 const MAX_LABEL_SCALE = 1.3;

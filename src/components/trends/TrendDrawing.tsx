@@ -1,9 +1,9 @@
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 
 import { FONT_FAMILIES } from '@/constants/typography';
+import { useTheme } from '@/contexts/theme';
 import { formatInteger } from '@/domain/amountText';
 import { formatDate } from '@/domain/dateText';
-import { useTheme } from '@/hooks/useTheme';
 
 import { TARGET_LINE_PROPS } from './TargetLineLegend';
 import type { ChartSize, TrendGeometry } from './trendGeometry';

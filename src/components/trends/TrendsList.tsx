@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useClock } from '@/hooks/useClock';
+import { useClock } from '@/contexts/clock';
 import type { Trends } from '@/services/diaryQueries/readTrends';
 
 import { TopSources } from './TopSources';

@@ -6,12 +6,12 @@ import { memoByValue } from '@/components/ui/memoByValue';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { useTheme } from '@/contexts/theme';
 import { formatMg } from '@/domain/amountText';
 import { DAYS_PER_WEEK, type CalendarDate } from '@/domain/calendarDate';
 import { formatDateRange } from '@/domain/dateText';
 import { includesLoggedDay } from '@/domain/periodSummary';
 import type { WeeklyAverage } from '@/domain/weeklyAverages';
-import { useTheme } from '@/hooks/useTheme';
 
 export const WeekRow = memoByValue(function WeekRow({
   week,
@@ -23,7 +23,7 @@ export const WeekRow = memoByValue(function WeekRow({
   const { colors } = useTheme();
   const title =
     formatDateRange(week, today) + (includesLoggedDay(week.days, today) ? ', so far' : '');
-  const metText = week.judgedDayCount > 0 ? `${week.metDayCount} met` : null;
+  const metText = week.targetDayCount > 0 ? `${week.metDayCount} met` : null;
   const spokenParts = [
     title,
     `average ${formatMg(week.averageMg)}`,

@@ -1,4 +1,4 @@
-import type { TrendLayout } from '@/domain/trendLayout';
+import type { TrendLayout } from './trendLayout';
 
 export interface ChartSize {
   width: number;

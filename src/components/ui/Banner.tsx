@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { createStylesHook } from '@/hooks/useTheme';
+import { createStylesHook } from '@/contexts/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import type { ColorToken } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';

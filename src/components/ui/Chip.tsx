@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { createStylesHook } from '@/hooks/useTheme';
+import { createStylesHook } from '@/contexts/theme';
 
 import { Pressable } from './Pressable';
 import { Text } from './Text';

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS } from '@/constants/motion';
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { createStylesHook } from '@/hooks/useTheme';
+import { createStylesHook } from '@/contexts/theme';
 
 import { Text } from './Text';
 

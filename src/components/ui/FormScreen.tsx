@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/ui/useGoBack';
 import type { Submission } from '@/hooks/useSubmission';
 
 import { SaveButton } from './SaveButton';

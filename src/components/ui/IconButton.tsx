@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { RADIUS } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/spacing';
-import { createStylesHook } from '@/hooks/useTheme';
+import { createStylesHook } from '@/contexts/theme';
 
 export const TILE_SIZE = 36;
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { RADIUS } from '@/constants/spacing';
-import { createStylesHook } from '@/hooks/useTheme';
+import { createStylesHook } from '@/contexts/theme';
 
 /** Draws `fraction`, from 0 to 1. The text beside it carries the meaning. */
 export function ProgressBar({ fraction }: { fraction: number }) {

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme } from '@/contexts/theme';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { retryDiaryQueries } from '@/hooks/useDiaryQuery';
-import { useTheme } from '@/hooks/useTheme';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

@@ -6,7 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
-import { createStylesHook } from '@/hooks/useTheme';
+import { createStylesHook } from '@/contexts/theme';
 
 import { ToastHost } from './ToastHost';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/ui/useGoBack';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS } from '@/constants/motion';
 import { SPACING } from '@/constants/spacing';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/ui/useGoBack';
 import type { Submission } from '@/hooks/useSubmission';
 
 import { DiscardDialog } from './ConfirmDialog';

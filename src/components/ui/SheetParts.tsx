@@ -10,9 +10,9 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/spacing';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
-import { useRequiredContext } from '@/hooks/useRequiredContext';
-import { createStylesHook } from '@/hooks/useTheme';
+import { createStylesHook } from '@/contexts/theme';
+import { useRequiredContext } from '@/contexts/useRequiredContext';
+import { useKeyboardHeight } from '@/hooks/ui/useKeyboardHeight';
 
 import { Pressable } from './Pressable';
 

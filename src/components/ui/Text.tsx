@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorToken } from '@/constants/colors';
 import { getTextStyle, type FontWeight, type TextVariant } from '@/constants/typography';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

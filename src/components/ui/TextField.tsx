@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { getTextStyle } from '@/constants/typography';
-import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { createStylesHook, useTheme } from '@/contexts/theme';
 
 import { FieldFocusContext } from './fieldFocusContext';
 import { FieldLabel } from './FieldLabel';
@@ -14,8 +14,8 @@ export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, '
   label: string;
   /** Set where the surroundings or the placeholder already name the field. */
   isLabelHidden?: boolean;
-  /** `figure` is for amounts. `search` sits on the screen background. */
-  appearance?: 'text' | 'figure' | 'search';
+  /** `number` is for amounts. `search` sits on the screen background. */
+  appearance?: 'text' | 'number' | 'search';
   error?: string;
   hint?: string;
   /** Shown at the end of the field. `label` names it for screen readers. */
@@ -45,8 +45,8 @@ export function TextField({
   }, [isFocused, bottomY, reportFocus]);
   // A line height misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } =
-    appearance === 'figure' && inputProps.value
-      ? getTextStyle('figure', fontScale)
+    appearance === 'number' && inputProps.value
+      ? getTextStyle('number', fontScale)
       : getTextStyle('control', fontScale, 'regular');
 
   return (
@@ -76,7 +76,7 @@ export function TextField({
           onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
-            appearance === 'figure' && styles.figureInput,
+            appearance === 'number' && styles.largeInput,
             { fontFamily, fontSize },
           ]}
         />
@@ -121,5 +121,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.sm,
     color: colors.text,
   },
-  figureInput: { minHeight: 64 },
+  largeInput: { minHeight: 64 },
 }));

@@ -3,7 +3,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { DURATION_MS } from '@/constants/motion';
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/theme';
 import { hideToast, runToastAction, useToastStore } from '@/stores/toastStore';
 
 import { IconButton } from './IconButton';

@@ -52,13 +52,13 @@ const PROBLEM_BY_FIELD: Record<string, string> = {
 
 /** `subject` names what holds `field`, such as "entry 12". */
 export function describeInvalidField(subject: string, field: unknown): string {
-  return describeDamage(`${subject} has ${PROBLEM_BY_FIELD[String(field)] ?? 'no details'}`);
+  return formatValidationError(`${subject} has ${PROBLEM_BY_FIELD[String(field)] ?? 'no details'}`);
 }
 
 export function describeDuplicateRecord(subject: string): string {
-  return describeDamage(`${subject} repeats an earlier one`);
+  return formatValidationError(`${subject} repeats an earlier one`);
 }
 
-function describeDamage(cause: string): string {
+function formatValidationError(cause: string): string {
   return `This backup is damaged: ${cause}. Use another backup.`;
 }

@@ -1,4 +1,4 @@
-/** A file that cannot be restored. `message` is shown to the diarist. */
+/** A file that cannot be restored. `message` is shown to the user. */
 export class InvalidBackupError extends Error {
   constructor(message: string) {
     super(message);

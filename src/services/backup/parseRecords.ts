@@ -9,7 +9,7 @@ import { InvalidBackupError } from './invalidBackupError';
 const RECORDS_PER_CHUNK = 1000;
 
 interface RecordKind<Output> {
-  /** The diarist's word for one record. */
+  /** The user's word for one record. */
   label: string;
   schema: v.GenericSchema<unknown, Output>;
   uniqueField: keyof Output;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { isCalendarDate } from '@/domain/calendarDate';
+import { isCalendarDate, WEEK_STARTS } from '@/domain/calendarDate';
 import { calculateEntrySodiumMg, ENTRY_SOURCES, MULTIPLIERS } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
 import { FOOD_CATEGORIES } from '@/domain/foodCategory';
@@ -11,7 +11,6 @@ import {
   MAX_TARGET_MG,
   MIN_TARGET_MG,
 } from '@/domain/limits';
-import { WEEK_STARTS } from '@/domain/settings';
 import { ACTIVE_TARGET_MODES } from '@/domain/target';
 
 // These schemas mirror the database's constraints, so a file that passes them can be merged.

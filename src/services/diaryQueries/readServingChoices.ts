@@ -8,7 +8,7 @@ export interface BundledServingChoices {
   food: BundledFood;
   /** USDA's record of `food` cooked without salt. */
   unsaltedFood: BundledFood | null;
-  /** The record and the serving that the diarist last logged, of `food` and `unsaltedFood`. */
+  /** The record and the serving that the user last logged, of `food` and `unsaltedFood`. */
   lastFoodId: string | null;
   lastServingText: string | null;
 }

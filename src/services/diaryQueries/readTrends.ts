@@ -1,5 +1,4 @@
-import { getRangeEndingOn, type CalendarDate } from '@/domain/calendarDate';
-import type { WeekStart } from '@/domain/settings';
+import { getRangeEndingOn, type CalendarDate, type WeekStart } from '@/domain/calendarDate';
 import { selectTopSources, type TopSource } from '@/domain/sodiumSources';
 import type { Target } from '@/domain/target';
 import { calculateWeeklyAverages, type WeeklyAverage } from '@/domain/weeklyAverages';

@@ -4,7 +4,7 @@ import { isBundledFood, type Food } from '@/domain/food';
 import type { SearchIndex } from './searchIndex';
 import { foldText } from './words';
 
-/** A list of foods prepared for search: the bundled catalog, or the diarist's own foods. */
+/** A list of foods prepared for search: the bundled catalog, or the user's own foods. */
 export interface FoodCollection<Item extends Food> {
   foods: readonly Item[];
   index: SearchIndex;

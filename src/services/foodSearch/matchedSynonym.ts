@@ -1,6 +1,6 @@
 import type { BundledFood } from '@/domain/bundledFood';
 
-import type { QueryReading } from './queryReadings';
+import type { QueryVariant } from './queryVariants';
 import { createTermMatcher, listMatchableWords } from './termMatcher';
 
 type TermMatcher = ReturnType<typeof createTermMatcher>;
@@ -26,17 +26,17 @@ function selectSynonym(synonyms: string[], matchers: TermMatcher[]): string | nu
 }
 
 /** Returns a function that gives the synonym through which a food matched, or null for its name. */
-export function createSynonymFinder(readings: QueryReading[]) {
-  const matchersByReading = readings.map(({ terms }) => terms.map(createTermMatcher));
+export function createSynonymFinder(variants: QueryVariant[]) {
+  const matchersByVariant = variants.map(({ terms }) => terms.map(createTermMatcher));
 
   return ({ name, synonyms }: BundledFood): string | null => {
     if (!synonyms) return null;
-    const unmatchedByReading = matchersByReading.map((matchers) =>
+    const unmatchedByVariant = matchersByVariant.map((matchers) =>
       listUnmatchedTerms(name, matchers),
     );
-    if (unmatchedByReading.some((matchers) => matchers.length === 0)) return null;
+    if (unmatchedByVariant.some((matchers) => matchers.length === 0)) return null;
 
-    for (const matchers of unmatchedByReading) {
+    for (const matchers of unmatchedByVariant) {
       const synonym = selectSynonym(synonyms, matchers);
       if (synonym) return synonym;
     }

@@ -42,11 +42,17 @@ function findMatches(catalog: FoodCatalog, query: FoodQuery): FoodSearchResults 
   const recentFoods = listRecentFoods(catalog, query);
   const isNotRecent = (food: Food) => !recentFoods.includes(food);
 
-  const own = searchCollection(getUserFoodCollection(query.userFoods), query, MAX_RESULT_COUNT);
-  const userFoods = own.foods.filter(isNotRecent).slice(0, MAX_RESULT_COUNT - recentFoods.length);
+  const userFoodResults = searchCollection(
+    getUserFoodCollection(query.userFoods),
+    query,
+    MAX_RESULT_COUNT,
+  );
+  const userFoods = userFoodResults.foods
+    .filter(isNotRecent)
+    .slice(0, MAX_RESULT_COUNT - recentFoods.length);
 
   const bundled = searchCollection(catalog, query, MAX_RESULT_COUNT);
-  const findMatchedSynonym = createSynonymFinder(bundled.readings);
+  const findMatchedSynonym = createSynonymFinder(bundled.variants);
   const bundledMatches = bundled.foods
     .filter(isNotRecent)
     .slice(0, MAX_RESULT_COUNT - recentFoods.length - userFoods.length)

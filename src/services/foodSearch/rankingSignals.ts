@@ -39,7 +39,7 @@ const WHOLE_BRAND_SYNONYM_BONUS = 30;
 const COMMON_SYNONYM_WORD_WEIGHT = 5;
 const ONE_WORD_BRAND_BONUS = 40;
 
-/** For a general record with the name and the figure of a more common one. */
+/** For a general record with the name and the value of a more common one. */
 export const DUPLICATE_RECORD_PENALTY = 40;
 
 export function estimateReportCount(food: ReportCounts): number {
@@ -85,9 +85,9 @@ export const PREFIX_MATCH_PENALTY = 25;
 /** Only the last word is still being typed: the "pot" of "pot roast" is not the start of "potato". */
 export const FINISHED_WORD_PREFIX_PENALTY = 60;
 export const INFLECTION_MATCH_PENALTY = 1;
-/** For a reading of the query that joins, splits or replaces a word. */
+/** For a variant of the query that joins, splits or replaces a word. */
 export const REWRITTEN_QUERY_PENALTY = 8;
-/** For a reading without the leading amount, so that a name such as "Cup of Noodles" wins. */
+/** For a variant without the leading amount, so that a name such as "Cup of Noodles" wins. */
 export const OMITTED_AMOUNT_PENALTY = 20;
 /** "Low sodium" and "reduced sodium" find each other, but are different claims on a label. */
 export const TYPED_SODIUM_CLAIM_BONUS = 15;
@@ -95,6 +95,6 @@ export const TYPED_SODIUM_CLAIM_BONUS = 15;
 const LOGGED_FOOD_BONUS = 30;
 const LOG_COUNT_WEIGHT = 25;
 
-export function scoreDiaristHistory(logCount: number): number {
+export function scoreLogHistory(logCount: number): number {
   return logCount > 0 ? Math.round(LOGGED_FOOD_BONUS + LOG_COUNT_WEIGHT * Math.log1p(logCount)) : 0;
 }

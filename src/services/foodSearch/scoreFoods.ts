@@ -1,4 +1,4 @@
-import type { QueryReading } from './queryReadings';
+import type { QueryVariant } from './queryVariants';
 import { FINISHED_WORD_PREFIX_PENALTY, PREFIX_MATCH_PENALTY } from './rankingSignals';
 import { findWordMatches, type SearchIndex, type WordMatch } from './searchIndex';
 
@@ -49,7 +49,7 @@ function applyTerm(previousScores: ArrayLike<number>, wordMatches: WordMatch[]):
   return { foodIndexes, scores };
 }
 
-function scoreReading(index: SearchIndex, { terms }: QueryReading): ScoredFoods | null {
+function scoreVariant(index: SearchIndex, { terms }: QueryVariant): ScoredFoods | null {
   const matchesByTerm: WordMatch[][] = [];
   for (const term of new Set(terms)) {
     const prefixPenalty =
@@ -67,17 +67,17 @@ function scoreReading(index: SearchIndex, { terms }: QueryReading): ScoredFoods 
   return scored;
 }
 
-/** Gives each food the score of the reading that suits it best. The first is the text as typed. */
-export function scoreFoods(index: SearchIndex, readings: QueryReading[]): ScoredFoods {
-  const [typedReading, ...rewrittenReadings] = readings;
+/** Gives each food the score of the variant that suits it best. The first is the text as typed. */
+export function scoreFoods(index: SearchIndex, variants: QueryVariant[]): ScoredFoods {
+  const [typedVariant, ...rewrittenVariants] = variants;
   const best =
-    (typedReading && scoreReading(index, typedReading)) ??
+    (typedVariant && scoreVariant(index, typedVariant)) ??
     createScoredFoods(index.baseScores.length);
 
-  for (const reading of rewrittenReadings) {
-    const scored = scoreReading(index, reading);
+  for (const variant of rewrittenVariants) {
+    const scored = scoreVariant(index, variant);
     scored?.foodIndexes.forEach((foodIndex) => {
-      const score = scored.scores[foodIndex]! - reading.penalty;
+      const score = scored.scores[foodIndex]! - variant.penalty;
       const bestScore = best.scores[foodIndex]!;
       if (bestScore === NO_MATCH) best.foodIndexes.push(foodIndex);
       if (score > bestScore) best.scores[foodIndex] = score;

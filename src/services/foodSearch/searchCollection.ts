@@ -2,8 +2,8 @@ import type { Food } from '@/domain/food';
 import type { FoodCategory } from '@/domain/foodCategory';
 
 import { visitSubstringMatches, type FoodCollection } from './foodCollection';
-import { listQueryReadings, type QueryReading } from './queryReadings';
-import { scoreDiaristHistory, TYPED_SODIUM_CLAIM_BONUS } from './rankingSignals';
+import { listQueryVariants, type QueryVariant } from './queryVariants';
+import { scoreLogHistory, TYPED_SODIUM_CLAIM_BONUS } from './rankingSignals';
 import { addBonus, inheritScore, scoreFoods, selectBest, type ScoredFoods } from './scoreFoods';
 import { findPostings } from './searchIndex';
 import { findLowSodiumPhrase } from './synonyms';
@@ -17,10 +17,10 @@ export interface CollectionQuery {
 
 export interface CollectionResults<Item> {
   foods: Item[];
-  readings: QueryReading[];
+  variants: QueryVariant[];
 }
 
-function rewardTypedSodiumClaim(
+function boostTypedSodiumClaim(
   scored: ScoredFoods,
   collection: FoodCollection<Food>,
   text: string,
@@ -34,10 +34,10 @@ function rewardTypedSodiumClaim(
 }
 
 /**
- * The diarist reaches an unsalted record through its salted form, and searches by that name again,
+ * The user reaches an unsalted record through its salted form, and searches by that name again,
  * so a logged unsalted record starts from the score of its salted form.
  */
-function rewardLoggedFoods(
+function boostLoggedFoods(
   scored: ScoredFoods,
   { foodIndexById, saltedIndexesByFoodId }: FoodCollection<Food>,
   logCountByFoodId: ReadonlyMap<string, number>,
@@ -49,7 +49,7 @@ function rewardLoggedFoods(
   }
   logCountByFoodId.forEach((logCount, foodId) => {
     const foodIndex = foodIndexById.get(foodId);
-    if (foodIndex !== undefined) addBonus(scored, foodIndex, scoreDiaristHistory(logCount));
+    if (foodIndex !== undefined) addBonus(scored, foodIndex, scoreLogHistory(logCount));
   });
 }
 
@@ -64,13 +64,13 @@ export function searchCollection<Item extends Food>(
 ): CollectionResults<Item> {
   const { foods, index } = collection;
   const isInCategory = (foodIndex: number) => !category || foods[foodIndex]!.category === category;
-  const readings = listQueryReadings(text, (word) =>
+  const variants = listQueryVariants(text, (word) =>
     listInflections(word).some((form) => findPostings(index, form)),
   );
 
-  const scored = scoreFoods(index, readings);
-  rewardTypedSodiumClaim(scored, collection, text);
-  rewardLoggedFoods(scored, collection, logCountByFoodId);
+  const scored = scoreFoods(index, variants);
+  boostTypedSodiumClaim(scored, collection, text);
+  boostLoggedFoods(scored, collection, logCountByFoodId);
   if (category) scored.foodIndexes = scored.foodIndexes.filter(isInCategory);
 
   const foodIndexes = new Set(selectBest(scored, limit));
@@ -80,5 +80,5 @@ export function searchCollection<Item extends Food>(
       return foodIndexes.size < limit;
     });
   }
-  return { foods: Array.from(foodIndexes, (foodIndex) => foods[foodIndex]!), readings };
+  return { foods: Array.from(foodIndexes, (foodIndex) => foods[foodIndex]!), variants };
 }

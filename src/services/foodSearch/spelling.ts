@@ -86,9 +86,9 @@ function listRespellings(
 /**
  * Leaves out words that are unlikely to change the food: each one in turn, and then all of them.
  * Those are brands, neutral words, and unknown words before the last, which is usually the food
- * itself. A query about salt is never shortened, because the rest of it names a different figure.
+ * itself. A query about salt is never shortened, because the rest of it names a different value.
  */
-function listShortenings(
+function listRelaxedQueries(
   words: string[],
   unknownWords: string[],
   brandWords: string[],
@@ -117,12 +117,12 @@ export function listCorrections(
   const words = removeLeadingAmount(typedWords);
   const unknownWords = listUnknownWords(indexes, words);
   const respellings = listRespellings(indexes, words, unknownWords);
-  const shortenings = [words, respellings[0]!].flatMap((spelling) =>
-    listShortenings(spelling, unknownWords, catalogIndex.brandWords),
+  const relaxedQueries = [words, respellings[0]!].flatMap((spelling) =>
+    listRelaxedQueries(spelling, unknownWords, catalogIndex.brandWords),
   );
 
   const isMeaningful = (word: string) => word.length >= MIN_WORD_LENGTH && !isStopWord(word);
-  const corrections = [...respellings, ...shortenings]
+  const corrections = [...respellings, ...relaxedQueries]
     .filter((correctedWords) => correctedWords.some(isMeaningful))
     .map((correctedWords) => correctedWords.join(' '));
   return [...new Set(corrections)].filter((correction) => correction !== words.join(' '));

@@ -1,4 +1,4 @@
-import { listQueryReadings } from './queryReadings';
+import { listQueryVariants } from './queryVariants';
 import { findGroupPhrases } from './synonyms';
 import { createTermMatcher } from './termMatcher';
 import { splitWords } from './words';
@@ -13,8 +13,8 @@ const DISPLAYED_WORD = /([\p{L}\p{M}\d%'‘’]+)/u;
 
 function findMatchedWords(name: string, text: string): Set<string> {
   const nameWords = splitWords(name);
-  const terms = listQueryReadings(text, (word) => nameWords.includes(word)).flatMap(
-    (reading) => reading.terms,
+  const terms = listQueryVariants(text, (word) => nameWords.includes(word)).flatMap(
+    (variant) => variant.terms,
   );
   const phraseWords = findGroupPhrases(nameWords)
     .filter(({ key }) => terms.includes(key))

@@ -37,7 +37,7 @@ const EQUIVALENT_PHRASES: Record<string, string[]> = {
 };
 
 /** What people type, and USDA's words for it. These apply in one direction only. */
-const USDA_WORDING: Record<string, string[]> = {
+const QUERY_EXPANSIONS: Record<string, string[]> = {
   lowsodium: ['unsalted'],
   lowfat: ['reduced fat', 'light'],
   aubergine: ['eggplant'],
@@ -94,8 +94,8 @@ const USDA_WORDING: Record<string, string[]> = {
   zucchini: ['summer squash green'],
 };
 
-export const USDA_WORDS_BY_PHRASE: ReadonlyMap<string, string[][]> = new Map(
-  Object.entries(USDA_WORDING).map(([typedPhrase, phrases]) => [
+export const EXPANSIONS_BY_PHRASE: ReadonlyMap<string, string[][]> = new Map(
+  Object.entries(QUERY_EXPANSIONS).map(([typedPhrase, phrases]) => [
     typedPhrase,
     phrases.map((phrase) => phrase.split(' ')),
   ]),

@@ -1,9 +1,9 @@
 import { formatInteger } from '@/domain/amountText';
 import { countDaysBetween, DAYS_PER_WEEK } from '@/domain/calendarDate';
-import { calculateChartAxis } from '@/domain/chartAxis';
 import { formatDate } from '@/domain/dateText';
 import type { DayState, DaySummary } from '@/domain/daySummary';
 import type { TargetSpan } from '@/domain/target';
+import { calculateChartAxis } from '@/services/chartAxis';
 
 import { DAY_STATE_LABELS } from './dayStateLabels';
 import { html, type Html } from './html';

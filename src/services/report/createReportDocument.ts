@@ -9,7 +9,7 @@ import { renderEntries } from './entriesSection';
 import { html } from './html';
 import { loadReportData, type ReportOptions } from './reportData';
 import { REPORT_STYLES } from './reportStyles';
-import { renderFigures, renderTargets, renderTopSources } from './summarySections';
+import { renderMetrics, renderTargets, renderTopSources } from './summarySections';
 
 export async function createReportDocument(
   repository: DiaryRepository,
@@ -36,7 +36,7 @@ export async function createReportDocument(
             <strong>Sodiary</strong><br />Created ${formatDate(options.today, 'monthDayYear')}
           </p>
         </header>
-        ${renderFigures(report)} ${renderTargets(report)} ${renderChart(report)}
+        ${renderMetrics(report)} ${renderTargets(report)} ${renderChart(report)}
         ${renderTopSources(report)}
         <footer>
           <p>
@@ -44,7 +44,7 @@ export async function createReportDocument(
             Each day is compared with its own target.
           </p>
           <p>
-            Food values were entered by the diarist or come from USDA: ${USDA_CITATION} ${USDA_URL}
+            Food values were entered by the diary’s owner or come from USDA: ${USDA_CITATION} ${USDA_URL}
           </p>
           <p>${MEDICAL_DISCLAIMER}</p>
         </footer>

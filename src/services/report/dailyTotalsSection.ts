@@ -39,12 +39,12 @@ function renderDayRow(day: DaySummary, hasTarget: boolean): Html {
 }
 
 function renderTargetCells({ target, totalMg, state }: DaySummary): Html {
-  const isJudged = target !== null && state !== 'empty';
+  const hasResult = target !== null && state !== 'empty';
   const label = DAY_STATE_LABELS[state];
   return html`<td class="inset">${target ? formatTarget(target) : DAY_STATE_LABELS.noTarget}</td>
-    <td class="number">${isJudged && formatDifference(totalMg - target.valueMg)}</td>
+    <td class="number">${hasResult && formatDifference(totalMg - target.valueMg)}</td>
     <td class="inset">
-      ${isJudged && (state === 'met' ? label : html`<strong>${label}</strong>`)}
+      ${hasResult && (state === 'met' ? label : html`<strong>${label}</strong>`)}
     </td>`;
 }
 

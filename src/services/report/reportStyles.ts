@@ -75,15 +75,15 @@ export const REPORT_STYLES = html`<style>
     font-size: 16px;
   }
 
-  .figures {
+  .metrics {
     display: flex;
     margin-top: 16px;
     font-size: 12px;
   }
-  .figures div {
+  .metrics div {
     flex: 1;
   }
-  .figures div + div {
+  .metrics div + div {
     padding-left: 20px;
     border-left: 1px solid #bbb;
   }

@@ -16,34 +16,34 @@ import { formatTarget } from '@/domain/targetText';
 import { html, type Html } from './html';
 import type { ReportData } from './reportData';
 
-export function renderFigures({ days, period }: ReportData): Html {
-  const { averageMg, loggedDayCount, judgedDayCount, metDayCount } = period;
+export function renderMetrics({ days, period }: ReportData): Html {
+  const { averageMg, loggedDayCount, targetDayCount, metDayCount } = period;
   const loggedTotalsMg = days.filter((day) => day.state !== 'empty').map((day) => day.totalMg);
   const average =
     loggedDayCount === 0
-      ? renderFigure('Average per logged day', '–', '', 'No days logged')
-      : renderFigure(
+      ? renderMetric('Average per logged day', '–', '', 'No days logged')
+      : renderMetric(
           'Average per logged day',
           formatInteger(averageMg),
           'mg',
-          describeSpread(loggedTotalsMg),
+          formatMinMax(loggedTotalsMg),
         );
-  const logged = renderFigure(
+  const logged = renderMetric(
     'Days logged',
     String(loggedDayCount),
     `of ${days.length}`,
     formatEntryCount(days.reduce((sum, day) => sum + day.entryCount, 0)),
   );
   const met =
-    judgedDayCount === 0
-      ? renderFigure('Days target met', '–', '', 'No logged day had a target')
-      : renderFigure(
+    targetDayCount === 0
+      ? renderMetric('Days target met', '–', '', 'No logged day had a target')
+      : renderMetric(
           'Days target met',
           String(metDayCount),
-          `of ${judgedDayCount}`,
+          `of ${targetDayCount}`,
           'Logged days that had a target',
         );
-  return html`<section class="figures">${average}${logged}${met}</section>`;
+  return html`<section class="metrics">${average}${logged}${met}</section>`;
 }
 
 export function renderTargets({ targetSpans, days }: ReportData): Html {
@@ -56,12 +56,12 @@ export function renderTopSources({ topSources }: ReportData): Html {
   return renderListSection('Top sources', rows, 'No sodium was logged in this period.');
 }
 
-function describeSpread(totalsMg: number[]): string {
+function formatMinMax(totalsMg: number[]): string {
   const lowest = formatInteger(Math.min(...totalsMg));
   return `Lowest ${lowest}, highest ${formatMg(Math.max(...totalsMg))}`;
 }
 
-function renderFigure(label: string, value: string, suffix: string, note: string): Html {
+function renderMetric(label: string, value: string, suffix: string, note: string): Html {
   return html`<div>
     <p class="label">${label}</p>
     <p class="value"><strong>${value}</strong> ${suffix}</p>

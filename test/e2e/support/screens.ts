@@ -22,12 +22,12 @@ export const LOADED_TEXT_BY_SCENE = {
   about: 'Data version',
 };
 
-/** The extremes diary has no foods of the diarist's own, and the first launch has no diary. */
-const SCENES_WITH_OWN_DIARY = ['today-first-launch', 'my-foods', 'food-editor'];
+/** The extremes diary has no foods of the user's own, and the first launch has no diary. */
+const SCENES_WITH_FIXED_DIARY = ['today-first-launch', 'my-foods', 'food-editor'];
 
 /** Opens a scene on the diary with the longest names and a total of 12,345 mg. */
 export async function openScreen(page, sceneName, fontScale) {
-  const demoParams = SCENES_WITH_OWN_DIARY.includes(sceneName) ? {} : { demo: 'extremes' };
+  const demoParams = SCENES_WITH_FIXED_DIARY.includes(sceneName) ? {} : { demo: 'extremes' };
   await openScene(page, sceneName, { ...demoParams, fontScale });
   const loadedText = page.getByText(LOADED_TEXT_BY_SCENE[sceneName]).filter({ visible: true });
   await expect(loadedText.first()).toBeVisible();

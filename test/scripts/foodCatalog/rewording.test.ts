@@ -30,7 +30,7 @@ test('keeps brands as synonyms, without scope notes or repeats of the name', () 
   expect(listSynonyms(descriptions, 'Soft drink, cola')).toEqual(['Coke', 'Pepsi']);
 });
 
-test('drops a no-salt synonym from a food whose figure includes salt', () => {
+test('drops a no-salt synonym from a food whose value includes salt', () => {
   expect(listSynonyms(['salt free'], 'Rice cake')).toEqual([]);
 });
 

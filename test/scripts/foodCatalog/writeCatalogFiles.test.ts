@@ -31,7 +31,7 @@ test('writes each food on a line of its own', () => {
   expect(foodLines).toHaveLength(2);
 });
 
-test('writes a food with the figures of its own record', () => {
+test('writes a food with the values of its own record', () => {
   const [catalogText] = buildFiles();
   expect(JSON.parse(catalogText).foods[0]).toEqual({
     id: 'b-2001',

@@ -123,7 +123,7 @@ describe('pickFile', () => {
     expect(contentByUri.size).toBe(1);
   });
 
-  test("leaves the diarist's original file alone on Android", async () => {
+  test("leaves the user's original file alone on Android", async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     await pickFileAt('content://downloads/1');
     await pickFileAt('content://downloads/2');

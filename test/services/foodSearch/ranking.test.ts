@@ -31,7 +31,7 @@ test.each([
   expect(searchBundledNames(text)[0]).toBe(expectedName);
 });
 
-test('ranks a food that the diarist logs above a more common one', () => {
+test('ranks a food that the user logs above a more common one', () => {
   const { food } = searchFoods('milk').bundledMatches.find(
     (match) => match.food.name === 'Milk, fat free (skim)',
   );

@@ -69,12 +69,12 @@ test('leaves out today and earlier days', async () => {
   expect(await getReportText(DIARY, { includesEntries: true })).not.toMatch(/the period|9,000/);
 });
 
-test('judges a day that reaches an at-least target exactly as met', async () => {
+test('marks a day that equals an at-least target as met', async () => {
   const targets = [buildTarget({ mode: 'atLeast', valueMg: 1800 })];
   expect(await getReportText({ ...DIARY, targets })).toContain('Reach at least 1,800 mg 0 mg met');
 });
 
-test('judges no day without a target', async () => {
+test('gives no result for a day without a target', async () => {
   const text = await getReportText({ ...DIARY, targets: [] });
   expect(text).toContain('No target was set in this period.');
   expect(text).not.toMatch(/not met|Result/);

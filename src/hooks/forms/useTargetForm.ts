@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useClock } from '@/contexts/clock';
+import { useServices } from '@/contexts/services';
 import { formatInteger } from '@/domain/amountText';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { parseTargetMg } from '@/domain/sodiumInput';
 import { getTargetForDate, NO_TARGET, type TargetMode, type TargetValue } from '@/domain/target';
 import { formatTarget } from '@/domain/targetText';
+import { useDiaryWrite } from '@/hooks/useDiaryWrite';
+import { useSubmission } from '@/hooks/useSubmission';
+import { useTargets } from '@/hooks/useTargets';
 import { showToast } from '@/stores/toastStore';
-
-import { useClock } from './useClock';
-import { useDiaryWrite } from './useDiaryWrite';
-import { useServices } from './useServices';
-import { useSubmission } from './useSubmission';
-import { useTargets } from './useTargets';
 
 interface TargetFormValues {
   mode: TargetMode;

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { calculateTrendLayout } from '@/components/trends/trendLayout';
 import { addCalendarDays } from '@/domain/calendarDate';
-import { calculateChartAxis } from '@/domain/chartAxis';
 import { getTargetForDate } from '@/domain/target';
-import { calculateTrendLayout } from '@/domain/trendLayout';
 import { calculateWeeklyAverages, TREND_WEEK_COUNT } from '@/domain/weeklyAverages';
+import { calculateChartAxis } from '@/services/chartAxis';
 
 import { assertProperty, dayTotalsArbitrary, targetsArbitrary } from '../support/propertyTesting';
 

@@ -1,6 +1,6 @@
+import { buildMonthGrid, listHistoryMonths } from '@/components/history/monthLayout';
 import { getMonthRange, isCalendarDate } from '@/domain/calendarDate';
 import { summarizeDays } from '@/domain/daySummary';
-import { buildMonthGrid, listHistoryMonths } from '@/domain/monthGrid';
 
 import { TIME_ZONES } from '../support/propertyTesting';
 

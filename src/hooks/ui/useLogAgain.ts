@@ -2,12 +2,11 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useServices } from '@/contexts/services';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { RecentFood } from '@/domain/recentFoods';
-
-import { runWithRetryToast } from './runWithRetryToast';
-import { useEntryActions } from './useEntryActions';
-import { useServices } from './useServices';
+import { runWithRetryToast } from '@/hooks/runWithRetryToast';
+import { useEntryActions } from '@/hooks/useEntryActions';
 
 const REPEAT_TAP_WINDOW_MS = 500;
 

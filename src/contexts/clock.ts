@@ -7,7 +7,7 @@ import type { Clock } from '@/services/appServices';
 
 import { useRequiredContext } from './useRequiredContext';
 
-export interface ClockReading {
+export interface ClockState {
   today: CalendarDate;
   timeOfDay: TimeOfDay;
   uses24HourClock: boolean;
@@ -15,34 +15,34 @@ export interface ClockReading {
 
 const MS_PER_MINUTE = 60_000;
 
-export const ClockContext = createContext<ClockReading | null>(null);
+export const ClockContext = createContext<ClockState | null>(null);
 
-/** Every screen shares one reading, so that all of them roll over at midnight together. */
-export function useClock(): ClockReading {
+/** Every screen shares one state, so that all of them roll over at midnight together. */
+export function useClock(): ClockState {
   return useRequiredContext(ClockContext, 'ClockContext');
 }
 
 /** Reads `clock` at the start of every minute, and on resume because timers stop in the background. */
-export function useClockReading(clock: Clock): ClockReading {
-  const [reading, setReading] = useState(() => readClock(clock));
+export function useClockState(clock: Clock): ClockState {
+  const [state, setState] = useState(() => readClock(clock));
 
   useEffect(() => {
-    const refreshReading = () => setReading(readClock(clock));
+    const refreshState = () => setState(readClock(clock));
     const delayMs = MS_PER_MINUTE - (clock.getCurrentTime().getTime() % MS_PER_MINUTE);
-    const timeoutId = setTimeout(refreshReading, delayMs);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') refreshReading();
+    const timeoutId = setTimeout(refreshState, delayMs);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') refreshState();
     });
     return () => {
       clearTimeout(timeoutId);
       subscription.remove();
     };
-  }, [clock, reading]);
+  }, [clock, state]);
 
-  return reading;
+  return state;
 }
 
-function readClock(clock: Clock): ClockReading {
+function readClock(clock: Clock): ClockState {
   const now = clock.getCurrentTime();
   return {
     today: toCalendarDate(now),

@@ -5,11 +5,10 @@ import { createQuickAddDraft, createUserFoodDraft } from '@/domain/entry';
 import type { EntryTime } from '@/domain/entryTime';
 import { EMPTY_FOOD_FORM, hasFoodFormChanged, parseFoodForm } from '@/domain/foodForm';
 import { parseQuickAdd } from '@/domain/quickAddForm';
-
-import { useEntryActions } from './useEntryActions';
-import { useFormValues } from './useFormValues';
-import { useSubmission } from './useSubmission';
-import { useUserFoodActions } from './useUserFoods';
+import { useEntryActions } from '@/hooks/useEntryActions';
+import { useFormValues } from '@/hooks/useFormValues';
+import { useSubmission } from '@/hooks/useSubmission';
+import { useUserFoodActions } from '@/hooks/useUserFoods';
 
 export function useQuickAddForm(date: CalendarDate | undefined) {
   const { addEntry } = useEntryActions();

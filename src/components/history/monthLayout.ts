@@ -9,9 +9,9 @@ import {
   toCalendarDate,
   type CalendarDate,
   type DateRange,
-} from './calendarDate';
-import type { DaySummary } from './daySummary';
-import type { WeekStart } from './settings';
+  type WeekStart,
+} from '@/domain/calendarDate';
+import type { DaySummary } from '@/domain/daySummary';
 
 /** Returns the first date of each month that spans `loggedRange` and `today`, newest first. */
 export function listHistoryMonths(loggedRange: DateRange, today: CalendarDate): CalendarDate[] {

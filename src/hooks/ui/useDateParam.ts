@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { useClock } from '@/contexts/clock';
 import { isCalendarDate, type CalendarDate } from '@/domain/calendarDate';
-
-import { useClock } from './useClock';
 
 /**
  * Reads the `date` parameter of an add flow. Without one, an entry gets the date on which it is

@@ -4,10 +4,9 @@ import { createEntry, type Entry } from '@/domain/entry';
 import { getEntryTime, moveLoggedAt } from '@/domain/entryTime';
 import { parseQuickAdd } from '@/domain/quickAddForm';
 import type { SodiumInput } from '@/domain/sodiumInput';
-
-import { useEntryActions } from './useEntryActions';
-import { useFormValues } from './useFormValues';
-import { useSubmission } from './useSubmission';
+import { useEntryActions } from '@/hooks/useEntryActions';
+import { useFormValues } from '@/hooks/useFormValues';
+import { useSubmission } from '@/hooks/useSubmission';
 
 export function useEntryForm(entry: Entry) {
   const { updateEntry, deleteEntry } = useEntryActions();

@@ -5,7 +5,7 @@ import { SPACING } from '@/constants/spacing';
 import { Text } from './Text';
 
 /** A name and its value on one line, or on two if they do not fit. */
-export function FactRow({ name, value }: { name: string; value: string }) {
+export function KeyValueRow({ name, value }: { name: string; value: string }) {
   return (
     <View accessible aria-label={`${name}: ${value}`} style={styles.row}>
       <Text color="textMuted" style={styles.text}>

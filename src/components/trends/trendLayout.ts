@@ -3,10 +3,10 @@ import {
   countDaysBetween,
   DAYS_PER_WEEK,
   type CalendarDate,
-} from './calendarDate';
-import { calculateChartAxis, type ChartAxis } from './chartAxis';
-import { listTargetSpans, type Target } from './target';
-import type { WeeklyAverage } from './weeklyAverages';
+} from '@/domain/calendarDate';
+import { listTargetSpans, type Target } from '@/domain/target';
+import type { WeeklyAverage } from '@/domain/weeklyAverages';
+import { calculateChartAxis, type ChartAxis } from '@/services/chartAxis';
 
 /** Every x is a fraction of the plot's width, from 0 to 1. */
 export interface TrendLayout {

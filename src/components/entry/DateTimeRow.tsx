@@ -6,22 +6,22 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { useClock } from '@/contexts/clock';
+import { createStylesHook } from '@/contexts/theme';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { formatRelativeDate, formatTimeOfDay } from '@/domain/dateText';
 import { parseEntryTime, toTimeOfDay, type EntryTime } from '@/domain/entryTime';
-import { useClock } from '@/hooks/useClock';
-import { createStylesHook } from '@/hooks/useTheme';
 
 import { DateTimeDialog } from './DateTimeDialog';
 
-interface WhenRowProps {
+interface DateTimeRowProps {
   /** A field that is omitted follows the clock. */
   value: Partial<EntryTime>;
   onChange(value: Partial<EntryTime>): void;
 }
 
 /** Chooses an entry's date and time. It never moves the date into the future. */
-export function WhenRow({ value, onChange }: WhenRowProps) {
+export function DateTimeRow({ value, onChange }: DateTimeRowProps) {
   const styles = useStyles();
   const { today, timeOfDay, uses24HourClock } = useClock();
   const [openMode, setOpenMode] = useState<'date' | 'time' | null>(null);

@@ -2,13 +2,13 @@ import { MAX_NAME_LENGTH } from '@/domain/limits';
 
 import { removeLeadingAmount } from './leadingAmount';
 import { OMITTED_AMOUNT_PENALTY, REWRITTEN_QUERY_PENALTY } from './rankingSignals';
-import { findGroupPhrases, USDA_WORDS_BY_PHRASE } from './synonyms';
+import { findGroupPhrases, EXPANSIONS_BY_PHRASE } from './synonyms';
 import { isStopWord, listInflections, splitWords } from './words';
 
 /** One interpretation of the typed text. A food matches by matching every term. */
-export interface QueryReading {
+export interface QueryVariant {
   terms: string[];
-  /** The points that a food loses for matching this reading and not the text as typed. */
+  /** The points that a food loses for matching this variant and not the text as typed. */
   penalty: number;
 }
 
@@ -34,10 +34,10 @@ function replaceGroupPhrases(words: string[]): string[] {
 }
 
 /** "bbq sauce" gives "barbecue sauce". */
-function listUsdaWordings(terms: string[]): string[][] {
+function listExpandedForms(terms: string[]): string[][] {
   const rewordPhrase = (start: number, end: number) =>
     listInflections(terms.slice(start, end).join(' '))
-      .flatMap((phrase) => USDA_WORDS_BY_PHRASE.get(phrase) ?? [])
+      .flatMap((phrase) => EXPANSIONS_BY_PHRASE.get(phrase) ?? [])
       .map((usdaWords) => replaceTerms(terms, start, end, usdaWords));
 
   return terms.flatMap((_, index) => [
@@ -71,11 +71,11 @@ function listTerms(words: string[]): string[] {
 }
 
 function addRewrittenForms(
-  { terms, penalty }: QueryReading,
+  { terms, penalty }: QueryVariant,
   isKnownWord: (word: string) => boolean,
-): QueryReading[] {
+): QueryVariant[] {
   const forms = [
-    ...listUsdaWordings(terms),
+    ...listExpandedForms(terms),
     ...listJoinedForms(terms),
     ...listSplitForms(terms, isKnownWord),
   ];
@@ -86,20 +86,20 @@ function addRewrittenForms(
 }
 
 /** Returns the text as typed, then its rewritten forms, then the same without a leading amount. */
-export function listQueryReadings(
+export function listQueryVariants(
   text: string,
   isKnownWord: (word: string) => boolean,
-): QueryReading[] {
+): QueryVariant[] {
   const words = splitWords(text);
   if (words.length === 0) return [];
 
-  const readings = [{ terms: listTerms(words), penalty: 0 }];
+  const variants = [{ terms: listTerms(words), penalty: 0 }];
   // The rewritten forms grow with the square of the length, and pasted text can be long.
-  if (text.length > MAX_NAME_LENGTH) return readings;
+  if (text.length > MAX_NAME_LENGTH) return variants;
 
   const foodWords = removeLeadingAmount(words);
   if (foodWords.length < words.length) {
-    readings.push({ terms: listTerms(foodWords), penalty: OMITTED_AMOUNT_PENALTY });
+    variants.push({ terms: listTerms(foodWords), penalty: OMITTED_AMOUNT_PENALTY });
   }
-  return readings.flatMap((reading) => addRewrittenForms(reading, isKnownWord));
+  return variants.flatMap((variant) => addRewrittenForms(variant, isKnownWord));
 }
