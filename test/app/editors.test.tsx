@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUserFoodEntry } from '../support/diaryFixtures';
 import { buildBundledEntry, buildEntry, buildUserFood } from '../support/factories';
-import { renderApp, TODAY } from '../support/renderApp';
+import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import {
   getAlert,
   getButton,
@@ -10,6 +10,7 @@ import {
   getHeading,
   getOption,
   getRingLabel,
+  getSharedLines,
   listButtonLabels,
   listEntryLabels,
   queryButton,
@@ -20,6 +21,7 @@ import {
   deleteRow,
   enterText,
   fillFields,
+  openTab,
   pickDateTime,
   pressButton,
   selectOption,
@@ -198,4 +200,53 @@ describe('My Foods', () => {
 
     expect(listButtonLabels(/ mg$/)).toHaveLength(2);
   });
+});
+
+describe('an entry whose food has left the catalog', () => {
+  const entries = [buildBundledEntry({ foodRef: 'b-999', nameSnapshot: 'Retired bread' })];
+
+  test('shows its name and its source id', async () => {
+    await renderApp({ entries });
+
+    await pressButton(/^Retired bread, 126 mg/);
+
+    expect(screen.getByText('USDA FoodData Central · 999')).toBeOnTheScreen();
+  });
+
+  test('keeps its total when it is saved', async () => {
+    await renderApp({ entries });
+
+    await pressButton(/^Retired bread, 126 mg/);
+    await pressButton('Save');
+
+    expect(getRingLabel()).toBe('126 mg sodium so far');
+  });
+
+  test('keeps its name, total and fdc_id in the CSV when it is saved', async () => {
+    const app = await renderApp({ entries });
+
+    await pressButton(/^Retired bread, 126 mg/);
+    await pressButton('Save');
+    await openTab('Settings');
+    await pressButton(/^Export CSV/);
+
+    expect(getSharedLines(app)[1]).toMatch(/,Retired bread,.*,126,bundled,999$/);
+  });
+});
+
+test('moving a 00:30 entry to yesterday updates both totals, the strip and the order', async () => {
+  await renderApp({
+    entries: [
+      buildEntry({ nameSnapshot: 'Dinner', sodiumMg: 900, date: YESTERDAY }),
+      buildEntry({ nameSnapshot: 'Snack', sodiumMg: 300, loggedAt: `${TODAY}T00:30:00.000-04:00` }),
+    ],
+  });
+
+  await pressButton(/^Snack, 300 mg/);
+  await pickDateTime('Date', `${YESTERDAY}T00:30`);
+  await pressButton('Save');
+
+  expect(getRingLabel()).toBe('0 mg sodium so far');
+  await pressButton('Tuesday, May 5, 2026, 1,200 mg, no target');
+  expect(listEntryLabels()).toEqual(['Dinner, 900 mg, 12:00 PM', 'Snack, 300 mg, 12:30 AM']);
 });

@@ -163,3 +163,34 @@ if (Platform.OS === 'android') {
     });
   });
 }
+
+describe('amounts', () => {
+  test.each(['1,500', ' 1500 '])('"%s" in the mg field is 1,500 mg', async (text) => {
+    await renderApp();
+
+    await addQuickEntry(text);
+
+    expect(listEntryLabels()).toEqual(['Quick add, 1,500 mg, 2:30 PM']);
+  });
+
+  test.each(['1,5', '1.5', '<5', 'trace', ''])('"%s" in the mg field is refused', async (text) => {
+    const app = await renderApp({ url: '/quick-add' });
+
+    await enterText('Sodium in mg', text);
+    await pressButton('Save');
+
+    expect(getAlert()).toHaveTextContent(/Enter a whole number/);
+    expect(await app.repository.countEntries()).toBe(0);
+  });
+
+  test.each(['1.2', '1,2'])('"%s" in the salt field is shown and saved as 480 mg', async (text) => {
+    await renderApp({ url: '/quick-add' });
+
+    await selectOption('g salt');
+    await enterText('Salt in grams', text);
+    expect(screen.getByText(/^Equal to 480 mg sodium/)).toBeOnTheScreen();
+    await submitSheet();
+
+    expect(listEntryLabels()).toEqual(['Quick add, 480 mg, 2:30 PM']);
+  });
+});

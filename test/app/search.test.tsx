@@ -176,3 +176,41 @@ test('a keystroke renders the results, and not the header, the categories or the
   expect(renderedTexts).toContain('USDA foods');
   expect(otherTexts.filter((text) => renderedTexts.includes(text))).toEqual([]);
 });
+
+describe('search text', () => {
+  const userFoods = ["Mom's soup", 'Jalapeño dip', 'Yogurt (daily breakfast)'].map((name) =>
+    buildUserFood({ name }),
+  );
+
+  test.each([
+    ['white bread', /^Bread, white, 1 /],
+    ['mom’s', /^Mom's soup/],
+    ["mom's", /^Mom's soup/],
+    ['moms', /^Mom's soup/],
+    ['daily', /^Yogurt \(daily breakfast\)/],
+    ['2%', /\(2%\)/],
+  ])('"%s" lists %s first', async (text, expectedLabel) => {
+    await renderApp({ url: '/search', userFoods });
+
+    await enterText('Search foods', text);
+
+    expect(listButtonLabels(/ mg$/)[0]).toMatch(expectedLabel);
+  });
+
+  test.each(['jalapeno', 'jalapeño'])('"%s" finds both spellings', async (text) => {
+    await renderApp({ url: '/search', userFoods });
+
+    await enterText('Search foods', text);
+
+    expect(getButton(/^Jalapeño dip/)).toBeOnTheScreen();
+    expect(getButton(/^Peppers, jalapenos/)).toBeOnTheScreen();
+  });
+
+  test.each(['(', '\\'])('"%s" leaves Search usable', async (text) => {
+    await renderApp({ url: '/search', userFoods });
+
+    await enterText('Search foods', text);
+
+    expect(getField('Search foods')).toHaveDisplayValue(text);
+  });
+});

@@ -159,3 +159,21 @@ describe('"Save as my food"', () => {
     expect(getButton('1 serving, 561 mg')).toBeOnTheScreen();
   });
 });
+
+test('a dash of table salt is 155 mg', async () => {
+  await renderApp({ url: '/search' });
+
+  await openSearchResult('table salt', /^Salt, table, .*1 dash \(0\.4 g\)/);
+
+  expect(getButton('1 serving, 155 mg')).toBeOnTheScreen();
+});
+
+test('dismissing the Serving Picker adds nothing', async () => {
+  const app = await renderApp({ url: '/search' });
+  await openSearchResult('white bread', /^Bread, white, 1 /);
+
+  await submitSheet('Close');
+
+  expect(screen.getByText('Today 0 mg')).toBeOnTheScreen();
+  expect(await app.repository.countEntries()).toBe(0);
+});

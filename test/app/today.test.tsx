@@ -21,6 +21,7 @@ import {
 } from '../support/screenQueries';
 import {
   addQuickEntry,
+  addWhiteBread,
   advanceTime,
   deleteRow,
   openTab,
@@ -275,4 +276,26 @@ describe('Day Detail', () => {
     expect(listEntryLabels()).toHaveLength(1);
     expect(listButtonLabels(/^(Add food|Quick add|Log again)/)).toEqual([]);
   });
+});
+
+test('a total equal to an at-least target is reached', async () => {
+  await renderApp({ targets: [buildTarget({ mode: 'atLeast', valueMg: 3000 })] });
+
+  await addQuickEntry('3000');
+  await advanceTime(DURATION_MS.ring);
+
+  expect(screen.getByText('Reached')).toBeOnTheScreen();
+  expect(getRingArc()).toEqual({ fill: 1, color: 'metFill' });
+});
+
+test("adding from yesterday's Day Detail changes yesterday and not today", async () => {
+  await renderApp();
+  await pressButton(/^Tuesday, May 5/);
+
+  await addWhiteBread();
+  await addQuickEntry('200');
+
+  expect(getRingLabel()).toBe('326 mg sodium');
+  await pressButton('Back');
+  expect(getRingLabel()).toBe('0 mg sodium so far');
 });

@@ -105,3 +105,11 @@ test('top sources are the foods of the last 30 days, with their shares', async (
     'Bread, white, 25% of sodium, 500 mg · 2 entries',
   ]);
 });
+
+test('a day with one 0 mg entry counts as logged', async () => {
+  await renderApp({ url: '/trends', entries: buildDays({ '2026-05-04': 0, '2026-05-05': 2000 }) });
+
+  expect(
+    screen.getByLabelText('May 4 – 10, average 1,000 mg, 2 of 7 days logged'),
+  ).toBeOnTheScreen();
+});

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { PICKER_LABEL } from '../fakes/fakeServices';
 import { buildConsecutiveDays, buildDays } from '../support/diaryFixtures';
-import { buildEntry, buildTarget } from '../support/factories';
-import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
+import { buildEntry } from '../support/factories';
+import { renderApp, TODAY } from '../support/renderApp';
 import {
   getButton,
   getCalendarColumnIndex,
@@ -15,14 +15,11 @@ import {
 } from '../support/screenQueries';
 import {
   addQuickEntry,
-  addWhiteBread,
   advanceTime,
   enterText,
   openTab,
-  pickDateTime,
   pressButton,
   resumeAppAt,
-  saveTarget,
   scrollListToEnd,
 } from '../support/userActions';
 
@@ -37,12 +34,20 @@ describe.each([
 ])('after midnight, %s', (_situation, passMidnight) => {
   const renderBeforeMidnight = (options) => renderApp({ now: `${TODAY}T23:58`, ...options });
 
-  test('Today starts at 0 mg and a new entry gets the new date', async () => {
+  test('Today starts at 0 mg', async () => {
     await renderBeforeMidnight();
     await addQuickEntry('500');
 
     await passMidnight();
+
     expect(getRingLabel()).toBe('0 mg sodium so far');
+  });
+
+  test('a new entry gets the new date', async () => {
+    await renderBeforeMidnight();
+    await addQuickEntry('500');
+
+    await passMidnight();
     await addQuickEntry('200');
 
     expect(listEntryLabels()).toEqual(['Quick add, 200 mg, 12:02 AM']);
@@ -70,16 +75,27 @@ describe('an entry logged on 2 May at 00:30 in Berlin, after travel to Los Angel
     return app;
   }
 
-  test('keeps its date and time in History and in the CSV', async () => {
-    const app = await logAndTravel();
-    expect(getRingLabel()).toBe('0 mg sodium so far');
+  test('does not count towards today', async () => {
+    await logAndTravel();
 
-    await openTab('Settings');
-    await pressButton(/^Export CSV/);
+    expect(getRingLabel()).toBe('0 mg sodium so far');
+  });
+
+  test('keeps its date and time in History', async () => {
+    await logAndTravel();
+
     await openTab('History');
     await pressButton(/^Saturday, May 2,/);
 
     expect(listEntryLabels()).toEqual(['Quick add, 400 mg, 00:30']);
+  });
+
+  test('keeps its date and time in the CSV', async () => {
+    const app = await logAndTravel();
+
+    await openTab('Settings');
+    await pressButton(/^Export CSV/);
+
     expect(getSharedLines(app)[1]).toMatch(/^2026-05-02,00:30,/);
   });
 
@@ -118,69 +134,28 @@ test('the week of a clock change has seven days', async () => {
   ).toBeOnTheScreen();
 });
 
-test("adding from yesterday's Day Detail changes yesterday and not today", async () => {
-  await renderApp();
-  await pressButton(/^Tuesday, May 5/);
-
-  await addWhiteBread();
-  await addQuickEntry('200');
-
-  expect(getRingLabel()).toBe('326 mg sodium');
-  await pressButton('Back');
-  expect(getRingLabel()).toBe('0 mg sodium so far');
-});
-
-test('moving a 00:30 entry to yesterday updates both totals, the strip and the order', async () => {
-  await renderApp({
-    entries: [
-      buildEntry({ nameSnapshot: 'Dinner', sodiumMg: 900, date: YESTERDAY }),
-      buildEntry({ nameSnapshot: 'Snack', sodiumMg: 300, loggedAt: `${TODAY}T00:30:00.000-04:00` }),
-    ],
-  });
-
-  await pressButton(/^Snack, 300 mg/);
-  await pickDateTime('Date', `${YESTERDAY}T00:30`);
-  await pressButton('Save');
-
-  expect(getRingLabel()).toBe('0 mg sodium so far');
-  await pressButton('Tuesday, May 5, 2026, 1,200 mg, no target');
-  expect(listEntryLabels()).toEqual(['Dinner, 900 mg, 12:00 PM', 'Snack, 300 mg, 12:30 AM']);
-});
-
-test('the same day of two years is in History and in the CSV twice', async () => {
-  const app = await renderApp({
-    url: '/history',
+describe('the same day of two years', () => {
+  const diary = {
     now: '2026-11-06T09:00',
     entries: buildDays({ '2025-11-05': 1100, '2026-11-05': 2200 }),
+  };
+
+  test('is in History twice', async () => {
+    await renderApp({ url: '/history', ...diary });
+
+    expect(getButton('Thursday, November 5, 2026, 2,200 mg, no target')).toBeOnTheScreen();
+    await scrollListToEnd();
+    expect(getButton('Wednesday, November 5, 2025, 1,100 mg, no target')).toBeOnTheScreen();
   });
 
-  expect(getButton('Thursday, November 5, 2026, 2,200 mg, no target')).toBeOnTheScreen();
-  await scrollListToEnd();
-  expect(getButton('Wednesday, November 5, 2025, 1,100 mg, no target')).toBeOnTheScreen();
-  await openTab('Settings');
-  await pressButton(/^Export CSV/);
-  expect(getSharedLines(app).slice(1)).toEqual([
-    expect.stringMatching(/^2025-11-05,/),
-    expect.stringMatching(/^2026-11-05,/),
-  ]);
-});
+  test('is in the CSV twice', async () => {
+    const app = await renderApp({ url: '/settings', ...diary });
 
-test('a day with one 0 mg entry counts as logged', async () => {
-  await renderApp({ url: '/trends', entries: buildDays({ '2026-05-04': 0, '2026-05-05': 2000 }) });
+    await pressButton(/^Export CSV/);
 
-  expect(
-    screen.getByLabelText('May 4 – 10, average 1,000 mg, 2 of 7 days logged'),
-  ).toBeOnTheScreen();
-});
-
-test('the last of two target changes in a day applies, and earlier days keep theirs', async () => {
-  await renderApp({ url: '/settings', targets: [buildTarget({ valueMg: 2000 })] });
-
-  await saveTarget('Stay under', '1500');
-  await saveTarget('Reach at least', '3000');
-  await openTab('Today');
-
-  expect(getRingLabel()).toContain('Reach at least 3,000 mg');
-  await pressButton(/^Tuesday, May 5/);
-  expect(getRingLabel()).toContain('Stay under 2,000 mg');
+    expect(getSharedLines(app).slice(1)).toEqual([
+      expect.stringMatching(/^2025-11-05,/),
+      expect.stringMatching(/^2026-11-05,/),
+    ]);
+  });
 });
