@@ -7,6 +7,7 @@ import { openPreview } from './support/preview';
 
 const LONG_SWIPE_PX = 160;
 const SHORT_SWIPE_PX = 50;
+const FLICK_OPTIONS = { restSeconds: 0, frameSeconds: 0.002 };
 
 const getSoupRow = (page) => getEntryRows(page).filter({ hasText: 'Soup' });
 
@@ -14,10 +15,11 @@ async function swipeSoupRow(page, distance) {
   await dragFinger(page, await getStableCenter(getSoupRow(page)), { x: -distance });
 }
 
-/** Swipes too little to delete, and waits until the row has sprung back. */
-async function swipeSoupRowPartly(page) {
+/** Drags the row by `offset`, and waits until it has sprung back. */
+async function dragSoupRowAndWait(page, offset, options = {}) {
+  const center = await getStableCenter(getSoupRow(page));
   const { x } = await getSoupRow(page).boundingBox();
-  await swipeSoupRow(page, SHORT_SWIPE_PX);
+  await dragFinger(page, center, offset, options);
   await expect.poll(async () => (await getSoupRow(page).boundingBox())?.x).toBe(x);
 }
 
@@ -42,14 +44,28 @@ test('Undo restores a swiped entry', async ({ page }) => {
   await expectDay(page, '600 mg', ['Soup', 'Crackers']);
 });
 
-test('a short swipe deletes nothing', async ({ page }) => {
-  await swipeSoupRowPartly(page);
+for (const [gestureName, offset, options] of [
+  ['a short swipe', { x: -SHORT_SWIPE_PX }, {}],
+  ['a flick that moves the row', { x: -SHORT_SWIPE_PX }, FLICK_OPTIONS],
+  ['a diagonal drag', { x: -LONG_SWIPE_PX, y: -110 }, {}],
+  ['a cancelled swipe', { x: -LONG_SWIPE_PX }, { endType: 'touchCancel' }],
+] as const) {
+  test(`${gestureName} deletes nothing`, async ({ page }) => {
+    await dragSoupRowAndWait(page, offset, options);
+
+    await expectStoredDay(page, '600 mg', ['Soup', 'Crackers']);
+  });
+}
+
+// Chromium treats this distance as a tap, so the row does not move and the entry may open.
+test('a 15 pt flick deletes nothing', async ({ page }) => {
+  await dragFinger(page, await getStableCenter(getSoupRow(page)), { x: -15 }, FLICK_OPTIONS);
 
   await expectStoredDay(page, '600 mg', ['Soup', 'Crackers']);
 });
 
 test('a swipe does not open the entry, and a later tap does', async ({ page }) => {
-  await swipeSoupRowPartly(page);
+  await dragSoupRowAndWait(page, { x: -SHORT_SWIPE_PX });
   await expect(getHeading(page, 'Today')).toBeVisible();
 
   await getSoupRow(page).tap();

@@ -9,17 +9,22 @@ export async function getStableCenter(locator) {
 }
 
 /**
- * Drags one finger from `start` by `offset`, rests, and lifts it. The events carry their own
- * timestamps, so the gesture's velocity does not depend on the machine's load.
+ * Drags one finger from `start` by `offset`, rests for `restSeconds`, and ends with `endType`. The
+ * events carry their own timestamps, so the velocity does not depend on the machine's load.
  */
-export async function dragFinger(page, start, { x: offsetX = 0, y: offsetY = 0 }) {
+export async function dragFinger(
+  page,
+  start,
+  { x: offsetX = 0, y: offsetY = 0 },
+  { restSeconds = 0.2, frameSeconds = FRAME_SECONDS, endType = 'touchEnd' } = {},
+) {
   const session = await page.context().newCDPSession(page);
   let timestamp = Date.now() / 1000;
   const dispatchTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints,
-      timestamp: (timestamp += FRAME_SECONDS),
+      timestamp: (timestamp += frameSeconds),
     });
 
   await dispatchTouch('touchStart', [start]);
@@ -30,7 +35,7 @@ export async function dragFinger(page, start, { x: offsetX = 0, y: offsetY = 0 }
       { x: start.x + offsetX * fraction, y: start.y + offsetY * fraction },
     ]);
   }
-  timestamp += 0.2;
-  await dispatchTouch('touchEnd', []);
+  timestamp += restSeconds;
+  await dispatchTouch(endType, []);
   await session.detach();
 }
