@@ -4,6 +4,7 @@ import { createDeviceServices } from '@/services/device/deviceServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileService } from './browserFileService';
 import { installBrowserShims } from './browserShims';
+import { emulateFontScaling } from './fontScaling';
 import { readPreviewOptions } from './previewOptions';
 import { createPreviewRepository } from './previewRepository';
 
@@ -11,6 +12,7 @@ import { createPreviewRepository } from './previewRepository';
 export function createBrowserServices(): AppServices {
   installBrowserShims();
   const options = readPreviewOptions();
+  emulateFontScaling(options.fontScale);
   const deviceServices = createDeviceServices();
   const clockOffsetMs = options.startTime ? options.startTime.getTime() - Date.now() : 0;
   const getCurrentTime = () => new Date(Date.now() + clockOffsetMs);

@@ -1,4 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Switch, type SwitchProps } from 'react-native';
+
+import { mapComponentProps } from './mapComponentProps';
 
 const MAX_TAP_DISTANCE = 16;
 
@@ -8,6 +10,12 @@ export function installBrowserShims(): void {
   AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
   document.addEventListener('scroll', resetClippedViewScroll, { capture: true });
   suppressClickAfterDrag();
+  // react-native-web ignores thumbColor when on, and its checkbox takes focus inside a hidden view.
+  mapComponentProps(Switch, (props: SwitchProps) => ({
+    ...props,
+    activeThumbColor: props.thumbColor,
+    inert: true,
+  }));
 }
 
 /** A browser scrolls a clipped view to reveal a focused field, which displaces an opening sheet. */

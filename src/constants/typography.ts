@@ -1,5 +1,3 @@
-import type { TextStyle } from 'react-native';
-
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
@@ -18,7 +16,7 @@ interface TextPreset {
   maxScale?: number;
 }
 
-const TEXT_PRESETS = {
+const PRESETS = {
   total: { size: 42, lineHeight: 48, weight: 'bold', letterSpacing: -1.4, maxScale: 1.3 },
   number: { size: 32, lineHeight: 40, weight: 'bold', letterSpacing: -0.8, maxScale: 1.3 },
   screenTitle: { size: 28, lineHeight: 34, weight: 'bold', letterSpacing: -0.6, maxScale: 1.4 },
@@ -30,18 +28,10 @@ const TEXT_PRESETS = {
   caption: { size: 12, lineHeight: 16, weight: 'regular' },
 } satisfies Record<string, TextPreset>;
 
-export type TextVariant = keyof typeof TEXT_PRESETS;
+export type TextVariant = keyof typeof PRESETS;
+
+/** Sizes are unscaled: the system multiplies them by its text size factor. */
+export const TEXT_PRESETS: Record<TextVariant, TextPreset> = PRESETS;
 
 /** From this text size factor on, rows stack their parts and History is a list. */
 export const LARGE_TEXT_SCALE = 1.35;
-
-export function getTextStyle(variant: TextVariant, fontScale: number, weight?: FontWeight) {
-  const preset: TextPreset = TEXT_PRESETS[variant];
-  const scale = Math.min(fontScale, preset.maxScale ?? Infinity);
-  return {
-    fontFamily: FONT_FAMILIES[weight ?? preset.weight],
-    fontSize: preset.size * scale,
-    lineHeight: Math.round(preset.lineHeight * scale),
-    letterSpacing: preset.letterSpacing,
-  } satisfies TextStyle;
-}

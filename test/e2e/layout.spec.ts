@@ -48,3 +48,15 @@ for (const sceneName of Object.keys(LOADED_TEXT_BY_SCENE)) {
     await expect.poll(() => findSmallControls(page)).toEqual([]);
   });
 }
+
+test('at 200%, body text is twice its size', async ({ page }) => {
+  await openScreen(page, 'my-foods', 2);
+
+  await expect(page.getByText('Salt tablet').first()).toHaveCSS('font-size', '30px');
+});
+
+test("at 200%, a field's text grows up to its cap", async ({ page }) => {
+  await openScreen(page, 'search-results', 2);
+
+  await expect(page.getByLabel('Search foods', { exact: true })).toHaveCSS('font-size', '30.4px');
+});

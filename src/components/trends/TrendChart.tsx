@@ -6,7 +6,7 @@ import {
   type GestureResponderEvent,
 } from 'react-native';
 
-import { getTextStyle } from '@/constants/typography';
+import { TEXT_PRESETS } from '@/constants/typography';
 import { useTheme } from '@/contexts/theme';
 import type { WeeklyAverage } from '@/domain/weeklyAverages';
 
@@ -36,7 +36,8 @@ export function TrendChart({
 }: TrendChartProps) {
   const { fontScale } = useTheme();
   const [width, setWidth] = useState(0);
-  const labelSize = getTextStyle('caption', Math.min(fontScale, MAX_LABEL_SCALE)).fontSize;
+  // The system does not scale SVG text.
+  const labelSize = TEXT_PRESETS.caption.size * Math.min(fontScale, MAX_LABEL_SCALE);
   const size = { width, height: CHART_HEIGHT, labelSize };
   const geometry = calculateTrendGeometry(layout, size);
 

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/spacing';
-import { createStylesHook } from '@/contexts/theme';
+import { SPACING } from '@/constants/spacing';
+import { useTheme } from '@/contexts/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
@@ -16,7 +16,7 @@ interface SwitchRowProps {
 
 /** The whole row is the control, so that it is easy to hit and is read as one element. */
 export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Pressable
       role="switch"
@@ -27,25 +27,20 @@ export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps) {
     >
       <Icon name={icon} />
       <Text style={styles.label}>{label}</Text>
-      <View style={[styles.track, isOn && styles.onTrack]}>
-        <View style={[styles.thumb, isOn && styles.onThumb]} />
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={isOn}
+          trackColor={{ false: colors.textMuted, true: colors.accent }}
+          ios_backgroundColor={colors.textMuted}
+          thumbColor={isOn ? colors.onAccent : colors.surface}
+        />
       </View>
     </Pressable>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: RADIUS.pill,
-    borderWidth: 1.5,
-    borderColor: colors.textMuted,
-    backgroundColor: colors.surfaceRaised,
-  },
-  onTrack: { alignItems: 'flex-end', borderColor: colors.accent, backgroundColor: colors.accent },
-  thumb: { width: 21, height: 21, borderRadius: RADIUS.pill, backgroundColor: colors.textMuted },
-  onThumb: { backgroundColor: colors.onAccent },
-}));
+  indicator: { pointerEvents: 'none' },
+});

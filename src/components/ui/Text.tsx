@@ -1,21 +1,31 @@
-// eslint-disable-next-line no-restricted-imports -- This is the wrapper that the rule points to.
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  // eslint-disable-next-line no-restricted-imports -- This is the wrapper that the rule points to.
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { getTextStyle, type FontWeight, type TextVariant } from '@/constants/typography';
-import { useTheme } from '@/contexts/theme';
+import {
+  FONT_FAMILIES,
+  TEXT_PRESETS,
+  type FontWeight,
+  type TextVariant,
+} from '@/constants/typography';
+import { createStylesHook, useTheme } from '@/contexts/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorToken;
   align?: 'center' | 'right';
-  /** Caps the system's text size factor, for text in a cell of fixed size. */
+  /** Caps the system's text size factor, for text in a cell of fixed size. Below 1, it shrinks. */
   maxScale?: number;
   isTabular?: boolean;
 }
 
-/** Scales by the theme's `fontScale`, so that layouts and text follow the same factor. */
 export function Text({
   variant = 'body',
   weight,
@@ -26,17 +36,56 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors, fontScale } = useTheme();
+  const { fontScale } = useTheme();
+  const colorStyles = useColorStyles();
+  const preset = TEXT_PRESETS[variant];
+  const scaleLimit = Math.min(maxScale, preset.maxScale ?? Infinity);
+  // React Native ignores a multiplier below 1, so such a limit reduces the font size instead.
+  const maxMultiplier = Math.max(scaleLimit, 1);
   return (
     <NativeText
       {...props}
-      allowFontScaling={false}
+      maxFontSizeMultiplier={Number.isFinite(maxMultiplier) ? maxMultiplier : undefined}
       style={[
-        getTextStyle(variant, Math.min(fontScale, maxScale), weight),
-        { color: colors[color], textAlign: align },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        variantStyles[variant],
+        weightStyles[weight ?? preset.weight],
+        colorStyles[color],
+        align && styles[align],
+        isTabular && styles.tabular,
+        scaleLimit < 1 && {
+          fontSize: preset.size * scaleLimit,
+          lineHeight: Math.round(preset.lineHeight * scaleLimit),
+        },
+        // Android applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+        Platform.OS === 'android' && fontScale > maxMultiplier && styles.fontLineHeight,
         style,
       ]}
     />
   );
 }
+
+function mapToStyles<Key extends string, Value>(
+  values: Record<Key, Value>,
+  buildStyle: (value: Value) => TextStyle,
+) {
+  const entries = Object.entries<Value>(values).map(([key, value]) => [key, buildStyle(value)]);
+  return Object.fromEntries(entries) as Record<Key, TextStyle>;
+}
+
+const variantStyles = StyleSheet.create(
+  mapToStyles(TEXT_PRESETS, ({ size, lineHeight, letterSpacing }) => ({
+    fontSize: size,
+    lineHeight,
+    letterSpacing,
+  })),
+);
+const weightStyles = StyleSheet.create(
+  mapToStyles(FONT_FAMILIES, (fontFamily) => ({ fontFamily })),
+);
+const useColorStyles = createStylesHook((colors) => mapToStyles(colors, (color) => ({ color })));
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  fontLineHeight: { lineHeight: undefined },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

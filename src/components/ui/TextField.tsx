@@ -2,7 +2,7 @@ import { use, useEffect, useState, type ComponentProps, type ReactNode } from 'r
 import { TextInput, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { getTextStyle } from '@/constants/typography';
+import { FONT_FAMILIES, TEXT_PRESETS } from '@/constants/typography';
 import { createStylesHook, useTheme } from '@/contexts/theme';
 
 import { FieldFocusContext } from './fieldFocusContext';
@@ -36,18 +36,14 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const reportFocus = use(FieldFocusContext);
-  const { colors, fontScale, scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [bottomY, setBottomY] = useState(0);
   useEffect(() => {
     if (isFocused) reportFocus?.(bottomY);
   }, [isFocused, bottomY, reportFocus]);
-  // A line height misaligns the text of a single-line input on iOS.
-  const { fontFamily, fontSize } =
-    appearance === 'number' && inputProps.value
-      ? getTextStyle('number', fontScale)
-      : getTextStyle('control', fontScale, 'regular');
+  const fontVariant = appearance === 'number' && inputProps.value ? 'number' : 'control';
 
   return (
     <View
@@ -68,7 +64,7 @@ export function TextField({
           returnKeyType="done"
           {...inputProps}
           aria-label={label}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={TEXT_PRESETS[fontVariant].maxScale}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
@@ -77,7 +73,7 @@ export function TextField({
           style={[
             styles.input,
             appearance === 'number' && styles.largeInput,
-            { fontFamily, fontSize },
+            fontVariant === 'number' ? styles.numberFont : styles.controlFont,
           ]}
         />
         {unit !== undefined && (
@@ -122,4 +118,10 @@ const useStyles = createStylesHook((colors) => ({
     color: colors.text,
   },
   largeInput: { minHeight: 64 },
+  // A line height misaligns the text of a single-line input on iOS.
+  controlFont: { fontFamily: FONT_FAMILIES.regular, fontSize: TEXT_PRESETS.control.size },
+  numberFont: {
+    fontFamily: FONT_FAMILIES[TEXT_PRESETS.number.weight],
+    fontSize: TEXT_PRESETS.number.size,
+  },
 }));
