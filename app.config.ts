@@ -25,6 +25,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: LIGHT_COLORS.accent,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true, typedRoutes: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',

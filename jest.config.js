@@ -4,6 +4,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const [untransformedPackagesPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
 
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
 const sharedConfig = {
   testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
   transformIgnorePatterns: [
@@ -12,9 +14,21 @@ const sharedConfig = {
   ],
 };
 
+/** Compiles the screens with the React Compiler, as Metro does. */
+function createCompilerTransform(platform) {
+  const [transformerPath, options] = require(`jest-expo/${platform}/jest-preset`).transform[
+    SOURCE_PATTERN
+  ];
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  return {
+    '/src/(app|components|contexts|hooks)/.*\\.tsx?$': [transformerPath, { ...options, caller }],
+  };
+}
+
 function createScreenProject(platform) {
   return {
     ...sharedConfig,
+    transform: createCompilerTransform(platform),
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],

@@ -9,5 +9,6 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   web: { output: 'single' },
 };

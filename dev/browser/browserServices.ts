@@ -22,7 +22,7 @@ export function createBrowserServices(): AppServices {
     repository: createPreviewRepository(options, getCurrentTime()),
     clock: { ...deviceServices.clock, getCurrentTime },
     files: browserFileService,
-    useFontScale: () => options.fontScale,
+
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
 import { mapComponentProps } from './mapComponentProps';
 
@@ -7,6 +7,12 @@ type FontProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier' | 
 /** Scales Text and TextInput by `fontScale` as a phone does. react-native-web scales neither. */
 export function emulateFontScaling(fontScale: number): void {
   if (fontScale === 1) return;
+  // react-native-web reports a factor of 1 again after each resize. This listener runs first.
+  const reportFontScale = () => {
+    Dimensions.get('window').fontScale = fontScale;
+  };
+  reportFontScale();
+  Dimensions.addEventListener('change', reportFontScale);
   for (const component of [Text, TextInput]) {
     mapComponentProps(component, (props: FontProps) => scaleFontProps(props, fontScale));
   }

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import {
   DarkTheme,
   DefaultTheme,
@@ -6,13 +7,16 @@ import {
   type ErrorBoundaryProps,
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FailureScreen } from '@/components/app/FailureScreen';
+import { renderScreenLayout } from '@/components/app/ScreenVisibilityProvider';
 import { StartupGate } from '@/components/app/StartupGate';
+import { useServices } from '@/contexts/services';
 import { useTheme } from '@/contexts/theme';
-import { useToastLifecycle } from '@/hooks/useToastLifecycle';
+import { SHEET_ROUTE_NAMES } from '@/hooks/ui/navigation';
 
 /** Puts the tabs under a screen that a link opens, so that Back leads to Today. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -27,7 +31,7 @@ const SHEET_OPTIONS = {
 export default function RootLayout() {
   const { scheme, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  useToastLifecycle();
+
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
@@ -38,11 +42,13 @@ export default function RootLayout() {
       <SafeAreaProvider>
         <StartupGate>
           <Stack
+            screenLayout={renderScreenLayout}
             screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
           >
             <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="serving-picker" options={SHEET_OPTIONS} />
-            <Stack.Screen name="quick-add" options={SHEET_OPTIONS} />
+            {SHEET_ROUTE_NAMES.map((name) => (
+              <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+            ))}
           </Stack>
         </StartupGate>
       </SafeAreaProvider>
@@ -50,12 +56,22 @@ export default function RootLayout() {
   );
 }
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  const { logError } = useServices();
+  const queryClient = useQueryClient();
+  useEffect(() => logError('render', error), [error, logError]);
+
+  function restartScreens() {
+    // A cached result may be what could not be rendered.
+    queryClient.removeQueries();
+    void retry();
+  }
+
   return (
     <FailureScreen
       title="Something went wrong"
       message="Everything that you saved is still in your diary."
-      onRetry={retry}
+      onRetry={restartScreens}
     />
   );
 }

@@ -10,7 +10,7 @@ import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
 import { formatDate } from '@/domain/dateText';
 import { listTargetChanges } from '@/domain/target';
 import { formatTarget } from '@/domain/targetText';
-import { useTargets } from '@/hooks/useTargets';
+import { useTargets } from '@/hooks/queries/targets';
 
 export default function TargetHistoryRoute() {
   const changes = listTargetChanges(useTargets()).reverse();

@@ -1,1 +1,1 @@
-export const DURATION_MS = { ring: 400, sheet: 200, fade: 150 } as const;
+export const DURATION_MS = { ring: 400, sheet: 150, fade: 150 } as const;

@@ -48,8 +48,30 @@ export async function replaceRow<Row extends SqlRow<Row>>(
   );
 }
 
+/** Deletes, updates and inserts rows by id, so that `nextRows` take the place of `previousRows`. */
+export async function replaceRows<Row extends SqlRow<Row> & { id: string }>(
+  database: SqlDatabase,
+  table: Table<Row>,
+  previousRows: Row[],
+  nextRows: Row[],
+): Promise<void> {
+  const previousIds = new Set(previousRows.map((row) => row.id));
+  const nextIds = new Set(nextRows.map((row) => row.id));
+  for (const id of previousIds) {
+    if (!nextIds.has(id)) await database.runAsync(`DELETE FROM ${table.name} WHERE id = ?`, [id]);
+  }
+  for (const row of nextRows) {
+    if (previousIds.has(row.id)) await updateRow(database, table, row);
+  }
+  await insertRows(
+    database,
+    table,
+    nextRows.filter((row) => !previousIds.has(row.id)),
+  );
+}
+
 /** Rejects if no row has `row.id`. */
-export async function updateRow<Row extends SqlRow<Row> & { id: string }>(
+async function updateRow<Row extends SqlRow<Row> & { id: string }>(
   database: SqlDatabase,
   table: Table<Row>,
   row: Row,
@@ -60,14 +82,6 @@ export async function updateRow<Row extends SqlRow<Row> & { id: string }>(
     [...listValues(table, row), row.id],
   );
   if (changes === 0) throw new Error(`Table ${table.name} has no row with id ${row.id}`);
-}
-
-export async function deleteRow<Row extends { id: string }>(
-  database: SqlDatabase,
-  table: Table<Row>,
-  id: string,
-): Promise<void> {
-  await database.runAsync(`DELETE FROM ${table.name} WHERE id = ?`, [id]);
 }
 
 function buildRowSql<Row>({ columnByField }: Table<Row>) {

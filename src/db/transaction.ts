@@ -13,6 +13,7 @@ export async function runInTransaction<Result>(
     return result;
   } catch (error) {
     // After some errors, such as a full disk, SQLite has rolled back already and ROLLBACK rejects.
+    // The caller then needs the original error, which is the cause of both.
     await database.execAsync('ROLLBACK').catch(() => undefined);
     throw error;
   }

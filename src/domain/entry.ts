@@ -3,33 +3,45 @@ import type { CalendarDate } from './calendarDate';
 import type { FoodCategory } from './foodCategory';
 import type { UserFood } from './userFood';
 
-export const ENTRY_SOURCES = ['bundled', 'user', 'quick'] as const;
 export const MULTIPLIERS = [0.5, 1, 2] as const;
 export const DEFAULT_QUICK_ADD_NAME = 'Quick add';
 
-export type EntrySource = (typeof ENTRY_SOURCES)[number];
 export type Multiplier = (typeof MULTIPLIERS)[number];
 
-/** What was eaten. The values are copies, so a later change to the food leaves them as they are. */
-export interface EntryDraft {
-  source: EntrySource;
-  /** The food's id. A quick add has one only if it was also saved as a user food. */
-  foodRef: string | null;
+/** The values are copies, so a later change to the food leaves them as they are. */
+interface FoodSnapshot {
   nameSnapshot: string;
   servingTextSnapshot: string | null;
   categorySnapshot: FoodCategory | null;
   baseMg: number;
+}
+
+export interface FoodEntryDraft extends FoodSnapshot {
+  source: 'bundled' | 'user';
+  /** The food's id. The food may no longer exist. */
+  foodRef: string;
   multiplier: Multiplier;
 }
 
-export interface Entry extends EntryDraft {
+export interface QuickAddDraft extends FoodSnapshot {
+  source: 'quick';
+  /** The id of the user food that was saved with the entry, if any. */
+  foodRef: string | null;
+  multiplier: 1;
+}
+
+/** What was eaten. */
+export type EntryDraft = FoodEntryDraft | QuickAddDraft;
+export type EntrySource = EntryDraft['source'];
+
+export type Entry = EntryDraft & {
   id: string;
   /** Equals the first ten characters of `loggedAt`. */
   date: CalendarDate;
   /** ISO 8601 with the UTC offset in force when logged, so travel keeps the wall-clock time. */
   loggedAt: string;
   sodiumMg: number;
-}
+};
 
 export function calculateEntrySodiumMg(baseMg: number, multiplier: Multiplier): number {
   return Math.round(baseMg * multiplier);
@@ -50,7 +62,7 @@ export function createBundledFoodDraft(
   food: BundledFood,
   serving: Serving,
   multiplier: Multiplier,
-): EntryDraft {
+): FoodEntryDraft {
   return {
     source: 'bundled',
     foodRef: food.id,
@@ -62,7 +74,7 @@ export function createBundledFoodDraft(
   };
 }
 
-export function createUserFoodDraft(food: UserFood, multiplier: Multiplier): EntryDraft {
+export function createUserFoodDraft(food: UserFood, multiplier: Multiplier): FoodEntryDraft {
   return {
     source: 'user',
     foodRef: food.id,
@@ -74,7 +86,7 @@ export function createUserFoodDraft(food: UserFood, multiplier: Multiplier): Ent
   };
 }
 
-export function createQuickAddDraft(name: string, sodiumMg: number): EntryDraft {
+export function createQuickAddDraft(name: string, sodiumMg: number): QuickAddDraft {
   return {
     source: 'quick',
     foodRef: null,

@@ -1,33 +1,22 @@
 import type { BundledFood, Serving } from './bundledFood';
 import type { FoodCategory } from './foodCategory';
 import { MAX_NAME_LENGTH, MAX_SERVING_TEXT_LENGTH } from './limits';
-import { parseSodiumInput, type SodiumInput } from './sodiumInput';
-import { getErrorMessage, parseName, parseServingText, truncateText } from './textInput';
-import type { UserFood } from './userFood';
+import type { SodiumInput } from './sodiumInput';
+import { truncateText } from './textInput';
+import type { UserFoodFields } from './userFood';
 
 export interface FoodFormValues {
   name: string;
   category: FoodCategory | null;
   servingText: string;
-  amount: SodiumInput;
+  sodium: SodiumInput;
 }
-
-export type UserFoodFields = Omit<UserFood, 'id' | 'createdAt' | 'updatedAt'>;
-
-export interface FoodFormErrors {
-  name?: string;
-  servingText?: string;
-  amount?: string;
-}
-
-export type FoodFormResult =
-  { isValid: true; fields: UserFoodFields } | { isValid: false; errors: FoodFormErrors };
 
 export const EMPTY_FOOD_FORM: FoodFormValues = {
   name: '',
   category: null,
   servingText: '',
-  amount: { unit: 'mgSodium', text: '' },
+  sodium: { unit: 'mgSodium', text: '' },
 };
 
 export function toFoodFormValues(fields: UserFoodFields): FoodFormValues {
@@ -35,7 +24,7 @@ export function toFoodFormValues(fields: UserFoodFields): FoodFormValues {
     name: fields.name,
     category: fields.category,
     servingText: fields.servingText,
-    amount: { unit: 'mgSodium', text: String(fields.sodiumMgPerServing) },
+    sodium: { unit: 'mgSodium', text: String(fields.sodiumMgPerServing) },
   };
 }
 
@@ -55,37 +44,4 @@ function shortenServingText(servingText: string): string {
   const weightSuffix = ` (${servingText.replace(/^.*[ (]([\d.,]+ g)\)$/, '$1')})`;
   const description = servingText.replace(/ \(.*$/, '');
   return truncateText(description, MAX_SERVING_TEXT_LENGTH - weightSuffix.length) + weightSuffix;
-}
-
-export function parseFoodForm(values: FoodFormValues): FoodFormResult {
-  const name = parseName(values.name);
-  const serving = parseServingText(values.servingText);
-  const amount = parseSodiumInput(values.amount);
-  if (!name.isValid || !serving.isValid || !amount.isValid) {
-    const errors = {
-      name: getErrorMessage(name),
-      servingText: getErrorMessage(serving),
-      amount: getErrorMessage(amount),
-    };
-    return { isValid: false, errors };
-  }
-  const fields = {
-    name: name.text,
-    category: values.category,
-    servingText: serving.text,
-    sodiumMgPerServing: amount.sodiumMg,
-  };
-  return { isValid: true, fields };
-}
-
-export function hasFoodFormChanged(values: FoodFormValues, initial: FoodFormValues): boolean {
-  const isAmountChanged =
-    values.amount.text !== initial.amount.text ||
-    (values.amount.text !== '' && values.amount.unit !== initial.amount.unit);
-  return (
-    isAmountChanged ||
-    values.name !== initial.name ||
-    values.category !== initial.category ||
-    values.servingText !== initial.servingText
-  );
 }

@@ -1,3 +1,4 @@
+import type { EntrySource } from './entry';
 import type { FoodCategory } from './foodCategory';
 
 const TOP_SOURCE_COUNT = 5;
@@ -6,6 +7,7 @@ const TOP_SOURCE_COUNT = 5;
 export interface SodiumSource {
   name: string;
   category: FoodCategory | null;
+  source: EntrySource;
   totalMg: number;
   entryCount: number;
 }

@@ -1,3 +1,4 @@
+import { DEFAULT_QUICK_ADD_NAME } from './entry';
 import { MAX_NAME_LENGTH, MAX_SERVING_TEXT_LENGTH } from './limits';
 
 export type TextParseResult = { isValid: true; text: string } | { isValid: false; message: string };
@@ -10,11 +11,9 @@ export function parseServingText(text: string): TextParseResult {
   return parseRequiredText(text, MAX_SERVING_TEXT_LENGTH, 'Enter a serving, such as “1 bowl”');
 }
 
-/** Returns the message of a failed parse, or undefined. */
-export function getErrorMessage(
-  result: { isValid: true } | { isValid: false; message: string },
-): string | undefined {
-  return result.isValid ? undefined : result.message;
+/** The label of a quick add is optional. */
+export function parseLabel(text: string): TextParseResult {
+  return parseName(text.trim() || DEFAULT_QUICK_ADD_NAME);
 }
 
 /** Cuts `text` at a word boundary so that, with its ellipsis, it has at most `maxLength` characters. */

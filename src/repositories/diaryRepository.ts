@@ -1,5 +1,7 @@
+import { NewerDatabaseError } from '@/db/errors';
 import type { CalendarDate, DateRange } from '@/domain/calendarDate';
 import type { DayTotal } from '@/domain/daySummary';
+import type { DiaryChange } from '@/domain/diaryChange';
 import type { DiarySnapshot, MergeSummary } from '@/domain/diarySnapshot';
 import type { Entry } from '@/domain/entry';
 import type { Settings } from '@/domain/settings';
@@ -25,20 +27,15 @@ export interface DiaryRepository {
   /** Returns the most recently inserted entry whose `foodRef` is in `foodRefs`. */
   findLastEntryForFoods(foodRefs: string[]): Promise<Entry | null>;
   countEntries(): Promise<number>;
-  /** Rejects if an id exists already. */
-  addEntries(entries: Entry[]): Promise<void>;
-  addEntryWithUserFood(entry: Entry, userFood: UserFood): Promise<void>;
-  /** Rejects if no entry has `entry.id`. */
-  updateEntry(entry: Entry): Promise<void>;
-  /** Does nothing if no entry has `id`. */
-  deleteEntry(id: string): Promise<void>;
+  /** Rejects if an inserted record exists already, or an updated one does not. */
+  applyChange(change: DiaryChange): Promise<void>;
 
   /** Returns the first and the last date that have an entry. */
   getLoggedDateRange(): Promise<DateRange | null>;
   /** Ascending by date. Dates with no entries are omitted. */
   listDayTotals(range: DateRange): Promise<DayTotal[]>;
-  /** Returns the last `limit` dates that have an entry, ascending by date. */
-  listLatestDayTotals(limit: number): Promise<DayTotal[]>;
+  /** Returns the last `limit` dates up to `endDate` that have an entry, ascending by date. */
+  listLatestDayTotals(endDate: CalendarDate, limit: number): Promise<DayTotal[]>;
   /** Counts the dates after `date` (all dates if null) that have an entry, stopping at `limit`. */
   countLoggedDaysAfter(date: CalendarDate | null, limit: number): Promise<number>;
   /**
@@ -48,12 +45,8 @@ export interface DiaryRepository {
   listSodiumSources(range: DateRange): Promise<SodiumSource[]>;
 
   getUserFood(id: string): Promise<UserFood | null>;
-  /** Ascending by name, ignoring ASCII case, then by id. */
-  listUserFoods(): Promise<UserFood[]>;
-  /** Inserts the food, or replaces the food that has its id. */
-  saveUserFood(userFood: UserFood): Promise<void>;
-  /** Leaves the food's entries unchanged. Does nothing if no food has `id`. */
-  deleteUserFood(id: string): Promise<void>;
+  /** Ascending by name, ignoring ASCII case, then by id. Without `ids`, returns every food. */
+  listUserFoods(ids?: string[]): Promise<UserFood[]>;
 
   /** Ascending by `effectiveFrom`. */
   listTargets(): Promise<Target[]>;
@@ -68,4 +61,9 @@ export interface DiaryRepository {
   previewMerge(snapshot: DiarySnapshot): Promise<MergeSummary>;
   /** Adds the records that the diary does not have. It overwrites and deletes nothing. */
   mergeSnapshot(snapshot: DiarySnapshot, onProgress?: ProgressListener): Promise<MergeSummary>;
+}
+
+/** Tells whether a call failed because a later release wrote the diary. */
+export function isNewerDatabaseError(error: unknown): boolean {
+  return error instanceof NewerDatabaseError;
 }

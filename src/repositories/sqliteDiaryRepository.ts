@@ -1,6 +1,6 @@
 import { createDatabaseQueue } from '@/db/databaseQueue';
 import type { SqlDatabase } from '@/db/sqlDatabase';
-import { deleteRow, insertRows, replaceRow, updateRow } from '@/db/table';
+import { replaceRows } from '@/db/table';
 
 import type { DiaryRepository } from './diaryRepository';
 import {
@@ -33,25 +33,21 @@ export function createSqliteDiaryRepository(
     listRecentEntries: (limit) => read((db) => selectRecentEntries(db, limit)),
     findLastEntryForFoods: (foodRefs) => read((db) => selectLastEntryForFoods(db, foodRefs)),
     countEntries: () => read(countEntries),
-    addEntries: (entries) => write((db) => insertRows(db, ENTRIES_TABLE, entries)),
-    addEntryWithUserFood: (entry, userFood) =>
+    applyChange: ({ before, after }) =>
       write(async (db) => {
-        await replaceRow(db, USER_FOODS_TABLE, userFood);
-        await insertRows(db, ENTRIES_TABLE, [entry]);
+        await replaceRows(db, USER_FOODS_TABLE, before.userFoods, after.userFoods);
+        await replaceRows(db, ENTRIES_TABLE, before.entries, after.entries);
       }),
-    updateEntry: (entry) => write((db) => updateRow(db, ENTRIES_TABLE, entry)),
-    deleteEntry: (id) => write((db) => deleteRow(db, ENTRIES_TABLE, id)),
 
     getLoggedDateRange: () => read(selectLoggedDateRange),
     listDayTotals: (range) => read((db) => selectDayTotals(db, range)),
-    listLatestDayTotals: (limit) => read((db) => selectLatestDayTotals(db, limit)),
+    listLatestDayTotals: (endDate, limit) =>
+      read((db) => selectLatestDayTotals(db, endDate, limit)),
     countLoggedDaysAfter: (date, limit) => read((db) => countLoggedDaysAfter(db, date, limit)),
     listSodiumSources: (range) => read((db) => selectSodiumSources(db, range)),
 
     getUserFood: (id) => read((db) => selectUserFood(db, id)),
-    listUserFoods: () => read(selectUserFoods),
-    saveUserFood: (userFood) => write((db) => replaceRow(db, USER_FOODS_TABLE, userFood)),
-    deleteUserFood: (id) => write((db) => deleteRow(db, USER_FOODS_TABLE, id)),
+    listUserFoods: (ids) => read((db) => selectUserFoods(db, ids)),
 
     listTargets: () => read(selectTargets),
     setTarget: (target) => write((db) => saveTarget(db, target)),

@@ -49,8 +49,9 @@ export interface AppServices {
   generateId(): string;
   openLink(url: string): Promise<void>;
   playHaptic(): void;
-  /** A hook that returns the system's text size factor. */
-  useFontScale(): number;
+  /** Records a caught error on the device. `operation` is a constant, never diary text. */
+  logError(operation: string, error: unknown): void;
+
   /** Opens its own dialog on Android and renders inline elsewhere. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

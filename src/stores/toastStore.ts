@@ -1,31 +1,32 @@
 import { create } from 'zustand';
 
-import type { Entry } from '@/domain/entry';
+import { announceMessage } from '@/services/announceMessage';
+
+/** A deletion has a slot of its own, so that a later toast does not end its Undo early. */
+export type ToastSlot = 'deletion' | 'status';
 
 export interface Toast {
+  slot: ToastSlot;
   message: string;
-  action?: { label: string; run(): void };
-  /** An error stays until it is retried or dismissed. Any other toast times out. */
-  isError?: boolean;
-  /** Names the value that a failed write was to set. */
-  writeKey?: string;
-  /** The entries that `action` restores. A further deletion adds to them. */
-  deletedEntries?: Entry[];
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const TOAST_TIMEOUT_MS = 5_000;
 
-export function showToast(toast: Toast): void {
-  useToastStore.setState({ toast });
+export const useToastStore = create<Record<ToastSlot, Toast | null>>(() => ({
+  deletion: null,
+  status: null,
+}));
+
+export function showToast(message: string, slot: ToastSlot = 'status'): Toast {
+  const toast = { slot, message };
+  // Every toast replaces the status toast, which would otherwise be older than the last action.
+  useToastStore.setState({ status: null, [slot]: toast });
+  announceMessage(message);
+  setTimeout(() => hideToast(toast), TOAST_TIMEOUT_MS);
+  return toast;
 }
 
-export function hideToast(): void {
-  useToastStore.setState({ toast: null });
-}
-
-/** Hides the toast first, so that a double tap runs its action once. */
-export function runToastAction(): void {
-  const { toast } = useToastStore.getState();
-  hideToast();
-  toast?.action?.run();
+export function hideToast(toast: Toast): void {
+  if (useToastStore.getState()[toast.slot] === toast)
+    useToastStore.setState({ [toast.slot]: null });
 }

@@ -122,7 +122,7 @@ describe('Food Editor', () => {
 
   test('saves one food for a double tap', async () => {
     const app = await renderApp({ url: '/food/new' });
-    app.faults.delay(/^saveUserFood/, 500);
+    app.faults.delay(/^applyChange/, 500);
     await fillFields({ Name: 'Miso', Serving: '1 cup', 'Sodium in mg': '640' });
 
     await pressButton('Save');

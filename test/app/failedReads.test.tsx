@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { NewerDatabaseError } from '@/db/errors';
 
-import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
 import { createStorageFaults } from '../fakes/fakeServices';
+import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
 import { buildEntry, buildUserFood } from '../support/factories';
 import { renderApp, YESTERDAY } from '../support/renderApp';
 import {
+  getAlert,
   getButton,
   getField,
   getHeading,
@@ -14,7 +15,13 @@ import {
   listEntryLabels,
   queryButton,
 } from '../support/screenQueries';
-import { advanceTime, openSearchResult, pressButton, submitSheet } from '../support/userActions';
+import {
+  advanceTime,
+  openSearchResult,
+  pressButton,
+  previewBackup,
+  submitSheet,
+} from '../support/userActions';
 
 const READ_ERROR = "Couldn't load your diary";
 
@@ -144,4 +151,18 @@ test.each([
   await pressButton('Go back');
 
   expect(getHeading('Today')).toBeOnTheScreen();
+});
+
+test('a Retry that fails again is announced again', async () => {
+  await renderWithFault(/^listEntries/);
+  await pressButton('Retry');
+
+  expect(listAnnouncements()).toEqual([READ_ERROR, READ_ERROR]);
+});
+
+test('a failed read during a restore blames the diary and not the file', async () => {
+  const app = await renderWithFault(/^previewMerge/, { url: '/backup' });
+  await previewBackup(app, { entries: [buildEntry()] });
+
+  expect(getAlert()).toHaveTextContent(/Couldn't load your diary/);
 });

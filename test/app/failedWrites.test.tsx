@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntry, buildUserFood } from '../support/factories';
 import { renderApp, TODAY } from '../support/renderApp';
-import { getOption, listAnnouncements } from '../support/screenQueries';
+import {
+  getAlert,
+  getOption,
+  listAnnouncements,
+  listButtons,
+  listEntryLabels,
+  queryButton,
+} from '../support/screenQueries';
 import {
   advanceTime,
   deleteRow,
@@ -10,12 +17,16 @@ import {
   fillFields,
   pressButton,
   previewBackup,
+  resumeAppAt,
+  saveTarget,
   selectOption,
   toggleSwitch,
 } from '../support/userActions';
 
 const SAVE_ERROR = "Couldn't save — try again";
-const WRITE_METHOD_PATTERN = /^(add|update|delete|save|set|merge)/;
+const DELETE_ERROR = "Couldn't delete — try again";
+const UNDO_ERROR = "Couldn't undo — try again";
+const WRITE_METHOD_PATTERN = /^(apply|update|set|merge)/;
 
 const DIARY = {
   entries: [buildEntry({ id: 'tea', nameSnapshot: 'Tea' })],
@@ -64,6 +75,7 @@ const FORM_WRITES = [
   },
   {
     name: 'a deletion in Entry Edit',
+    message: DELETE_ERROR,
     url: '/entry/tea',
     write: () => pressButton('Delete entry'),
     expected: { entries: [] },
@@ -76,6 +88,7 @@ const FORM_WRITES = [
   },
   {
     name: 'a deletion in the Food Editor',
+    message: DELETE_ERROR,
     url: '/food/soup',
     write: () => confirmDeletion(() => pressButton('Delete food')),
     expected: { userFoods: [] },
@@ -89,6 +102,7 @@ const FORM_WRITES = [
   },
   {
     name: 'a restore',
+    message: "Couldn't restore — try again",
     url: '/backup',
     prepare: (app) => previewBackup(app, { entries: [buildEntry({ id: 'restored' })] }),
     write: () => pressButton('Add to my diary'),
@@ -102,21 +116,29 @@ const TOAST_WRITES = [
     write: () => pressButton(/^Log again: Tea/),
     expected: { entries: [{ nameSnapshot: 'Tea' }, { nameSnapshot: 'Tea' }] },
   },
-  { name: 'a deletion of a row', write: () => deleteRow(/^Tea/), expected: { entries: [] } },
+  {
+    name: 'a deletion of a row',
+    message: DELETE_ERROR,
+    write: () => deleteRow(/^Tea/),
+    expected: { entries: [] },
+  },
   {
     name: 'an undo of a deletion',
+    message: UNDO_ERROR,
     prepare: () => deleteRow(/^Tea/),
     write: () => pressButton('Undo'),
     expected: { entries: DIARY.entries },
   },
   {
     name: 'an undo of an addition',
+    message: UNDO_ERROR,
     prepare: () => pressButton(/^Log again: Tea/),
     write: () => pressButton('Undo'),
     expected: { entries: DIARY.entries },
   },
   {
     name: 'a deletion in My Foods',
+    message: DELETE_ERROR,
     url: '/my-foods',
     write: () => confirmDeletion(() => deleteRow(/^Soup X/)),
     expected: { userFoods: [] },
@@ -136,20 +158,20 @@ const TOAST_WRITES = [
 
 test.each([...FORM_WRITES, ...TOAST_WRITES])(
   'a failed write of $name shows an announced error that stays, and a retry succeeds',
-  async ({ url, prepare, write, retry = write, expected }) => {
+  async ({ url, prepare, write, retry = write, expected, message = SAVE_ERROR }) => {
     const app = await renderApp({ url, ...DIARY });
     await prepare?.(app);
     app.faults.fail(WRITE_METHOD_PATTERN);
 
     await write();
     await advanceTime(6000);
-    expect(screen.getByText(SAVE_ERROR)).toBeOnTheScreen();
-    expect(listAnnouncements()).toContain(SAVE_ERROR);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(listAnnouncements().at(-1)).toContain(message);
     app.faults.clear();
     await retry();
 
     expect(await app.repository.readSnapshot()).toMatchObject(expected);
-    expect(screen.queryByText(SAVE_ERROR)).toBeNull();
+    expect(screen.queryByText(message)).toBeNull();
   },
 );
 
@@ -164,4 +186,107 @@ test('the error of a setting goes when the same change succeeds', async () => {
 
   expect(getOption('Sun')).toBeChecked();
   expect(screen.queryByText(SAVE_ERROR)).toBeNull();
+});
+
+describe('outside a form', () => {
+  async function renderFailing(options) {
+    const entries = ['Tea', 'Toast'].map((nameSnapshot) => buildEntry({ nameSnapshot }));
+    const app = await renderApp({ entries, ...options });
+    app.faults.fail(WRITE_METHOD_PATTERN);
+    return app;
+  }
+
+  test('each failure names its food and has its own Retry', async () => {
+    const app = await renderFailing();
+    await pressButton(/^Log again: Tea/);
+    await pressButton(/^Log again: Toast/);
+    expect(screen.getAllByRole('alert')).toHaveLength(2);
+
+    app.faults.clear();
+    await fireEvent.press(listButtons('Retry')[0]);
+
+    expect(listEntryLabels()[0]).toBe('Tea, 100 mg, 2:30 PM');
+    expect(getAlert()).toHaveTextContent(/Toast, 100 mg$/);
+  });
+
+  test('a failure outlasts a later toast, until it is dismissed', async () => {
+    const app = await renderFailing();
+    await pressButton(/^Log again: Tea/);
+    app.faults.clear();
+    await pressButton(/^Log again: Toast/);
+    await advanceTime(6000);
+    expect(getAlert()).toHaveTextContent(/Tea, 100 mg$/);
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('a retry after midnight keeps the time of the tap', async () => {
+    const app = await renderFailing({ now: `${TODAY}T23:59` });
+    await pressButton(/^Log again: Tea/);
+    await resumeAppAt('2026-05-07T00:01');
+    app.faults.clear();
+
+    await pressButton('Retry');
+
+    expect((await app.repository.listEntries()).at(-1).loggedAt).toMatch(/^2026-05-06T23:59/);
+  });
+
+  test('a failed deletion is dropped once its entry has been edited', async () => {
+    const app = await renderFailing();
+    await deleteRow(/^Tea/);
+    app.faults.clear();
+
+    await pressButton(/^Tea/);
+    await enterText('Sodium in mg', '250');
+    await pressButton('Save');
+
+    expect(queryButton('Retry')).toBeNull();
+  });
+
+  test('a retry that fails again is announced again', async () => {
+    await renderFailing();
+    await pressButton(/^Log again: Tea/);
+    await pressButton('Retry');
+
+    expect(listAnnouncements()).toEqual(Array(2).fill(`${SAVE_ERROR}. Tea, 100 mg`));
+  });
+
+  test('the cause is logged', async () => {
+    const app = await renderFailing();
+    await pressButton(/^Log again: Tea/);
+
+    expect(app.logError.mock.calls).toEqual([
+      ['mutation diaryWrite', new Error('Injected storage fault')],
+    ]);
+  });
+});
+
+test('a Save that fails again is announced again', async () => {
+  const app = await renderApp({ url: '/entry/tea', ...DIARY });
+  app.faults.fail(WRITE_METHOD_PATTERN);
+
+  await pressButton('Save');
+  await pressButton('Save');
+
+  expect(listAnnouncements()).toEqual([SAVE_ERROR, SAVE_ERROR]);
+});
+
+test('a second invalid Save of the target is announced again', async () => {
+  await renderApp({ url: '/settings' });
+
+  await saveTarget('Stay under', '50');
+  await pressButton('Save target');
+
+  expect(listAnnouncements()).toEqual(Array(2).fill('Enter a whole number from 100 to 20,000'));
+});
+
+test('a failed write after a backup was shared does not read as a failed backup', async () => {
+  const app = await renderApp({ url: '/backup', ...DIARY });
+  app.faults.fail(WRITE_METHOD_PATTERN);
+
+  await pressButton('Back up');
+
+  expect(getAlert()).toHaveTextContent(/The file was created/);
 });

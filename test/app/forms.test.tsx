@@ -29,7 +29,7 @@ describe.each([0, 500])('a double tap with a write of %d ms', (delayMs) => {
     ['the Serving Picker', '/serving-picker?foodId=b-2707598', {}, /^1 serving/],
   ])('in %s adds one entry', async (_sheetName, url, textByLabel, buttonName) => {
     const app = await renderApp({ url });
-    if (delayMs > 0) app.faults.delay(/^add/, delayMs);
+    if (delayMs > 0) app.faults.delay(/^applyChange/, delayMs);
     await fillFields(textByLabel);
 
     await pressButton(buttonName);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildUserFoodEntry } from '../support/diaryFixtures';
 import { buildBundledEntry, buildEntry, buildUserFood } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { listButtonLabels, listEntryLabels } from '../support/screenQueries';
+import { getButton, listButtonLabels, listEntryLabels } from '../support/screenQueries';
 import { advanceTime, deleteRow, openTab, pressButton, resumeAppAt } from '../support/userActions';
 
 const listChipLabels = () => listButtonLabels(/^Log again: /);
@@ -129,4 +129,18 @@ test('the foods of the current meal come first', async () => {
   await resumeAppAt(`${TODAY}T19:00`);
 
   expect(listChipLabels()[0]).toMatch(/Soup/);
+});
+
+test('a chip is busy and ignores taps until its write ends', async () => {
+  const app = await renderApp({ entries: [buildLabelledEntry('Tea')] });
+  app.faults.delay(/^applyChange/, 3000);
+
+  for (let tapIndex = 0; tapIndex < 3; tapIndex += 1) {
+    await pressButton(/^Log again: Tea/);
+    await advanceTime(800);
+  }
+  expect(getButton(/^Log again: Tea/)).toBeBusy();
+  await advanceTime(6000);
+
+  expect(listEntryLabels()).toHaveLength(1);
 });

@@ -125,7 +125,7 @@ describe('closing with typed text', () => {
 
 test('the sheet cannot be closed while its write is pending', async () => {
   const app = await renderApp({ url: '/quick-add' });
-  app.faults.delay(/^add/, 1000);
+  app.faults.delay(/^applyChange/, 1000);
   await enterText('Sodium in mg', '320');
   await pressButton('Save');
 

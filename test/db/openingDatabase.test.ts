@@ -3,13 +3,17 @@ import { MIGRATIONS } from '@/db/migrations';
 import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
 
 import { createSqlJsRepository } from '../repositories/repositoryFactories';
+import { addEntries } from '../support/diaryWrites';
 import { buildEntry } from '../support/factories';
 import { dumpDatabase, interceptStatements } from '../support/interceptedDatabase';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase';
 
 async function createDatabaseWithEntry(entry) {
   const database = await openSqlJsDatabase();
-  await createSqliteDiaryRepository(async () => database).addEntries([entry]);
+  await addEntries(
+    createSqliteDiaryRepository(async () => database),
+    [entry],
+  );
   return database;
 }
 
@@ -57,7 +61,7 @@ test('refuses a database of a newer version and leaves it unchanged', async () =
   const initialState = await dumpDatabase(database);
   const repository = createSqliteDiaryRepository(async () => database);
   await expect(repository.listEntries()).rejects.toThrow(NewerDatabaseError);
-  await expect(repository.addEntries([buildEntry()])).rejects.toThrow(NewerDatabaseError);
+  await expect(addEntries(repository, [buildEntry()])).rejects.toThrow(NewerDatabaseError);
   expect(await dumpDatabase(database)).toEqual(initialState);
 });
 
@@ -67,6 +71,6 @@ test('refuses a corrupt file without writing to it', async () => {
   const repository = createSqliteDiaryRepository(async () =>
     interceptStatements(database, onStatement),
   );
-  await expect(repository.addEntries([buildEntry()])).rejects.toThrow('not a database');
+  await expect(addEntries(repository, [buildEntry()])).rejects.toThrow('not a database');
   expect(onStatement.mock.calls).toEqual([['PRAGMA user_version', []]]);
 });

@@ -18,7 +18,7 @@ test.each([
   const diary = createDemoDiary(name, NOW);
   const repository = createSqlJsRepository();
   await repository.mergeSnapshot(diary);
-  const [today] = await repository.listLatestDayTotals(1);
+  const [today] = await repository.listLatestDayTotals('2030-01-01', 1);
   expect(summarizeDay(today, diary.targets)).toMatchObject({
     date: '2026-05-06',
     ...expectedFields,

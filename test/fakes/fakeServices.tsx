@@ -33,7 +33,7 @@ export function createStorageFaults() {
 }
 
 /** The clock reads Jest's fake time, so advancing the timers moves it. */
-export function createFakeServices({ repository, faults, fontScale, uses24HourClock }) {
+export function createFakeServices({ repository, faults, uses24HourClock }) {
   let idCount = 0;
   return {
     repository: interceptRepository(repository, faults.beforeCall),
@@ -46,7 +46,8 @@ export function createFakeServices({ repository, faults, fontScale, uses24HourCl
     generateId: () => `generated-${String((idCount += 1)).padStart(6, '0')}`,
     openLink: jest.fn().mockResolvedValue(undefined),
     playHaptic: jest.fn(),
-    useFontScale: () => fontScale,
+    logError: jest.fn(),
+
     DateTimePicker: FakeDateTimePicker,
   };
 }

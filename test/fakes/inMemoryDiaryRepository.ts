@@ -5,7 +5,6 @@ import type { DiarySnapshot } from '@/domain/diarySnapshot';
 import type { Entry } from '@/domain/entry';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { getReplacedTargetRange } from '@/domain/target';
-import type { UserFood } from '@/domain/userFood';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import {
   entrySchema,
@@ -46,8 +45,6 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
     ...diary.entries,
     ...v.parse(v.array(entrySchema), entries),
   ];
-  const omitUserFood = (id: string) => diary.userFoods.filter((food) => food.id !== id);
-  const putUserFood = (food: UserFood) => [...omitUserFood(food.id), v.parse(userFoodSchema, food)];
 
   function planMerge(snapshot: DiarySnapshot) {
     const entries = omitExisting(snapshot.entries, diary.entries, 'id');
@@ -74,21 +71,27 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
         diary.entries.findLast(({ foodRef }) => foodRef && foodRefs.includes(foodRef)) ?? null,
       ),
     countEntries: async () => diary.entries.length,
-    addEntries: async (entries) => commitChanges({ entries: appendEntries(entries) }),
-    addEntryWithUserFood: async (entry, userFood) =>
-      commitChanges({ entries: appendEntries([entry]), userFoods: putUserFood(userFood) }),
-    async updateEntry(entry) {
-      const index = diary.entries.findIndex(({ id }) => id === entry.id);
-      if (index === -1) throw new Error(`No entry has id ${entry.id}`);
-      commitChanges({ entries: diary.entries.with(index, v.parse(entrySchema, entry)) });
-    },
-    deleteEntry: async (id) =>
-      commitChanges({ entries: diary.entries.filter((entry) => entry.id !== id) }),
+    applyChange: async ({ before, after }) =>
+      commitChanges({
+        entries: replaceRecords(
+          diary.entries,
+          before.entries,
+          v.parse(v.array(entrySchema), after.entries),
+        ),
+        userFoods: replaceRecords(
+          diary.userFoods,
+          before.userFoods,
+          v.parse(v.array(userFoodSchema), after.userFoods),
+        ),
+      }),
 
     getLoggedDateRange: async () => getDateRange(diary.entries),
     listDayTotals: async (range) => calculateDayTotals(filterEntries(range)),
-    listLatestDayTotals: async (limit) =>
-      calculateDayTotals(diary.entries).reverse().slice(0, limit).reverse(),
+    listLatestDayTotals: async (endDate, limit) =>
+      calculateDayTotals(filterEntries({ startDate: '', endDate }))
+        .reverse()
+        .slice(0, limit)
+        .reverse(),
     countLoggedDaysAfter: async (date, limit) =>
       calculateDayTotals(diary.entries)
         .filter((day) => date === null || day.date > date)
@@ -96,9 +99,8 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
     listSodiumSources: async (range) => calculateSodiumSources(filterEntries(range)),
 
     getUserFood: async (id) => copyValue(diary.userFoods.find((food) => food.id === id) ?? null),
-    listUserFoods: async () => copyValue(diary.userFoods),
-    saveUserFood: async (userFood) => commitChanges({ userFoods: putUserFood(userFood) }),
-    deleteUserFood: async (id) => commitChanges({ userFoods: omitUserFood(id) }),
+    listUserFoods: async (ids) =>
+      copyValue(diary.userFoods.filter((food) => !ids || ids.includes(food.id))),
 
     listTargets: async () => copyValue(diary.targets),
     async setTarget(target) {
@@ -132,6 +134,19 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
 /** Like a database, every read returns new objects. Properties that are undefined are dropped. */
 function copyValue<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value));
+}
+
+function replaceRecords(records, previousRecords, nextRecords) {
+  const hasId = (list, id) => list.some((record) => record.id === id);
+  const updatedRecords = nextRecords.filter(({ id }) => hasId(previousRecords, id));
+  if (!updatedRecords.every(({ id }) => hasId(records, id)))
+    throw new Error('An updated record does not exist');
+  const keptRecords = records.flatMap((record) =>
+    hasId(previousRecords, record.id)
+      ? (updatedRecords.findLast(({ id }) => id === record.id) ?? [])
+      : record,
+  );
+  return [...keptRecords, ...nextRecords.filter((record) => !updatedRecords.includes(record))];
 }
 
 function assertUnique(keys: string[]) {

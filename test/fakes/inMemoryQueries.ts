@@ -35,6 +35,7 @@ export function calculateSodiumSources(entries: Entry[]): SodiumSource[] {
     .map(({ lastEntry, ...totals }) => ({
       name: lastEntry.nameSnapshot,
       category: lastEntry.categorySnapshot,
+      source: lastEntry.source,
       ...totals,
     }))
     .sort((a, b) => b.totalMg - a.totalMg);

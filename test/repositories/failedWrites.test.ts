@@ -1,6 +1,8 @@
 import { applyMigrations } from '@/db/applyMigrations';
+import { createChange } from '@/domain/diaryChange';
 import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
 
+import { addEntries } from '../support/diaryWrites';
 import { buildEntry, buildSnapshot, buildTarget, buildUserFood } from '../support/factories';
 import { dumpDatabase, interceptStatements } from '../support/interceptedDatabase';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase';
@@ -22,12 +24,17 @@ const BACKUP = buildSnapshot({
 
 const WRITES = [
   ['mergeSnapshot', [BACKUP]],
-  ['addEntries', [BACKUP.entries]],
-  ['addEntryWithUserFood', [buildEntry(), buildUserFood()]],
-  ['updateEntry', [buildEntry({ id: DIARY.entries[0].id, baseMg: 5 })]],
-  ['deleteEntry', [DIARY.entries[0].id]],
-  ['saveUserFood', [{ ...DIARY.userFoods[0], name: 'Renamed' }]],
-  ['deleteUserFood', [DIARY.userFoods[0].id]],
+  ['applyChange', [createChange({}, BACKUP)]],
+  [
+    'applyChange',
+    [
+      createChange(DIARY, {
+        entries: [buildEntry({ id: DIARY.entries[0].id, baseMg: 5 })],
+        userFoods: [{ ...DIARY.userFoods[0], name: 'Renamed' }],
+      }),
+    ],
+  ],
+  ['applyChange', [createChange(DIARY, {})]],
   ['setTarget', [buildTarget({ valueMg: 1500 })]],
   ['updateSettings', [BACKUP.settings]],
 ];
@@ -63,9 +70,15 @@ async function expectAtomicAtEachStatement(write, snapshot) {
 }
 
 describe('when any one statement fails', () => {
-  test.each(WRITES)('%s changes nothing and its retry succeeds', async (method, parameters) => {
-    await expectAtomicAtEachStatement(({ repository }) => repository[method](...parameters), DIARY);
-  });
+  test.each(WRITES)(
+    '%s (%#) changes nothing and its retry succeeds',
+    async (method, parameters) => {
+      await expectAtomicAtEachStatement(
+        ({ repository }) => repository[method](...parameters),
+        DIARY,
+      );
+    },
+  );
 
   test('the migration changes nothing and its retry succeeds', async () => {
     await expectAtomicAtEachStatement(
@@ -81,7 +94,7 @@ test('reports the original error when SQLite has rolled back by itself', async (
     await database.execAsync('ROLLBACK');
     throw new Error('database or disk is full');
   });
-  await expect(repository.addEntries([buildEntry()])).rejects.toThrow('disk is full');
+  await expect(addEntries(repository, [buildEntry()])).rejects.toThrow('disk is full');
 });
 
 test('never commits the statements of a write whose ROLLBACK failed', async () => {
@@ -90,8 +103,8 @@ test('never commits the statements of a write whose ROLLBACK failed', async () =
     if (failingStatements.delete(sql)) throw new Error('disk I/O error');
   });
   const entry = buildEntry();
-  await expect(repository.addEntries([buildEntry()])).rejects.toThrow();
-  await repository.addEntries([entry]).catch(() => repository.addEntries([entry]));
+  await expect(addEntries(repository, [buildEntry()])).rejects.toThrow();
+  await addEntries(repository, [entry]).catch(() => addEntries(repository, [entry]));
   expect(await repository.listEntries()).toEqual([...DIARY.entries, entry]);
 });
 
@@ -118,7 +131,7 @@ describe('during a slow restore that fails at COMMIT', () => {
   test('another write is not rolled back with it', async () => {
     const { repository, restore } = await startFailingRestore();
     const entry = buildEntry();
-    await repository.addEntries([entry]);
+    await addEntries(repository, [entry]);
     expect(await restore).toBe('failed');
     expect(await repository.listEntries()).toEqual([...DIARY.entries, entry]);
   });

@@ -39,12 +39,23 @@ const entryDraft = fc.record({
   baseMg: sodiumMg,
   multiplier: fc.constantFrom(0.5, 1, 1, 2),
 });
-const entry = fc.tuple(entryId, entryDraft, loggedAt).map((values) => createEntry(...values));
+const entry = fc
+  .tuple(
+    entryId,
+    entryDraft.filter(({ source, foodRef }) => source === 'quick' || foodRef !== null),
+    loggedAt,
+  )
+  .map((values) => createEntry(...values));
 
 const userFood = fc
   .record({ id: foodId, name, category, sodiumMgPerServing: sodiumMg })
   .map(buildUserFood);
 
+const records = fc.record({
+  entries: fc.array(entry, { maxLength: 3 }),
+  userFoods: fc.array(userFood, { maxLength: 1 }),
+});
+const change = fc.record({ before: records, after: records });
 const target = fc
   .tuple(date, fc.constantFrom('none', 'under', 'atLeast'), sodiumMg)
   .map(([effectiveFrom, mode, mg]) => ({
@@ -76,19 +87,14 @@ const PARAMETERS_BY_METHOD = {
   listRecentEntries: [limit],
   findLastEntryForFoods: [fc.array(foodId, { maxLength: 3 })],
   countEntries: [],
-  addEntries: [fc.array(entry, { maxLength: 4 })],
-  addEntryWithUserFood: [entry, userFood],
-  updateEntry: [entry],
-  deleteEntry: [entryId],
+  applyChange: [change],
   getLoggedDateRange: [],
   listDayTotals: [range],
-  listLatestDayTotals: [limit],
+  listLatestDayTotals: [date, limit],
   countLoggedDaysAfter: [fc.option(date), limit],
   listSodiumSources: [range],
   getUserFood: [foodId],
-  listUserFoods: [],
-  saveUserFood: [userFood],
-  deleteUserFood: [foodId],
+  listUserFoods: [fc.option(fc.array(foodId), { nil: undefined })],
   listTargets: [],
   setTarget: [target],
   getSettings: [],
@@ -99,9 +105,10 @@ const PARAMETERS_BY_METHOD = {
 };
 
 const operation = fc.oneof(
-  ...Object.entries(PARAMETERS_BY_METHOD).map(([method, parameters]) =>
-    fc.record({ method: fc.constant(method), parameters: fc.tuple(...parameters) }),
-  ),
+  ...Object.entries(PARAMETERS_BY_METHOD).map(([method, parameters]) => ({
+    weight: method === 'applyChange' ? 8 : 1,
+    arbitrary: fc.record({ method: fc.constant(method), parameters: fc.tuple(...parameters) }),
+  })),
 );
 
 function runOperation(repository, { method, parameters }) {

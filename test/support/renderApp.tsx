@@ -2,12 +2,15 @@ import { cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/app/AppProviders';
-import { useDiaryStore } from '@/stores/diaryStore';
+import { useFailedWriteStore } from '@/stores/failedWriteStore';
+import { useTargetStore } from '@/stores/targetStore';
 import { useToastStore } from '@/stores/toastStore';
+import { useUndoStore } from '@/stores/undoStore';
 
 import { createFakeServices, createStorageFaults } from '../fakes/fakeServices';
 import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
 import { buildSnapshot } from './factories';
+import { Dimensions } from 'react-native';
 
 /** A Wednesday, and the default date of `buildEntry`. */
 export const TODAY = '2026-05-06';
@@ -28,10 +31,12 @@ export async function renderApp({
 } = {}) {
   await cleanup();
   jest.useFakeTimers({ now: new Date(now) });
-  useDiaryStore.setState(useDiaryStore.getInitialState());
-  useToastStore.setState(useToastStore.getInitialState());
+  for (const store of [useFailedWriteStore, useTargetStore, useToastStore, useUndoStore])
+    store.setState(store.getInitialState(), true);
   await repository.mergeSnapshot(buildSnapshot(diary));
-  const services = createFakeServices({ repository, faults, fontScale, uses24HourClock });
+  const services = createFakeServices({ repository, faults, uses24HourClock });
+  const dimensions = { ...Dimensions.get('window'), fontScale };
+  Dimensions.set({ window: dimensions, screen: dimensions });
   const { getPathname } = await renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,

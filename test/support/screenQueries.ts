@@ -1,7 +1,8 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, processColor } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
+import { RADIUS } from '@/constants/spacing';
 
 const ENTRY_LABEL_PATTERN = /^(?!Time: ).* mg, .*\d:\d\d(\s[AP]M)?$/;
 const DAY_LABEL_PATTERN = /^\w+day, \w+ \d+, \d{4}, /;
@@ -32,22 +33,20 @@ export const getRing = () => screen.getByRole('img', { name: /mg sodium/ });
 export const getRingLabel = () => getLabel(getRing());
 
 /** Returns the filled fraction and the colour token of a ring's arc, or null if it has no arc. */
-export function getRingArc(ring = getRing()) {
-  const [arc] = ring.queryAll(({ type, props }) => type === 'RNSVGCircle' && props.strokeDasharray);
-  if (!arc) return null;
-  const { strokeDasharray, stroke } = arc.props;
-  const fill = 1 - getAnimatedProps(arc).strokeDashoffset / strokeDasharray[0];
+export function getRingArc() {
+  const getStyle = (element) => StyleSheet.flatten(element.props.style) ?? {};
+  const endCap = getRing()
+    .queryAll(
+      (element) =>
+        getStyle(element).borderRadius === RADIUS.pill && getStyle(element.parent).transform,
+    )
+    .at(-1);
+  const degrees = parseFloat(getStyle(endCap.parent).transform[0].rotate);
+  if (degrees === 0) return null;
   const color = ['metFill', 'notMetFill'].find(
-    (token) => processColor(COLORS.light[token]) === stroke.payload,
+    (token) => COLORS.light[token] === getStyle(endCap).backgroundColor,
   );
-  return { fill: Number(fill.toFixed(3)), color };
-}
-
-/** Reanimated reports current values in a prop that react-native-svg does not pass to the host. */
-function getAnimatedProps(element) {
-  let fiber = element.unstable_fiber;
-  while (!fiber.memoizedProps.jestAnimatedProps) fiber = fiber.return;
-  return fiber.memoizedProps.jestAnimatedProps.value;
+  return { fill: Number((degrees / 360).toFixed(3)), color };
 }
 
 export function listAnnouncements() {

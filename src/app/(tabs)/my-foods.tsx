@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { UserFoodList } from '@/components/food/UserFoodList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { QueryFallback } from '@/components/ui/QueryFallback';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useUserFoods } from '@/hooks/useUserFoods';
+import { useUserFoods } from '@/hooks/queries/userFoods';
 
 const openNewFood = () => router.navigate('/food/new');
 
@@ -24,18 +24,22 @@ export default function MyFoodsRoute() {
   );
   return (
     <Screen header={<TabHeader title="My Foods" trailing={addButton} />}>
-      {query.status !== 'loaded' && <QueryFallback status={query.status} />}
-      {query.data?.length === 0 && (
-        <ScreenScrollView>
-          <EmptyState
-            icon="bookmarks-outline"
-            title="No foods of your own yet"
-            message="Save a label or a recipe once, and it comes first in search."
-            action={{ label: 'Add a food', onPress: openNewFood }}
-          />
-        </ScreenScrollView>
-      )}
-      {query.data && query.data.length > 0 && <UserFoodList foods={query.data} />}
+      <QueryContent query={query}>
+        {(foods) =>
+          foods.length > 0 ? (
+            <UserFoodList foods={foods} />
+          ) : (
+            <ScreenScrollView>
+              <EmptyState
+                icon="bookmarks-outline"
+                title="No foods of your own yet"
+                message="Save a label or a recipe once, and it comes first in search."
+                action={{ label: 'Add a food', onPress: openNewFood }}
+              />
+            </ScreenScrollView>
+          )
+        }
+      </QueryContent>
     </Screen>
   );
 }

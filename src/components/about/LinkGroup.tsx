@@ -6,8 +6,11 @@ import { showToast } from '@/stores/toastStore';
 import type { AboutLink } from './aboutLinks';
 
 export function LinkGroup({ links }: { links: AboutLink[] }) {
-  const { openLink } = useServices();
-  const showOpenError = () => showToast({ message: "Couldn't open a browser" });
+  const { openLink, logError } = useServices();
+  function showOpenError(error: unknown) {
+    logError('openLink', error);
+    showToast("Couldn't open a browser");
+  }
   return (
     <RowGroup>
       {links.map(({ title, subtitle, url }) => (

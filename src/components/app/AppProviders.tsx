@@ -1,5 +1,6 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,6 +10,7 @@ import { LARGE_TEXT_SCALE } from '@/constants/typography';
 import { ClockContext, useClockState } from '@/contexts/clock';
 import { ServicesContext } from '@/contexts/services';
 import { ThemeContext, type Theme } from '@/contexts/theme';
+import { createQueryClient } from '@/hooks/queries/queryClient';
 import type { AppServices } from '@/services/appServices';
 
 const MIN_WIDTH_FOR_ICON_TILES = 330;
@@ -20,24 +22,21 @@ export function AppProviders({
   services: AppServices;
   children: ReactNode;
 }) {
-  const { clock, useFontScale } = services;
-  const clockState = useClockState(clock);
-  const fontScale = useFontScale();
-  const showsIconTiles = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_ICON_TILES;
+  const clockState = useClockState(services.clock);
+  const { width, fontScale } = useWindowDimensions();
+  const showsIconTiles = width / fontScale >= MIN_WIDTH_FOR_ICON_TILES;
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = useMemo<Theme>(
-    () => ({
-      scheme,
-      colors: COLORS[scheme],
-      fontScale,
-      isLargeText: fontScale >= LARGE_TEXT_SCALE,
-      showsIconTiles,
-    }),
-    [scheme, fontScale, showsIconTiles],
-  );
+  const theme: Theme = {
+    scheme,
+    colors: COLORS[scheme],
+    fontScale,
+    isLargeText: fontScale >= LARGE_TEXT_SCALE,
+    showsIconTiles,
+  };
+  const [queryClient] = useState(() => createQueryClient(services));
 
   // The native root view shows behind screen transitions and the keyboard.
-  useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
+  useEffect(() => void setBackgroundColorAsync(COLORS[scheme].background), [scheme]);
 
   return (
     <ServicesContext value={services}>
@@ -46,7 +45,9 @@ export function AppProviders({
           <GestureHandlerRootView
             style={[styles.root, { backgroundColor: theme.colors.background }]}
           >
-            <KeyboardProvider>{children}</KeyboardProvider>
+            <QueryClientProvider client={queryClient}>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </QueryClientProvider>
           </GestureHandlerRootView>
         </ClockContext>
       </ThemeContext>

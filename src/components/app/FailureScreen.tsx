@@ -10,12 +10,13 @@ import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 interface FailureScreenProps {
   title: string;
   message: string;
+  attemptCount?: number;
   onRetry(): void;
 }
 
 /** Replaces the whole app, so it uses nothing from the navigator. */
-export function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
-  useAnnouncement(title);
+export function FailureScreen({ title, message, attemptCount, onRetry }: FailureScreenProps) {
+  useAnnouncement(title, attemptCount);
   useEffect(() => void hideAsync(), []);
   return (
     <SafeAreaView style={styles.screen}>

@@ -4,14 +4,14 @@ import { StackHeader } from '@/components/ui/ScreenHeader';
 
 interface QueryFallbackScreenProps {
   title: string;
-  status: 'loading' | 'failed';
+  errorCount: number;
 }
 
 /** A stack screen whose record has not been read. */
-export function QueryFallbackScreen({ title, status }: QueryFallbackScreenProps) {
+export function QueryFallbackScreen({ title, errorCount }: QueryFallbackScreenProps) {
   return (
     <Screen header={<StackHeader title={title} />}>
-      <QueryFallback status={status} />
+      <QueryFallback errorCount={errorCount} />
     </Screen>
   );
 }

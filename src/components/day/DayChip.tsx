@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { memoByValue } from '@/components/ui/memoByValue';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/spacing';
@@ -22,12 +21,7 @@ interface DayChipProps {
   onSelectDate(date: CalendarDate): void;
 }
 
-export const DayChip = memoByValue(function DayChip({
-  day,
-  isSelected,
-  today,
-  onSelectDate,
-}: DayChipProps) {
+export function DayChip({ day, isSelected, today, onSelectDate }: DayChipProps) {
   const styles = useStyles();
   const isEnabled = canOpenDay(day, today);
   const hasResult = day.state === 'met' || day.state === 'notMet';
@@ -49,7 +43,12 @@ export const DayChip = memoByValue(function DayChip({
       >
         {formatDate(day.date, 'weekdayInitial')}
       </Text>
-      <ProgressRing day={day} size={34} strokeWidth={3}>
+      <ProgressRing
+        day={day}
+        size={34}
+        strokeWidth={3}
+        trackColor={day.state === 'noTarget' ? 'accent' : 'track'}
+      >
         <Text variant="caption" weight="semibold" maxScale={MAX_TEXT_SCALE}>
           {formatDate(day.date, 'dayOfMonth')}
         </Text>
@@ -61,7 +60,7 @@ export const DayChip = memoByValue(function DayChip({
       </ProgressRing>
     </Pressable>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   chip: {

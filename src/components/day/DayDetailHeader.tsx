@@ -3,8 +3,8 @@ import { StackHeader } from '@/components/ui/ScreenHeader';
 import { useClock } from '@/contexts/clock';
 import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
 import { formatDate, formatShortDate } from '@/domain/dateText';
+import { useDaySummary } from '@/hooks/queries/days';
 import { switchDay } from '@/hooks/ui/navigation';
-import { useDaySummary } from '@/hooks/useDaySummaries';
 
 export function DayDetailHeader({ date }: { date: CalendarDate }) {
   const { today } = useClock();

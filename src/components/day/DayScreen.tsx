@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { FoodGlyph } from '@/components/food/FoodIcon';
 import { EMPTY_STATE_ICON_SIZE, EmptyState } from '@/components/ui/EmptyState';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { RowGroupItem } from '@/components/ui/RowGroup';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useClock } from '@/contexts/clock';
 import { formatInteger } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
+import { useDay } from '@/hooks/queries/days';
 import { openDay, switchDay } from '@/hooks/ui/navigation';
-import { useDay } from '@/hooks/useDay';
 import type { Day } from '@/services/diaryQueries/readDay';
 
 import { AddButtons } from './AddButtons';
@@ -34,16 +33,14 @@ export function DayScreen({ fixedDate, header }: DayScreenProps) {
   const query = useDay(date);
   const isFuture = date > today;
 
-  if (isFuture && query.data?.summary.date === date && query.data.entries.length === 0) {
+  if (isFuture && query.data?.entries.length === 0) {
     return <NotFoundScreen subject="day" />;
   }
   return (
     <Screen header={header} footer={!isFuture && <AddButtons date={fixedDate} />}>
-      {query.status === 'loaded' ? (
-        <DayList day={query.data} fixedDate={fixedDate} today={today} />
-      ) : (
-        <QueryFallback status={query.status} />
-      )}
+      <QueryContent query={query}>
+        {(day) => <DayList day={day} fixedDate={fixedDate} today={today} />}
+      </QueryContent>
     </Screen>
   );
 }
@@ -55,42 +52,37 @@ interface DayListProps {
 }
 
 function DayList({ day, fixedDate, today }: DayListProps) {
-  const { summary, entries } = day;
+  const { summary } = day;
+  const entries = [...day.entries].reverse();
   const isTodayTab = fixedDate === undefined;
   return (
-    <FlatList
-      {...SCREEN_SCROLL_PROPS}
-      data={entries}
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item, index }) => (
-        <RowGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
-          <EntryRow entry={item} />
-        </RowGroupItem>
+    <ScrollView {...SCREEN_SCROLL_PROPS}>
+      {isTodayTab && <TodayBanners isBackupDue={day.isBackupDue} />}
+      <DayCard
+        day={summary}
+        week={day.week}
+        today={today}
+        onSelectDate={isTodayTab ? openDay : switchDay}
+      />
+      {summary.date <= today && <LogAgainChips recentFoods={day.recentFoods} date={fixedDate} />}
+      {entries.length > 0 && (
+        <SectionHeader title="Entries" detail={formatInteger(entries.length)} />
       )}
-      ListHeaderComponent={
-        <>
-          {isTodayTab && <TodayBanners isBackupDue={day.isBackupDue} />}
-          <DayCard
-            day={summary}
-            week={day.week}
-            today={today}
-            onSelectDate={isTodayTab ? openDay : switchDay}
-          />
-          {summary.date <= today && (
-            <LogAgainChips recentFoods={day.recentFoods} date={fixedDate} />
-          )}
-          {entries.length > 0 && (
-            <SectionHeader title="Entries" detail={formatInteger(entries.length)} />
-          )}
-        </>
-      }
-      ListEmptyComponent={
+      {entries.map((entry, index) => (
+        <EntryRow
+          key={entry.id}
+          entry={entry}
+          isFirst={index === 0}
+          isLast={index === entries.length - 1}
+        />
+      ))}
+      {entries.length === 0 && (
         <EmptyState
           icon={<FoodGlyph category="Salt & spices" size={EMPTY_STATE_ICON_SIZE} />}
           title={summary.date === today ? 'Nothing logged today' : 'Nothing logged on this day'}
           message="Search everyday foods, or type the sodium from a label."
         />
-      }
-    />
+      )}
+    </ScrollView>
   );
 }

@@ -3,37 +3,49 @@ import { router } from 'expo-router';
 import { FoodIcon } from '@/components/food/FoodIcon';
 import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
-import { memoByValue } from '@/components/ui/memoByValue';
+import { RowGroupItem } from '@/components/ui/RowGroup';
 import { getDeleteActionProps, SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { useClock } from '@/contexts/clock';
 import { formatMg, formatMultiplier } from '@/domain/amountText';
 import { formatTimeOfDay } from '@/domain/dateText';
 import type { Entry } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
-import { runWithRetryToast } from '@/hooks/runWithRetryToast';
-import { useEntryActions } from '@/hooks/useEntryActions';
+import { useControlWrite, useIsWritePending } from '@/hooks/queries/controlWrite';
+import { createDeleteEntryWrite } from '@/hooks/queries/entries';
 
-export const EntryRow = memoByValue(function EntryRow({ entry }: { entry: Entry }) {
+export function EntryRow({
+  entry,
+  isFirst,
+  isLast,
+}: {
+  entry: Entry;
+  isFirst: boolean;
+  isLast: boolean;
+}) {
   const { uses24HourClock } = useClock();
-  const { deleteEntry } = useEntryActions();
-  const handleDelete = () => runWithRetryToast(() => deleteEntry(entry));
+  const submitWrite = useControlWrite();
+  const isPending = useIsWritePending([entry.id]);
+  const handleDelete = () => submitWrite(createDeleteEntryWrite(entry));
 
   const subtitle = formatSubtitle(entry, uses24HourClock);
 
   return (
-    <SwipeToDelete onDelete={handleDelete}>
-      <ListRow
-        label={`${entry.nameSnapshot}, ${formatMg(entry.sodiumMg)}, ${subtitle}`}
-        title={entry.nameSnapshot}
-        subtitle={subtitle}
-        leading={<FoodIcon category={entry.categorySnapshot} isQuickAdd={entry.foodRef === null} />}
-        trailing={<Amount sodiumMg={entry.sodiumMg} />}
-        onPress={() => router.navigate(`/entry/${encodeURIComponent(entry.id)}`)}
-        {...getDeleteActionProps(handleDelete)}
-      />
-    </SwipeToDelete>
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
+      <SwipeToDelete onDelete={handleDelete}>
+        <ListRow
+          label={`${entry.nameSnapshot}, ${formatMg(entry.sodiumMg)}, ${subtitle}`}
+          title={entry.nameSnapshot}
+          subtitle={subtitle}
+          leading={<FoodIcon category={entry.categorySnapshot} source={entry.source} />}
+          trailing={<Amount sodiumMg={entry.sodiumMg} />}
+          isBusy={isPending}
+          onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}
+          {...getDeleteActionProps(handleDelete)}
+        />
+      </SwipeToDelete>
+    </RowGroupItem>
   );
-});
+}
 
 function formatSubtitle(entry: Entry, uses24HourClock: boolean): string {
   const time = formatTimeOfDay(getEntryTime(entry.loggedAt).time, uses24HourClock);

@@ -1,17 +1,18 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/theme';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { calculateEntrySodiumMg } from '@/domain/entry';
 import type { RecentFood } from '@/domain/recentFoods';
-import { useLogAgain } from '@/hooks/ui/useLogAgain';
+import { useIsWritePending } from '@/hooks/queries/controlWrite';
+import { getLogAgainKey, useLogAgain } from '@/hooks/ui/useLogAgain';
 
 const MAX_CHIP_WIDTH = 256;
 
@@ -27,30 +28,27 @@ export function LogAgainChips({ recentFoods, date }: LogAgainChipsProps) {
     <>
       <SectionHeader title="Log again" />
       <ChipRow>
-        {chips.map((food) => {
-          const { nameSnapshot, baseMg, multiplier } = food.draft;
-          const amount = formatMg(calculateEntrySodiumMg(baseMg, multiplier));
-          return (
-            <Chip
-              key={food.key}
-              label={`Log again: ${nameSnapshot}, ${amount}`}
-              maxWidth={MAX_CHIP_WIDTH}
-              onPress={() => logAgain(food)}
-            >
-              <ChipContent name={nameSnapshot} amount={amount} />
-            </Chip>
-          );
-        })}
+        {chips.map((food) => (
+          <LogAgainChip key={food.key} food={food} onPress={logAgain} />
+        ))}
       </ChipRow>
     </>
   );
 }
 
-const ChipContent = memo(function ChipContent({ name, amount }: { name: string; amount: string }) {
+function LogAgainChip({ food, onPress }: { food: RecentFood; onPress(food: RecentFood): void }) {
   const { isLargeText } = useTheme();
+  const isPending = useIsWritePending([getLogAgainKey(food.key)]);
+  const { nameSnapshot: name, baseMg, multiplier } = food.draft;
+  const amount = formatMg(calculateEntrySodiumMg(baseMg, multiplier));
   return (
-    <>
-      <Icon name="add" size={18} color="accent" />
+    <Chip
+      label={`Log again: ${name}, ${amount}`}
+      maxWidth={MAX_CHIP_WIDTH}
+      isBusy={isPending}
+      onPress={() => onPress(food)}
+    >
+      {isPending ? <Spinner /> : <Icon name="add" color="accent" />}
       <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
         <Text weight="medium" numberOfLines={1} style={styles.name}>
           {name}
@@ -59,9 +57,9 @@ const ChipContent = memo(function ChipContent({ name, amount }: { name: string; 
           {amount}
         </Text>
       </View>
-    </>
+    </Chip>
   );
-});
+}
 
 const styles = StyleSheet.create({
   texts: { flexShrink: 1 },

@@ -5,7 +5,7 @@ import { formatInteger } from '@/domain/amountText';
 import type { DaySummary } from '@/domain/daySummary';
 import { formatTargetCaption } from '@/domain/targetText';
 
-import { ProgressRing } from './ProgressRing';
+import { AnimatedRing } from './AnimatedRing';
 
 const RING_SIZE = 188;
 const STROKE_WIDTH = 14;
@@ -32,12 +32,7 @@ export function SodiumRing({ day }: { day: DaySummary }) {
 
   return (
     <>
-      <ProgressRing
-        day={day}
-        size={RING_SIZE * ringScale}
-        strokeWidth={STROKE_WIDTH}
-        noTargetColor="accentTint"
-      >
+      <AnimatedRing day={day} size={RING_SIZE * ringScale} strokeWidth={STROKE_WIDTH}>
         <Text variant="total" maxScale={totalScale}>
           {totalText}
         </Text>
@@ -45,7 +40,7 @@ export function SodiumRing({ day }: { day: DaySummary }) {
           mg sodium
         </Text>
         {!isLargeText && caption}
-      </ProgressRing>
+      </AnimatedRing>
       {isLargeText && caption}
     </>
   );

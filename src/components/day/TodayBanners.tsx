@@ -2,23 +2,25 @@ import { router } from 'expo-router';
 
 import { Banner } from '@/components/ui/Banner';
 import { useClock } from '@/contexts/clock';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
-import { useTargets } from '@/hooks/useTargets';
+import { useSetting } from '@/hooks/queries/settings';
+import { useTargets } from '@/hooks/queries/targets';
 
 export function TodayBanners({ isBackupDue }: { isBackupDue: boolean }) {
   const { today } = useClock();
-  const { isTargetBannerDismissed } = useSettings();
+  const targetDismissal = useSetting('isTargetBannerDismissed', 'Hiding the target suggestion');
+  const backupDismissal = useSetting('backupPromptDismissedDate', 'Hiding the backup reminder');
   const hasTargetHistory = useTargets().length > 0;
-  const updateSettings = useUpdateSettings();
+
   return (
     <>
-      {!isTargetBannerDismissed && !hasTargetHistory && (
+      {!targetDismissal.value && !hasTargetHistory && (
         <Banner
           icon="flag-outline"
           message="Set a target (optional)"
           dismissLabel="Dismiss target suggestion"
           onPress={() => router.navigate('/settings')}
-          onDismiss={() => updateSettings({ isTargetBannerDismissed: true })}
+          isDismissing={targetDismissal.isPending}
+          onDismiss={() => targetDismissal.setValue(true)}
         />
       )}
       {isBackupDue && (
@@ -27,7 +29,8 @@ export function TodayBanners({ isBackupDue }: { isBackupDue: boolean }) {
           message="Back up your diary to a file"
           dismissLabel="Dismiss backup reminder"
           onPress={() => router.navigate('/backup')}
-          onDismiss={() => updateSettings({ backupPromptDismissedDate: today })}
+          isDismissing={backupDismissal.isPending}
+          onDismiss={() => backupDismissal.setValue(today)}
         />
       )}
     </>

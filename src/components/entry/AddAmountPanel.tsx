@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineReadError } from '@/components/ui/QueryFallback';
 import { FieldLabel } from '@/components/ui/FieldLabel';
+import { InlineReadError } from '@/components/ui/QueryFallback';
 import { SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Multiplier } from '@/domain/entry';
 import { formatTargetCaption } from '@/domain/targetText';
-import { useDaySummary } from '@/hooks/useDaySummaries';
-import type { Submission } from '@/hooks/useSubmission';
+import { useDaySummary } from '@/hooks/queries/days';
+import type { Submission } from '@/hooks/queries/submission';
 
 import { MultiplierButtons } from './MultiplierButtons';
 
@@ -21,7 +21,7 @@ interface AddAmountPanelProps {
 
 /** The buttons that add a serving, each with the caption that the day would then have. */
 export function AddAmountPanel({ baseMg, date, submission, onAdd }: AddAmountPanelProps) {
-  const { day: currentDay, hasFailed } = useDaySummary(date);
+  const { day: currentDay, errorCount } = useDaySummary(date);
   // While the sheet closes, the day's total already includes the new entry.
   const [day, setDay] = useState(currentDay);
   if (!submission.isLocked && day !== currentDay) setDay(currentDay);
@@ -35,9 +35,14 @@ export function AddAmountPanel({ baseMg, date, submission, onAdd }: AddAmountPan
           day?.target ? formatTargetCaption(day.totalMg + sodiumMg, day.target) : undefined
         }
         isDisabled={submission.isLocked}
+        pendingMultiplier={
+          submission.status === 'pending'
+            ? submission.variables?.change?.after.entries[0]?.multiplier
+            : undefined
+        }
         onPress={onAdd}
       />
-      {hasFailed && <InlineReadError />}
+      <InlineReadError errorCount={errorCount} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/spacing';
 import { useClock } from '@/contexts/clock';
 import { useServices } from '@/contexts/services';
 import { getFirstWeekdayIndex } from '@/domain/calendarDate';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/queries/settings';
 
 interface DateTimeDialogProps {
   mode: 'date' | 'time';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { FieldPathByValue, FieldValues } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +12,7 @@ import { createStylesHook } from '@/contexts/theme';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { formatRelativeDate, formatTimeOfDay } from '@/domain/dateText';
 import { parseEntryTime, toTimeOfDay, type EntryTime } from '@/domain/entryTime';
+import { useFormField, type Form } from '@/hooks/forms/useSchemaForm';
 
 import { DateTimeDialog } from './DateTimeDialog';
 
@@ -66,7 +68,7 @@ export function DateTimeRow({ value, onChange }: DateTimeRowProps) {
           />
         </View>
       </View>
-      {isDateInvalid && <InlineError message="Choose today or an earlier date" />}
+      {isDateInvalid && <InlineError message="Choose today or an earlier date" attemptCount={1} />}
       {openMode && (
         <DateTimeDialog
           mode={openMode}
@@ -80,6 +82,19 @@ export function DateTimeRow({ value, onChange }: DateTimeRowProps) {
       )}
     </View>
   );
+}
+
+interface DateTimeFieldProps<Values extends FieldValues> {
+  form: Form<Values>;
+  name: FieldPathByValue<Values, Partial<EntryTime>>;
+}
+
+export function DateTimeField<Values extends FieldValues>({
+  form,
+  name,
+}: DateTimeFieldProps<Values>) {
+  const { value, setValue } = useFormField<Values, Partial<EntryTime>>(form, name);
+  return <DateTimeRow value={value} onChange={setValue} />;
 }
 
 function ValueButton({ name, text, onPress }: { name: string; text: string; onPress(): void }) {

@@ -1,19 +1,31 @@
 import { FoodHeading } from '@/components/food/FoodHeading';
 import { SodiumField } from '@/components/food/SodiumField';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ChoiceDialog } from '@/components/ui/ChoiceDialog';
 import { FieldLabel } from '@/components/ui/FieldLabel';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
-import type { Entry } from '@/domain/entry';
-import { useEntryForm } from '@/hooks/forms/useEntryForm';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { formatMg } from '@/domain/amountText';
+import type { Multiplier } from '@/domain/entry';
+import { useEntryForm, type EntryFormValues } from '@/hooks/forms/useEntryForm';
+import { useFormField } from '@/hooks/forms/useSchemaForm';
+import { createDeleteEntryWrite, type EditedEntry } from '@/hooks/queries/entries';
 
-import { DateTimeRow } from './DateTimeRow';
+import { DateTimeField } from './DateTimeRow';
 import { MultiplierButtons } from './MultiplierButtons';
 
-export function EntryForm({ entry }: { entry: Entry }) {
-  const { values, setField, getFieldProps, hasChanges, submission, submitForm, removeEntry } =
-    useEntryForm(entry);
+export function EntryForm({ entry, savedFood }: EditedEntry) {
+  const {
+    form,
+    hasChanges,
+    submission,
+    submitForm,
+    unconfirmedEntry,
+    saveEntry,
+    cancelConfirmation,
+  } = useEntryForm({ entry, savedFood });
+  const multiplier = useFormField<EntryFormValues, Multiplier>(form, 'multiplier');
   return (
     <FormScreen
       title="Edit entry"
@@ -21,20 +33,11 @@ export function EntryForm({ entry }: { entry: Entry }) {
       hasChanges={hasChanges}
       onSave={submitForm}
     >
-      {entry.source === 'quick' || entry.foodRef === null ? (
+      {entry.source === 'quick' ? (
         <Card>
           <FieldLabel text="Sodium" />
-          <SodiumField
-            value={values.amount}
-            onChange={(amount) => setField('amount', amount)}
-            {...getFieldProps('amount')}
-          />
-          <TextField
-            label="Label"
-            value={values.name}
-            onChangeText={(name) => setField('name', name)}
-            {...getFieldProps('name')}
-          />
+          <SodiumField form={form} name="sodium" />
+          <FormTextField form={form} name="name" label="Label" />
         </Card>
       ) : (
         <Card>
@@ -46,24 +49,33 @@ export function EntryForm({ entry }: { entry: Entry }) {
           />
           <MultiplierButtons
             baseMg={entry.baseMg}
-            selectedMultiplier={values.multiplier}
-            onPress={(multiplier) => setField('multiplier', multiplier)}
+            selectedMultiplier={multiplier.value}
+            onPress={multiplier.setValue}
           />
         </Card>
       )}
       <Card>
-        <DateTimeRow
-          value={values.entryTime}
-          onChange={(entryTime) => setField('entryTime', { ...values.entryTime, ...entryTime })}
-        />
+        <DateTimeField form={form} name="entryTime" />
       </Card>
-      <Button
+      <SubmitButton
         label="Delete entry"
         icon="trash-outline"
         variant="danger"
-        isDisabled={submission.isLocked}
-        onPress={removeEntry}
+        action="delete"
+        submission={submission}
+        onPress={() => submission.submit(createDeleteEntryWrite(entry))}
       />
+      {unconfirmedEntry && savedFood && (
+        <ChoiceDialog
+          title="Correct your food too?"
+          message={`“${savedFood.name}” is in My Foods at ${formatMg(savedFood.sodiumMgPerServing)}, and logs that from now on unless you correct it.`}
+          choices={[
+            { label: 'Correct both', onPress: () => saveEntry(unconfirmedEntry, [savedFood]) },
+            { label: 'Only this entry', onPress: () => saveEntry(unconfirmedEntry) },
+          ]}
+          onCancel={cancelConfirmation}
+        />
+      )}
     </FormScreen>
   );
 }

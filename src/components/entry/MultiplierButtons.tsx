@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Pressable } from '@/components/ui/Pressable';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { createStylesHook, useTheme } from '@/contexts/theme';
@@ -20,6 +21,8 @@ interface MultiplierButtonsProps {
   selectedMultiplier?: Multiplier;
   getCaption?(sodiumMg: number): string | undefined;
   isDisabled?: boolean;
+  /** The button whose write is pending. */
+  pendingMultiplier?: Multiplier;
 }
 
 export function MultiplierButtons({
@@ -28,6 +31,7 @@ export function MultiplierButtons({
   selectedMultiplier,
   getCaption,
   isDisabled = false,
+  pendingMultiplier,
 }: MultiplierButtonsProps) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
@@ -48,6 +52,7 @@ export function MultiplierButtons({
               .join(', ')}
             aria-checked={isChoice ? isSelected : undefined}
             disabled={isDisabled}
+            aria-busy={multiplier === pendingMultiplier}
             onPress={() => onPress(multiplier)}
             style={[
               styles.button,
@@ -76,6 +81,11 @@ export function MultiplierButtons({
                 </Text>
               )}
             </View>
+            {multiplier === pendingMultiplier && (
+              <View style={styles.spinner}>
+                <Spinner />
+              </View>
+            )}
           </Pressable>
         );
       })}
@@ -100,5 +110,6 @@ const useStyles = createStylesHook((colors) => ({
   selectedButton: { borderColor: colors.accent },
   multiplier: { minWidth: 40 },
   narrowTexts: { alignItems: 'center' },
+  spinner: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   wideTexts: { flex: 1 },
 }));

@@ -2,63 +2,67 @@ import { StyleSheet, View } from 'react-native';
 
 import { ServingTextField } from '@/components/food/ServingTextField';
 import { SodiumField, SodiumUnitControl } from '@/components/food/SodiumField';
-import { SaveButton } from '@/components/ui/SaveButton';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { SodiumInput } from '@/domain/sodiumInput';
-import { useQuickAddForm } from '@/hooks/forms/useQuickAddForm';
+import { useQuickAddForm, type QuickAddValues } from '@/hooks/forms/useQuickAddForm';
+import { useFormField, type Form } from '@/hooks/forms/useSchemaForm';
 
-import { DateTimeRow } from './DateTimeRow';
+import { DateTimeField } from './DateTimeRow';
 
 export function QuickAddSheet({ date }: { date: CalendarDate | undefined }) {
-  const form = useQuickAddForm(date);
-  const { values, setField, getFieldProps, savesFood } = form;
-  const amountProps = {
-    value: values.amount,
-    onChange: (amount: SodiumInput) => setField('amount', amount),
-  };
-  const nameLabel = savesFood ? 'Name' : 'Label (optional)';
+  const { form, hasChanges, submission, submitForm } = useQuickAddForm(date);
 
   return (
     <Sheet
-      submission={form.submission}
-      hasUnsavedChanges={form.hasChanges}
-      footer={<SaveButton submission={form.submission} onPress={form.submitForm} />}
+      submission={submission}
+      hasUnsavedChanges={hasChanges}
+      footer={<SubmitButton label="Save" submission={submission} onPress={submitForm} />}
     >
+      <QuickAddFields form={form} />
+    </Sheet>
+  );
+}
+
+function QuickAddFields({ form }: { form: Form<QuickAddValues> }) {
+  const { value: savesFood, setValue: setSavesFood } = useFormField<QuickAddValues, boolean>(
+    form,
+    'savesFood',
+  );
+  const nameLabel = savesFood ? 'Name' : 'Label (optional)';
+
+  return (
+    <>
       <View style={styles.titleRow}>
         <Text role="heading" variant="title">
           Quick add
         </Text>
-        <SodiumUnitControl {...amountProps} />
+        <SodiumUnitControl form={form} name="sodium" />
       </View>
-      <SodiumField {...amountProps} {...getFieldProps('amount')} autoFocus />
-      <TextField
+      <SodiumField form={form} name="sodium" autoFocus />
+      <FormTextField
+        form={form}
+        name="name"
         label={nameLabel}
         isLabelHidden={!savesFood}
         placeholder={savesFood ? 'Such as “Chili”' : nameLabel}
-        value={values.name}
-        onChangeText={(name) => setField('name', name)}
-        {...getFieldProps('name')}
       />
-      {savesFood && (
-        <ServingTextField
-          value={values.servingText}
-          onChangeText={(servingText) => setField('servingText', servingText)}
-          {...getFieldProps('servingText')}
-        />
-      )}
-      <DateTimeRow value={form.entryTime} onChange={form.setEntryTime} />
+      {savesFood && <ServingTextField form={form} name="servingText" />}
+      <DateTimeField form={form} name="entryTime" />
       <SwitchRow
         label="Also save as my food"
         icon="bookmark-outline"
         isOn={savesFood}
-        onChange={form.changeSavesFood}
+        onChange={(isOn) => {
+          setSavesFood(isOn);
+          form.clearErrors(['name', 'servingText']);
+        }}
       />
-    </Sheet>
+    </>
   );
 }
 

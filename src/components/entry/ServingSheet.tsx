@@ -1,21 +1,20 @@
 import { useState, type ReactNode } from 'react';
 
-import { InlineError } from '@/components/ui/InlineError';
 import { Sheet } from '@/components/ui/Sheet';
-import { SAVE_ERROR_MESSAGE } from '@/constants/messages';
+import { WriteError } from '@/components/ui/SubmitButton';
 import { useClock } from '@/contexts/clock';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { EntryDraft } from '@/domain/entry';
+import type { FoodEntryDraft } from '@/domain/entry';
 import type { EntryTime } from '@/domain/entryTime';
-import { useEntryActions } from '@/hooks/useEntryActions';
-import { useSubmission } from '@/hooks/useSubmission';
+import { useCreateAddEntryWrite } from '@/hooks/queries/entries';
+import { useFormWrite } from '@/hooks/queries/submission';
 
 import { AddAmountPanel } from './AddAmountPanel';
 import { DateTimeRow } from './DateTimeRow';
 
 interface ServingSheetProps {
   /** The chosen food and serving. The tapped button replaces its multiplier. */
-  draft: EntryDraft;
+  draft: FoodEntryDraft;
   initialDate: CalendarDate | undefined;
   /** The food's heading and its choice of servings. */
   children: ReactNode;
@@ -30,14 +29,14 @@ export function ServingSheet({
   renderSecondaryAction,
 }: ServingSheetProps) {
   const { today } = useClock();
-  const { addEntry } = useEntryActions();
-  const submission = useSubmission();
+  const createAddEntryWrite = useCreateAddEntryWrite();
+  const submission = useFormWrite();
   const [entryTime, setEntryTime] = useState<Partial<EntryTime>>({ date: initialDate });
 
   return (
     <Sheet
       submission={submission}
-      footer={submission.status === 'failed' && <InlineError message={SAVE_ERROR_MESSAGE} />}
+      footer={submission.status === 'error' && <WriteError submission={submission} action="save" />}
     >
       {children}
       <DateTimeRow value={entryTime} onChange={setEntryTime} />
@@ -46,7 +45,7 @@ export function ServingSheet({
         date={entryTime.date ?? today}
         submission={submission}
         onAdd={(multiplier) =>
-          submission.submitTask(() => addEntry({ ...draft, multiplier }, entryTime))
+          submission.submit(createAddEntryWrite({ ...draft, multiplier }, entryTime))
         }
       />
       {renderSecondaryAction?.(entryTime.date)}

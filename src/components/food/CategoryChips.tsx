@@ -1,9 +1,5 @@
-import { memo } from 'react';
-
 import { Chip } from '@/components/ui/Chip';
 import { FOOD_CATEGORIES, type FoodCategory } from '@/domain/foodCategory';
-
-import { FoodGlyph } from './FoodIcon';
 
 interface CategoryChipsProps {
   /** The label of the chip that selects no category. */
@@ -12,11 +8,7 @@ interface CategoryChipsProps {
   onChange(category: FoodCategory | null): void;
 }
 
-export const CategoryChips = memo(function CategoryChips({
-  noCategoryLabel,
-  value,
-  onChange,
-}: CategoryChipsProps) {
+export function CategoryChips({ noCategoryLabel, value, onChange }: CategoryChipsProps) {
   return (
     <>
       <Chip label={noCategoryLabel} isSelected={value === null} onPress={() => onChange(null)} />
@@ -25,12 +17,10 @@ export const CategoryChips = memo(function CategoryChips({
           key={category}
           label={category}
           isSelected={category === value}
-          leading={
-            <FoodGlyph category={category} color={category === value ? 'accent' : 'textMuted'} />
-          }
+
           onPress={() => onChange(category === value ? null : category)}
         />
       ))}
     </>
   );
-});
+}

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldLabel } from '@/components/ui/FieldLabel';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { SPACING } from '@/constants/spacing';
-import { hasFoodFormChanged, parseFoodForm, type FoodFormValues } from '@/domain/foodForm';
+import type { FoodCategory } from '@/domain/foodCategory';
+import type { FoodFormValues } from '@/domain/foodForm';
 import type { UserFood } from '@/domain/userFood';
-import { useFormValues } from '@/hooks/useFormValues';
-import { useSubmission } from '@/hooks/useSubmission';
-import { useUserFoodActions } from '@/hooks/useUserFoods';
+import { useFoodForm } from '@/hooks/forms/useFoodForm';
+import { useFormField } from '@/hooks/forms/useSchemaForm';
+import { createDeleteFoodWrite } from '@/hooks/queries/userFoods';
 
 import { CategoryChips } from './CategoryChips';
 import { DeleteFoodDialog } from './DeleteFoodDialog';
@@ -26,82 +27,56 @@ interface FoodFormProps {
 }
 
 export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps) {
-  const { buildUserFood, saveUserFood, deleteUserFood } = useUserFoodActions();
-  const submission = useSubmission();
-  const { values, setField, getFieldProps, focusField, showErrors } = useFormValues(initialValues, [
-    'name',
-    'servingText',
-    'amount',
-  ]);
-  const [savedFood, setSavedFood] = useState<UserFood | null>(null);
+  const { form, hasChanges, submission, submitForm } = useFoodForm(initialValues, existingFood);
+  const category = useFormField<FoodFormValues, FoodCategory | null>(form, 'category');
+  const savedFood = submission.variables?.change?.after.userFoods[0];
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-
-  function submitForm() {
-    const result = parseFoodForm(values);
-    if (!result.isValid) return showErrors(result.errors);
-    submission.submitTask(async () => {
-      const food = buildUserFood(result.fields, existingFood);
-      await saveUserFood(food);
-      setSavedFood(food);
-    });
-  }
 
   return (
     <FormScreen
       title={existingFood ? 'Edit food' : 'New food'}
       submission={submission}
-      hasChanges={hasFoodFormChanged(values, initialValues)}
+      hasChanges={hasChanges}
       onSave={submitForm}
       onClose={savedFood && onSaved ? () => onSaved(savedFood) : undefined}
     >
       <Card>
-        <TextField
+        <FormTextField
+          form={form}
+          name="name"
           label="Name"
           placeholder="Such as “Chili”"
-          value={values.name}
-          onChangeText={(name) => setField('name', name)}
+
           autoFocus={initialValues.name === ''}
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => focusField('servingText')}
-          {...getFieldProps('name')}
+          onSubmitEditing={() => form.setFocus('servingText')}
         />
         <ServingTextField
-          value={values.servingText}
-          onChangeText={(servingText) => setField('servingText', servingText)}
+          form={form}
+          name="servingText"
           autoFocus={initialValues.name !== '' && initialValues.servingText === ''}
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => focusField('amount')}
-          {...getFieldProps('servingText')}
+          onSubmitEditing={() => form.setFocus('sodium')}
         />
         <View style={styles.amountHeader}>
           <FieldLabel text="Per serving" />
-          <SodiumUnitControl
-            value={values.amount}
-            onChange={(amount) => setField('amount', amount)}
-          />
+          <SodiumUnitControl form={form} name="sodium" />
         </View>
-        <SodiumField
-          value={values.amount}
-          onChange={(amount) => setField('amount', amount)}
-          {...getFieldProps('amount')}
-        />
+        <SodiumField form={form} name="sodium" />
       </Card>
       <FieldLabel text="Category (optional)" />
       <View style={styles.categories}>
-        <CategoryChips
-          noCategoryLabel="None"
-          value={values.category}
-          onChange={(category) => setField('category', category)}
-        />
+        <CategoryChips noCategoryLabel="None" value={category.value} onChange={category.setValue} />
       </View>
       {existingFood && (
-        <Button
+        <SubmitButton
+          action="delete"
           label="Delete food"
           icon="trash-outline"
           variant="danger"
-          isDisabled={submission.isLocked}
+          submission={submission}
           onPress={() => setIsConfirmingDelete(true)}
         />
       )}
@@ -110,7 +85,7 @@ export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps
           food={existingFood}
           onConfirm={() => {
             setIsConfirmingDelete(false);
-            submission.submitTask(() => deleteUserFood(existingFood));
+            submission.submit(createDeleteFoodWrite(existingFood));
           }}
           onCancel={() => setIsConfirmingDelete(false)}
         />

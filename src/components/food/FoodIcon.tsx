@@ -2,11 +2,11 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import { memo } from 'react';
 
 import { IconTile, TILE_SIZE } from '@/components/ui/IconTile';
 import type { ColorToken } from '@/constants/colors';
 import { useTheme } from '@/contexts/theme';
+import type { EntrySource } from '@/domain/entry';
 import type { FoodCategory } from '@/domain/foodCategory';
 
 const CATEGORY_GLYPHS: Record<FoodCategory, MaterialDesignIconsIconName> = {
@@ -30,26 +30,23 @@ const CATEGORY_GLYPHS: Record<FoodCategory, MaterialDesignIconsIconName> = {
 
 interface FoodGlyphProps {
   category: FoodCategory | null;
-  isQuickAdd?: boolean;
+  source?: EntrySource;
   size?: number;
   color?: ColorToken;
 }
 
-export function FoodGlyph({ category, isQuickAdd, size = 18, color = 'accent' }: FoodGlyphProps) {
+export function FoodGlyph({ category, source, size = 18, color = 'accent' }: FoodGlyphProps) {
   const { colors } = useTheme();
-  const uncategorizedGlyph = isQuickAdd ? 'flash' : 'bookmark';
+  const uncategorizedGlyph = source === 'quick' ? 'flash' : 'bookmark';
   const name = category ? CATEGORY_GLYPHS[category] : uncategorizedGlyph;
   return <MaterialDesignIcons name={name} size={size} color={colors[color]} aria-hidden />;
 }
 
 /** The glyph of a food's category, in a tinted tile of `size`. */
-export const FoodIcon = memo(function FoodIcon({
-  size = TILE_SIZE,
-  ...glyphProps
-}: Omit<FoodGlyphProps, 'color'>) {
+export function FoodIcon({ size = TILE_SIZE, ...glyphProps }: Omit<FoodGlyphProps, 'color'>) {
   return (
     <IconTile size={size}>
       <FoodGlyph {...glyphProps} size={Math.round(size * 0.56)} />
     </IconTile>
   );
-});
+}

@@ -1,7 +1,16 @@
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import type { FieldValues } from 'react-hook-form';
 
-export function ServingTextField(props: Omit<TextFieldProps, 'label'>) {
+import { FormTextField, type FormTextFieldProps } from '@/components/ui/FormTextField';
+
+export function ServingTextField<Values extends FieldValues>(
+  props: Omit<FormTextFieldProps<Values>, 'label'>,
+) {
   return (
-    <TextField label="Serving" placeholder="Such as “1 bowl”" autoCapitalize="none" {...props} />
+    <FormTextField
+      label="Serving"
+      placeholder="Such as “1 bowl”"
+      autoCapitalize="none"
+      {...props}
+    />
   );
 }

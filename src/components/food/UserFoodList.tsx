@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
@@ -12,8 +12,12 @@ import { getDeleteActionProps, SwipeToDelete } from '@/components/ui/SwipeToDele
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
 import { formatMg } from '@/domain/amountText';
 import type { UserFood } from '@/domain/userFood';
-import { runWithRetryToast } from '@/hooks/runWithRetryToast';
-import { useUserFoodActions } from '@/hooks/useUserFoods';
+import {
+  useChangeListener,
+  useControlWrite,
+  useIsWritePending,
+} from '@/hooks/queries/controlWrite';
+import { createDeleteFoodWrite } from '@/hooks/queries/userFoods';
 import { filterUserFoods } from '@/services/foodSearch';
 
 import { DeleteFoodDialog } from './DeleteFoodDialog';
@@ -21,19 +25,40 @@ import { FoodIcon } from './FoodIcon';
 import { NoMatchRow } from './NoMatchRow';
 
 export function UserFoodList({ foods }: { foods: UserFood[] }) {
-  const { deleteUserFood } = useUserFoodActions();
+  const submitWrite = useControlWrite();
+  const listRef = useRef<FlatList<UserFood>>(null);
+  const [savedFoodId, setSavedFoodId] = useState<string | null>(null);
   const [text, setText] = useState('');
   const [foodToDelete, setFoodToDelete] = useState<UserFood | null>(null);
-  const matchingFoods = filterUserFoods(foods, text);
+  // The food that was saved last is listed first, so that it is in view in a list of any length.
+  const savedFoods = foods.filter(({ id }) => id === savedFoodId);
+  const matchingFoods = [
+    ...savedFoods,
+    ...filterUserFoods(foods, text).filter(({ id }) => id !== savedFoodId),
+  ];
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    setSavedFoodId(null);
+  }
+
+  useChangeListener(({ after }) => {
+    const [savedFood] = after.userFoods;
+    if (!savedFood) return;
+    setText('');
+    setSavedFoodId(savedFood.id);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  });
 
   return (
     <>
       <View style={styles.filter}>
-        <SearchField label="Search my foods" value={text} onChangeText={setText} />
+        <SearchField label="Search my foods" value={text} onChangeText={changeText} />
       </View>
       <FlatList
         {...SCREEN_SCROLL_PROPS}
         ListFooterComponent={KeyboardSpacer}
+        ref={listRef}
         data={matchingFoods}
         keyExtractor={(food) => food.id}
         renderItem={({ item, index }) => (
@@ -55,7 +80,7 @@ export function UserFoodList({ foods }: { foods: UserFood[] }) {
           food={foodToDelete}
           onConfirm={() => {
             setFoodToDelete(null);
-            runWithRetryToast(() => deleteUserFood(foodToDelete));
+            submitWrite(createDeleteFoodWrite(foodToDelete));
           }}
           onCancel={() => setFoodToDelete(null)}
         />
@@ -65,6 +90,7 @@ export function UserFoodList({ foods }: { foods: UserFood[] }) {
 }
 
 function UserFoodRow({ food, onDelete }: { food: UserFood; onDelete(): void }) {
+  const isPending = useIsWritePending([food.id]);
   return (
     <SwipeToDelete onDelete={onDelete}>
       <ListRow
@@ -74,7 +100,8 @@ function UserFoodRow({ food, onDelete }: { food: UserFood; onDelete(): void }) {
         leading={<FoodIcon category={food.category} />}
         trailing={<Amount sodiumMg={food.sodiumMgPerServing} />}
         accessoryIcon="chevron-forward"
-        onPress={() => router.navigate(`/food/${encodeURIComponent(food.id)}`)}
+        isBusy={isPending}
+        onPress={() => router.navigate({ pathname: '/food/[id]', params: { id: food.id } })}
         {...getDeleteActionProps(onDelete)}
       />
     </SwipeToDelete>

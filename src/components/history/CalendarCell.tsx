@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { getDayStateIcon } from '@/components/day/DayStateBadge';
 import { describeDay } from '@/components/day/describeDay';
 import { Icon } from '@/components/ui/Icon';
-import { memoByValue } from '@/components/ui/memoByValue';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
@@ -20,13 +19,7 @@ export const CELL_HEIGHT = 52;
 /** The screen width that one character of a total needs, at the caption size, across seven cells. */
 const SCREEN_WIDTH_PER_CHARACTER = 70;
 
-export const CalendarCell = memoByValue(function CalendarCell({
-  day,
-  today,
-}: {
-  day: DaySummary;
-  today: CalendarDate;
-}) {
+export function CalendarCell({ day, today }: { day: DaySummary; today: CalendarDate }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -77,7 +70,7 @@ export const CalendarCell = memoByValue(function CalendarCell({
       </View>
     </Pressable>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   cell: { minWidth: 0, height: CELL_HEIGHT, padding: 2 },

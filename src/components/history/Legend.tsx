@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import type { DayState } from '@/domain/daySummary';
 import { ACTIVE_TARGET_MODES } from '@/domain/target';
-import { useTargets } from '@/hooks/useTargets';
+import { useTargets } from '@/hooks/queries/targets';
 
 export function Legend() {
   const targets = useTargets();

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -11,7 +10,7 @@ import { getMonthRange, type CalendarDate } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
 import { includesLoggedDay, summarizePeriod } from '@/domain/periodSummary';
-import { useDaySummaries } from '@/hooks/useDaySummaries';
+import { useDaySummaries } from '@/hooks/queries/days';
 
 import { MonthDayList } from './MonthDayList';
 import { MonthGrid, MonthGridPlaceholder } from './MonthGrid';
@@ -22,7 +21,7 @@ interface MonthCardProps {
 }
 
 /** Each month reads its own totals, so History reads only the months near the screen. */
-export const MonthCard = memo(function MonthCard({ firstDate, today }: MonthCardProps) {
+export function MonthCard({ firstDate, today }: MonthCardProps) {
   const { isLargeText } = useTheme();
   const range = getMonthRange(firstDate);
   const query = useDaySummaries(range);
@@ -37,12 +36,12 @@ export const MonthCard = memo(function MonthCard({ firstDate, today }: MonthCard
           {query.data ? formatMonthSummary(query.data, today) : ' '}
         </Text>
       </View>
-      {query.status === 'loading' && <MonthGridPlaceholder range={range} />}
-      {query.status === 'failed' && <InlineReadError />}
-      {query.status === 'loaded' && <MonthDays days={query.data} today={today} />}
+      {query.data && <MonthDays days={query.data} today={today} />}
+      {!query.data && query.errorCount === 0 && <MonthGridPlaceholder range={range} />}
+      <InlineReadError errorCount={query.errorCount} />
     </Card>
   );
-});
+}
 
 function formatMonthSummary(days: DaySummary[], today: CalendarDate): string {
   const { averageMg, loggedDayCount, targetDayCount, metDayCount } = summarizePeriod(days);

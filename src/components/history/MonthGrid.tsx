@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { getWeekRange, listDates, type CalendarDate, type DateRange } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/queries/settings';
 
 import { CalendarCell, CELL_HEIGHT } from './CalendarCell';
 import { buildMonthGrid, countMonthRows } from './monthLayout';

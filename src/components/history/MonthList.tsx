@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
@@ -11,7 +10,7 @@ import { listHistoryMonths } from './monthLayout';
 
 export function MonthList({ loggedRange }: { loggedRange: DateRange }) {
   const { today } = useClock();
-  const months = useMemo(() => listHistoryMonths(loggedRange, today), [loggedRange, today]);
+  const months = listHistoryMonths(loggedRange, today);
   return (
     <FlatList
       {...SCREEN_SCROLL_PROPS}

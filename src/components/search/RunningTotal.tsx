@@ -12,20 +12,20 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import { formatShortDate } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
 import { formatTargetCaption } from '@/domain/targetText';
+import { useDaySummary } from '@/hooks/queries/days';
 import { useGoBack } from '@/hooks/ui/useGoBack';
-import { useDaySummary } from '@/hooks/useDaySummaries';
 
 /** The footer shares the screen with the keyboard, so its text grows less. */
 const MAX_TEXT_SCALE = 1.3;
 
 export function RunningTotal({ date }: { date: CalendarDate }) {
-  const { day, hasFailed } = useDaySummary(date);
+  const { day, errorCount } = useDaySummary(date);
   const goBack = useGoBack();
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
         {day && <DayTotal day={day} />}
-        {hasFailed && <InlineReadError />}
+        <InlineReadError errorCount={errorCount} />
       </View>
       <Button label="Done" variant="secondary" onPress={goBack} style={styles.done} />
     </View>

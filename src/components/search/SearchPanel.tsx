@@ -1,15 +1,16 @@
-import { memo, useCallback, useDeferredValue, useRef, useState, type ComponentRef } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useDeferredValue, useRef, useState, type ComponentRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { CategoryChips } from '@/components/food/CategoryChips';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { QueryFallback } from '@/components/ui/QueryFallback';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { FoodCategory } from '@/domain/foodCategory';
-import { useReturnAfterAdd } from '@/hooks/useReturnAfterAdd';
-import { useSearchContext } from '@/hooks/useSearchContext';
+import { useChangeListener } from '@/hooks/queries/controlWrite';
+import { useSearchContext } from '@/hooks/queries/foods';
 
 import { SearchResults } from './SearchResults';
 
@@ -22,13 +23,18 @@ export function SearchPanel({ date }: { date: CalendarDate | undefined }) {
   // The field shows a keystroke first; the rows follow at once and yield to the next keystroke.
   const deferredText = useDeferredValue(text);
 
-  useReturnAfterAdd(
-    useCallback(() => {
-      setText('');
-      setCategory(null);
-      inputRef.current?.focus();
-    }, []),
-  );
+  const needsFocusRef = useRef(false);
+
+  useChangeListener(({ before, after }) => {
+    if (after.entries.length <= before.entries.length) return;
+    setText('');
+    setCategory(null);
+    needsFocusRef.current = true;
+  });
+  useFocusEffect(() => {
+    if (needsFocusRef.current) inputRef.current?.focus();
+    needsFocusRef.current = false;
+  });
 
   return (
     <>
@@ -40,34 +46,18 @@ export function SearchPanel({ date }: { date: CalendarDate | undefined }) {
           onChangeText={setText}
           autoFocus
         />
-        <CategoryFilter value={category} onChange={setCategory} />
+        <ChipRow>
+          <CategoryChips noCategoryLabel="All" value={category} onChange={setCategory} />
+        </ChipRow>
       </View>
-      {contextQuery.status === 'loaded' ? (
-        <SearchResults
-          text={deferredText}
-          category={category}
-          context={contextQuery.data}
-          date={date}
-        />
-      ) : (
-        <QueryFallback status={contextQuery.status} />
-      )}
+      <QueryContent query={contextQuery}>
+        {(context) => (
+          <SearchResults text={deferredText} category={category} context={context} date={date} />
+        )}
+      </QueryContent>
     </>
   );
 }
-
-interface CategoryFilterProps {
-  value: FoodCategory | null;
-  onChange(category: FoodCategory | null): void;
-}
-
-const CategoryFilter = memo(function CategoryFilter(props: CategoryFilterProps) {
-  return (
-    <ChipRow>
-      <CategoryChips noCategoryLabel="All" {...props} />
-    </ChipRow>
-  );
-});
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs },

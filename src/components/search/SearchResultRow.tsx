@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 import { FoodIcon } from '@/components/food/FoodIcon';
 import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
-import { memoByValue } from '@/components/ui/memoByValue';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -16,17 +15,14 @@ import { getServingPickerHref } from '@/hooks/ui/navigation';
 import type { SearchRow } from './searchRows';
 
 interface SearchResultRowProps extends SearchRow {
-  /** The food's name, split so that the words that match the search text are shown in bold. */
-  nameParts: { text: string; isMatch: boolean }[];
   date: CalendarDate | undefined;
 }
 
-export const SearchResultRow = memoByValue(function SearchResultRow({
+export function SearchResultRow({
   food,
   matchedSynonym,
   sectionTitle,
   isLastInSection,
-  nameParts,
   date,
 }: SearchResultRowProps) {
   const hasUnsaltedForm = isBundledFood(food) && food.unsaltedFdcId !== undefined;
@@ -46,15 +42,7 @@ export const SearchResultRow = memoByValue(function SearchResultRow({
           label={[food.name, synonymText, subtitle, formatMg(food.sodiumMgPerServing)]
             .filter(Boolean)
             .join(', ')}
-          title={nameParts.map((part, index) =>
-            part.isMatch ? (
-              <Text key={index} weight="bold">
-                {part.text}
-              </Text>
-            ) : (
-              part.text
-            ),
-          )}
+          title={food.name}
           subtitle={subtitle}
           detail={
             synonymText && (
@@ -70,4 +58,4 @@ export const SearchResultRow = memoByValue(function SearchResultRow({
       </RowGroupItem>
     </>
   );
-});
+}

@@ -5,7 +5,7 @@ import { MenuIcon, MenuRow } from '@/components/ui/MenuRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { useSetting } from '@/hooks/queries/settings';
 
 const WEEK_START_OPTIONS = [
   { value: 'mon', label: 'Mon' },
@@ -13,8 +13,7 @@ const WEEK_START_OPTIONS = [
 ] as const;
 
 export function AppSection() {
-  const { weekStart } = useSettings();
-  const updateSettings = useUpdateSettings();
+  const weekStart = useSetting('weekStart', 'First day of the week');
   return (
     <>
       <SectionHeader title="App" />
@@ -26,8 +25,9 @@ export function AppSection() {
             <SegmentedControl
               label="Week starts on"
               options={WEEK_START_OPTIONS}
-              value={weekStart}
-              onChange={(value) => updateSettings({ weekStart: value })}
+              value={weekStart.value}
+              isBusy={weekStart.isPending}
+              onChange={weekStart.setValue}
             />
           }
         />

@@ -1,12 +1,12 @@
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
-import { InlineError } from '@/components/ui/InlineError';
+import { SubmissionError } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { useBackup, useLastBackupText } from '@/hooks/useBackup';
+import { useBackupExport, useLastBackupText } from '@/hooks/queries/backup';
 
 export function BackupCard() {
-  const { status, createBackup } = useBackup();
+  const backupExport = useBackupExport();
   const lastBackupText = useLastBackupText();
   return (
     <Card>
@@ -16,12 +16,12 @@ export function BackupCard() {
         to move to a new phone. It holds your entries, foods, targets and settings, and anyone who
         has it can read them.
       </Text>
-      {status === 'failed' && <InlineError message="Couldn't create the backup — try again" />}
+      <SubmissionError submission={backupExport} message="Couldn't create the backup — try again" />
       <Button
         label="Back up"
         icon="share-outline"
-        isBusy={status === 'pending'}
-        onPress={createBackup}
+        isBusy={backupExport.isLocked}
+        onPress={backupExport.submit}
       />
     </Card>
   );

@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineError } from '@/components/ui/InlineError';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { InlineReadError } from '@/components/ui/QueryFallback';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SubmissionError } from '@/components/ui/SubmitButton';
 import { SPACING } from '@/constants/spacing';
 import { formatEntryCount } from '@/domain/amountText';
-import { useLastBackupText } from '@/hooks/useBackup';
-import { useCsvExport } from '@/hooks/useCsvExport';
-import { useTargets } from '@/hooks/useTargets';
+import { useLastBackupText } from '@/hooks/queries/backup';
+import { useEntryCount } from '@/hooks/queries/entries';
+import { useCsvExport } from '@/hooks/queries/exports';
+import { useTargets } from '@/hooks/queries/targets';
 
 export function DiarySection() {
   const hasTargetHistory = useTargets().length > 0;
@@ -45,25 +46,22 @@ export function DiarySection() {
 }
 
 function CsvExportRow() {
-  const { entryCountQuery, status, exportCsv } = useCsvExport();
-  const entryCount = entryCountQuery.data;
+  const csvExport = useCsvExport();
+  const { data: entryCount, errorCount } = useEntryCount();
   return (
     <>
       <MenuRow
         icon="share-outline"
         title="Export CSV"
-        subtitle={status === 'pending' ? 'Preparing…' : formatExportHint(entryCount)}
+        isBusy={csvExport.isLocked}
+        subtitle={csvExport.isLocked ? 'Preparing…' : formatExportHint(entryCount)}
         isDisabled={!entryCount}
-        onPress={exportCsv}
+        onPress={csvExport.submit}
       />
-      {status === 'failed' && (
+      {(csvExport.status === 'error' || errorCount > 0) && (
         <View style={styles.error}>
-          <InlineError message="Couldn't export — try again" />
-        </View>
-      )}
-      {entryCountQuery.status === 'failed' && (
-        <View style={styles.error}>
-          <InlineReadError />
+          <SubmissionError submission={csvExport} message="Couldn't export — try again" />
+          <InlineReadError errorCount={errorCount} />
         </View>
       )}
     </>

@@ -1,23 +1,21 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
 import { InlineError } from '@/components/ui/InlineError';
 import { LabelledProgress } from '@/components/ui/LabelledProgress';
+import { SubmissionError } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { useRestore } from '@/hooks/useRestore';
+import { useBackupFileCheck } from '@/hooks/queries/backup';
 
 import { RestoreDialog } from './RestoreDialog';
 
 export function RestoreCard() {
-  const {
-    step,
-    progress,
-    readSubmission,
-    mergeSubmission,
-    chooseFile,
-    confirmRestore,
-    cancelRestore,
-  } = useRestore();
+  /** The completed fraction of the check. It is null while the picker is open. */
+  const [progress, setProgress] = useState<number | null>(null);
+  const fileCheck = useBackupFileCheck(setProgress);
+  const { result } = fileCheck;
   return (
     <Card>
       <CardHeading icon="download-outline" title="Restore" subtitle="From a backup file" />
@@ -25,27 +23,28 @@ export function RestoreCard() {
         You see what the file will add before anything is saved. Nothing on this phone is deleted or
         overwritten.
       </Text>
-      {step.name === 'invalid' && <InlineError message={step.message} />}
-      {readSubmission.status === 'failed' && (
-        <InlineError message="Couldn't read that file — try again" />
+      {result?.isValid === false && (
+        <InlineError message={result.message} attemptCount={fileCheck.attemptCount} />
       )}
-      {readSubmission.isLocked && progress !== null ? (
+      <SubmissionError submission={fileCheck} message="Couldn't read that file — try again" />
+      {fileCheck.isLocked && progress !== null ? (
         <LabelledProgress label="Checking the file…" fraction={progress} />
       ) : (
         <Button
           label="Restore"
           icon="folder-open-outline"
           variant="secondary"
-          onPress={chooseFile}
+          onPress={() => {
+            setProgress(null);
+            fileCheck.submit();
+          }}
         />
       )}
-      {step.name === 'previewing' && (
+      {result?.isValid && (
         <RestoreDialog
-          preview={step.preview}
-          submission={mergeSubmission}
-          progress={progress ?? 0}
-          onConfirm={() => confirmRestore(step.preview)}
-          onCancel={cancelRestore}
+          snapshot={result.snapshot}
+          createdDate={result.createdDate}
+          onClose={fileCheck.reset}
         />
       )}
     </Card>

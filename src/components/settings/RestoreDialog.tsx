@@ -1,44 +1,58 @@
+import { useEffect, useState } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { LabelledProgress } from '@/components/ui/LabelledProgress';
-import { SaveButton } from '@/components/ui/SaveButton';
+import { InlineReadError } from '@/components/ui/QueryFallback';
+import { Spinner } from '@/components/ui/Spinner';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { formatInteger } from '@/domain/amountText';
+import type { CalendarDate } from '@/domain/calendarDate';
 import { formatDate, formatFullDateRange } from '@/domain/dateText';
-import type { RestorePreview } from '@/hooks/useRestore';
-import type { Submission } from '@/hooks/useSubmission';
+import type { DiarySnapshot } from '@/domain/diarySnapshot';
+import { createRestoreWrite, useMergePreview } from '@/hooks/queries/backup';
+import { useFormWrite } from '@/hooks/queries/submission';
 
 interface RestoreDialogProps {
-  preview: RestorePreview;
-  submission: Submission;
-  progress: number;
-  onConfirm(): void;
-  onCancel(): void;
+  snapshot: DiarySnapshot;
+  createdDate: CalendarDate;
+  onClose(): void;
 }
 
-export function RestoreDialog({
-  preview,
-  submission,
-  progress,
-  onConfirm,
-  onCancel,
-}: RestoreDialogProps) {
-  const { entryCount, entryDateRange, userFoodCount, targetCount, settingCount } = preview.summary;
-  const createdText = formatDate(preview.createdDate, 'monthDayYear');
+export function RestoreDialog({ snapshot, createdDate, onClose }: RestoreDialogProps) {
+  const { data: summary, errorCount } = useMergePreview(snapshot);
+  const submission = useFormWrite();
+  const [progress, setProgress] = useState(0);
+  useEffect(() => {
+    if (submission.status === 'success') onClose();
+  }, [submission.status, onClose]);
+
+  if (!summary) {
+    return (
+      <Dialog title="Restore this backup?" onDismiss={onClose}>
+        {errorCount === 0 ? <Spinner /> : <InlineReadError errorCount={errorCount} />}
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
+      </Dialog>
+    );
+  }
+
+  const { entryCount, entryDateRange, userFoodCount, targetCount, settingCount } = summary;
+  const createdText = formatDate(createdDate, 'monthDayYear');
 
   if (entryCount + userFoodCount + targetCount + settingCount === 0) {
     return (
-      <Dialog title="Nothing to add" onDismiss={onCancel}>
+      <Dialog title="Nothing to add" onDismiss={onClose}>
         <Text color="textMuted">
           Everything in the backup of {createdText} is already on this phone.
         </Text>
-        <Button label="Done" variant="secondary" onPress={onCancel} />
+        <Button label="Done" variant="secondary" onPress={onClose} />
       </Dialog>
     );
   }
   return (
-    <Dialog title="Restore this backup?" onDismiss={() => !submission.isLocked && onCancel()}>
+    <Dialog title="Restore this backup?" onDismiss={() => !submission.isLocked && onClose()}>
       <Text color="textMuted">The backup of {createdText} will add:</Text>
       <KeyValueRow name="Entries" value={formatInteger(entryCount)} />
       {entryDateRange && <KeyValueRow name="Dates" value={formatFullDateRange(entryDateRange)} />}
@@ -53,8 +67,13 @@ export function RestoreDialog({
         <LabelledProgress label="Restoring…" fraction={progress} />
       ) : (
         <>
-          <SaveButton label="Add to my diary" submission={submission} onPress={onConfirm} />
-          <Button label="Cancel" variant="secondary" onPress={onCancel} />
+          <SubmitButton
+            action="restore"
+            label="Add to my diary"
+            submission={submission}
+            onPress={() => submission.submit(createRestoreWrite(snapshot, summary, setProgress))}
+          />
+          <Button label="Cancel" variant="secondary" onPress={onClose} />
         </>
       )}
     </Dialog>

@@ -1,13 +1,14 @@
 import { Card } from '@/components/ui/Card';
-import { SaveButton } from '@/components/ui/SaveButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { formatSaltEquivalent } from '@/domain/sodiumInput';
-import { ACTIVE_TARGET_MODES } from '@/domain/target';
+import { formatSaltEquivalent, parseTargetMg } from '@/domain/sodiumInput';
+import { ACTIVE_TARGET_MODES, type TargetMode } from '@/domain/target';
 import { TARGET_MODE_LABELS } from '@/domain/targetText';
-import { useTargetForm } from '@/hooks/forms/useTargetForm';
+import { useFormField } from '@/hooks/forms/useSchemaForm';
+import { useTargetForm, type TargetFormValues } from '@/hooks/forms/useTargetForm';
 
 const MODE_OPTIONS = (['none', ...ACTIVE_TARGET_MODES] as const).map((mode) => ({
   value: mode,
@@ -17,8 +18,13 @@ const MODE_OPTIONS = (['none', ...ACTIVE_TARGET_MODES] as const).map((mode) => (
 const EFFECT_NOTE = 'A change applies from today; past days keep their target.';
 
 export function TargetSection() {
-  const { values, setValues, valueMg, error, hasChanges, submission, submitForm } = useTargetForm();
-  const saltNote = valueMg === null ? '' : `Equal to ${formatSaltEquivalent(valueMg)} of salt. `;
+  const { form, hasChanges, submission, submitForm } = useTargetForm();
+  const mode = useFormField<TargetFormValues, TargetMode>(form, 'mode');
+  const amount = useFormField<TargetFormValues, string>(form, 'text');
+  const parsedAmount = parseTargetMg(amount.value);
+  const saltNote = parsedAmount.isValid
+    ? `Equal to ${formatSaltEquivalent(parsedAmount.sodiumMg)} of salt. `
+    : '';
   return (
     <>
       <SectionHeader
@@ -30,10 +36,10 @@ export function TargetSection() {
         <SegmentedControl
           label="Kind of target"
           options={MODE_OPTIONS}
-          value={values.mode}
-          onChange={(mode) => setValues({ mode })}
+          value={mode.value}
+          onChange={mode.setValue}
         />
-        {values.mode === 'none' ? (
+        {mode.value === 'none' ? (
           <Text variant="secondary" color="textMuted">
             {`With no target, the ring shows the day’s total only. ${EFFECT_NOTE}`}
           </Text>
@@ -44,17 +50,17 @@ export function TargetSection() {
             appearance="number"
             inputMode="numeric"
             placeholder="Amount"
-            autoFocus={hasChanges && values.text === ''}
+            autoFocus={hasChanges && amount.value === ''}
             selectTextOnFocus
-            value={values.text}
-            onChangeText={(text) => setValues({ text })}
-            error={error}
+            value={amount.value}
+            onChangeText={amount.setValue}
+            {...amount.inputProps}
             hint={saltNote + EFFECT_NOTE}
             unit="mg"
           />
         )}
-        {(values.mode !== 'none' || hasChanges) && (
-          <SaveButton label="Save target" submission={submission} onPress={submitForm} />
+        {(mode.value !== 'none' || hasChanges) && (
+          <SubmitButton label="Save target" submission={submission} onPress={submitForm} />
         )}
       </Card>
     </>

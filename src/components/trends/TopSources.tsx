@@ -3,17 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { FoodIcon } from '@/components/food/FoodIcon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { InlineReadError } from '@/components/ui/QueryFallback';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { formatEntryCount, formatMg, formatShare } from '@/domain/amountText';
-import { DEFAULT_QUICK_ADD_NAME } from '@/domain/entry';
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { TopSource } from '@/domain/sodiumSources';
-import { TOP_SOURCES_DAY_COUNT } from '@/services/diaryQueries/readTrends';
+import { TOP_SOURCES_DAY_COUNT, useTopSources } from '@/hooks/queries/trends';
 
-export function TopSources({ sources }: { sources: TopSource[] }) {
-  if (sources.length === 0) return null;
+export function TopSources({ today }: { today: CalendarDate }) {
+  const { data: sources, errorCount } = useTopSources(today);
+  if (!sources?.length) return <InlineReadError errorCount={errorCount} />;
   return (
     <>
       <SectionHeader title="Top sources" detail={`Last ${TOP_SOURCES_DAY_COUNT} days, so far`} />
@@ -33,9 +35,7 @@ function TopSourceRow({ source }: { source: TopSource }) {
       label={`${source.name}, ${formatShare(source.share)} of sodium, ${subtitle}`}
       title={source.name}
       subtitle={subtitle}
-      leading={
-        <FoodIcon category={source.category} isQuickAdd={source.name === DEFAULT_QUICK_ADD_NAME} />
-      }
+      leading={<FoodIcon category={source.category} source={source.source} />}
       trailing={
         <View style={styles.share}>
           <Text variant="amount" isTabular>

@@ -8,10 +8,10 @@ import { formatCount, formatInteger, formatMg } from '@/domain/amountText';
 import { isDateInRange, type CalendarDate } from '@/domain/calendarDate';
 import { formatDateRange } from '@/domain/dateText';
 import { includesLoggedDay } from '@/domain/periodSummary';
-import { getTargetForDate } from '@/domain/target';
 import { formatTarget } from '@/domain/targetText';
 import { TREND_WEEK_COUNT, type WeeklyAverage } from '@/domain/weeklyAverages';
-import { useTargets } from '@/hooks/useTargets';
+import { useTargets } from '@/hooks/queries/targets';
+import { useTargetStore } from '@/stores/targetStore';
 
 import { TargetLineLegend } from './TargetLineLegend';
 import { TrendChart } from './TrendChart';
@@ -20,6 +20,7 @@ import { calculateTrendLayout, isNextWeek } from './trendLayout';
 /** `weeks` is sorted oldest first. */
 export function TrendCard({ weeks, today }: { weeks: WeeklyAverage[]; today: CalendarDate }) {
   const targets = useTargets();
+  const target = useTargetStore((state) => state.currentTarget);
   const [selectedStartDate, setSelectedStartDate] = useState<CalendarDate | null>(null);
   const chartWeeks = weeks.slice(-TREND_WEEK_COUNT);
   const week = chartWeeks.find(({ startDate }) => startDate === selectedStartDate) ?? weeks.at(-1);
@@ -28,7 +29,7 @@ export function TrendCard({ weeks, today }: { weeks: WeeklyAverage[]; today: Cal
   const selectedIndex = chartWeeks.indexOf(week);
   const layout = calculateTrendLayout(chartWeeks, targets, today);
   const heading = formatHeading(week, today);
-  const target = getTargetForDate(targets, today);
+
   const targetText = target ? formatTarget(target) : 'Earlier target';
 
   return (

@@ -4,15 +4,21 @@ import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useClock } from '@/contexts/clock';
-import type { Trends } from '@/services/diaryQueries/readTrends';
+import type { WeeklyAverage } from '@/domain/weeklyAverages';
 
 import { TopSources } from './TopSources';
 import { TrendCard } from './TrendCard';
 import { WeekRow } from './WeekRow';
 
-export function TrendsList({ trends, onEndReached }: { trends: Trends; onEndReached(): void }) {
+export function TrendsList({
+  weeks,
+  onEndReached,
+}: {
+  weeks: WeeklyAverage[];
+  onEndReached(): void;
+}) {
   const { today } = useClock();
-  const newestFirstWeeks = [...trends.weeks].reverse();
+  const newestFirstWeeks = [...weeks].reverse();
   return (
     <FlatList
       {...SCREEN_SCROLL_PROPS}
@@ -25,11 +31,12 @@ export function TrendsList({ trends, onEndReached }: { trends: Trends; onEndReac
       )}
       ListHeaderComponent={
         <>
-          <TrendCard weeks={trends.weeks} today={today} />
-          <TopSources sources={trends.topSources} />
+          <TrendCard weeks={weeks} today={today} />
+          <TopSources today={today} />
           <SectionHeader title="Weeks" detail="Average per logged day" />
         </>
       }
+      strictMode
       initialNumToRender={6}
       windowSize={5}
       onEndReached={onEndReached}

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
-import { memoByValue } from '@/components/ui/memoByValue';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
 import { RADIUS, SPACING } from '@/constants/spacing';
@@ -13,13 +12,7 @@ import { formatDateRange } from '@/domain/dateText';
 import { includesLoggedDay } from '@/domain/periodSummary';
 import type { WeeklyAverage } from '@/domain/weeklyAverages';
 
-export const WeekRow = memoByValue(function WeekRow({
-  week,
-  today,
-}: {
-  week: WeeklyAverage;
-  today: CalendarDate;
-}) {
+export function WeekRow({ week, today }: { week: WeeklyAverage; today: CalendarDate }) {
   const { colors } = useTheme();
   const title =
     formatDateRange(week, today) + (includesLoggedDay(week.days, today) ? ', so far' : '');
@@ -54,7 +47,7 @@ export const WeekRow = memoByValue(function WeekRow({
       trailing={<Amount sodiumMg={week.averageMg} />}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },

@@ -1,10 +1,8 @@
-import { memo } from 'react';
-
 import { formatInteger } from '@/domain/amountText';
 
 import { Text } from './Text';
 
-export const Amount = memo(function Amount({ sodiumMg }: { sodiumMg: number }) {
+export function Amount({ sodiumMg }: { sodiumMg: number }) {
   return (
     <Text variant="amount" isTabular>
       {formatInteger(sodiumMg)}
@@ -13,4 +11,4 @@ export const Amount = memo(function Amount({ sodiumMg }: { sodiumMg: number }) {
       </Text>
     </Text>
   );
-});
+}

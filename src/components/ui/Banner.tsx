@@ -14,9 +14,17 @@ interface BannerProps {
   dismissLabel: string;
   onPress(): void;
   onDismiss(): void;
+  isDismissing: boolean;
 }
 
-export function Banner({ icon, message, dismissLabel, onPress, onDismiss }: BannerProps) {
+export function Banner({
+  icon,
+  message,
+  dismissLabel,
+  onPress,
+  onDismiss,
+  isDismissing,
+}: BannerProps) {
   const styles = useStyles();
   return (
     <View style={styles.banner}>
@@ -26,7 +34,14 @@ export function Banner({ icon, message, dismissLabel, onPress, onDismiss }: Bann
           {message}
         </Text>
       </Pressable>
-      <IconButton label={dismissLabel} icon="close" size={20} color="accent" onPress={onDismiss} />
+      <IconButton
+        label={dismissLabel}
+        icon="close"
+        size={20}
+        color="accent"
+        isBusy={isDismissing}
+        onPress={onDismiss}
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/spacing';
@@ -6,6 +6,7 @@ import { useTheme } from '@/contexts/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 const VARIANT_COLORS = {
@@ -15,6 +16,7 @@ const VARIANT_COLORS = {
   plain: { background: null, foreground: 'accent' },
 } satisfies Record<string, { background: ColorToken | null; foreground: ColorToken }>;
 
+export const BUTTON_HEIGHT = 50;
 const MAX_LABEL_SCALE = 1.5;
 
 interface ButtonProps {
@@ -52,7 +54,7 @@ export function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator color={colors[foreground]} />}
+      {isBusy && <Spinner color={foreground} />}
       {icon && !isBusy && !isLargeText && <Icon name={icon} color={foreground} />}
       <Text
         variant="control"
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
   },
-  filled: { minHeight: 50 },
+  filled: { minHeight: BUTTON_HEIGHT },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
 });

@@ -11,23 +11,25 @@ interface ChipProps {
   onPress(): void;
   /** Makes the chip one option of a choice. Omit it for a chip that is an action. */
   isSelected?: boolean;
-  leading?: ReactNode;
+
   /** Replaces the visible label. */
   children?: ReactNode;
   maxWidth?: number;
+  isBusy?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, leading, children, maxWidth }: ChipProps) {
+export function Chip({ label, onPress, isSelected, children, maxWidth, isBusy }: ChipProps) {
   const styles = useStyles();
   return (
     <Pressable
       label={label}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
+      disabled={isBusy}
+      aria-busy={isBusy}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected, { maxWidth }]}
     >
-      {leading}
       {children ?? (
         <Text weight="medium" color={isSelected ? 'accent' : 'text'} style={styles.label}>
           {label}

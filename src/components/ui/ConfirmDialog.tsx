@@ -1,11 +1,4 @@
-import { useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-
-import { SPACING } from '@/constants/spacing';
-
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { Text } from './Text';
+import { ChoiceDialog } from './ChoiceDialog';
 
 export interface ConfirmHandlers {
   onConfirm(): void;
@@ -20,23 +13,12 @@ interface ConfirmDialogProps extends ConfirmHandlers {
 }
 
 /** Asks before an action that cannot be undone. */
-export function ConfirmDialog({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  onConfirm,
-  onCancel,
-}: ConfirmDialogProps) {
-  useEffect(() => Keyboard.dismiss(), []);
+export function ConfirmDialog({ confirmLabel, onConfirm, ...props }: ConfirmDialogProps) {
   return (
-    <Dialog title={title} onDismiss={onCancel}>
-      <Text color="textMuted">{message}</Text>
-      <View style={styles.actions}>
-        <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
-        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-      </View>
-    </Dialog>
+    <ChoiceDialog
+      {...props}
+      choices={[{ label: confirmLabel, variant: 'danger', onPress: onConfirm }]}
+    />
   );
 }
 
@@ -51,5 +33,3 @@ export function DiscardDialog(handlers: ConfirmHandlers) {
     />
   );
 }
-
-const styles = StyleSheet.create({ actions: { gap: SPACING.sm, marginTop: SPACING.sm } });

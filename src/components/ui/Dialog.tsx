@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATION_MS } from '@/constants/motion';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { createStylesHook } from '@/contexts/theme';
 
+import { FadeInView } from './FadeInView';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -22,8 +21,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
-      <Animated.View
-        entering={FadeIn.duration(DURATION_MS.fade)}
+      <FadeInView
         onAccessibilityEscape={onDismiss}
         style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
@@ -35,7 +33,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
             {children}
           </ScrollView>
         </View>
-      </Animated.View>
+      </FadeInView>
     </Modal>
   );
 }

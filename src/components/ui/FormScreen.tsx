@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
+import type { Submission } from '@/hooks/queries/submission';
 import { useGoBack } from '@/hooks/ui/useGoBack';
-import type { Submission } from '@/hooks/useSubmission';
 
-import { SaveButton } from './SaveButton';
 import { Screen } from './Screen';
 import { StackHeader } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
+import { SubmitButton } from './SubmitButton';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { VerticalStack } from './VerticalStack';
 
@@ -30,7 +30,7 @@ export function FormScreen({
   children,
 }: FormScreenProps) {
   const goBack = useGoBack();
-  const hasSucceeded = submission.status === 'succeeded';
+  const hasSucceeded = submission.status === 'success';
   const closeScreen = useEffectEvent(onClose ?? goBack);
   useEffect(() => {
     if (hasSucceeded) closeScreen();
@@ -38,10 +38,8 @@ export function FormScreen({
 
   return (
     <Screen
-      header={<StackHeader title={title} />}
-      // An Undo from an earlier screen could remove the record that is being edited.
-      isToastHidden
-      footer={<SaveButton submission={submission} onPress={onSave} />}
+      header={<StackHeader title={title} isForm />}
+      footer={<SubmitButton label="Save" submission={submission} onPress={onSave} />}
     >
       <ScreenScrollView>
         <VerticalStack>{children}</VerticalStack>

@@ -6,6 +6,7 @@ import { useTheme } from '@/contexts/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
+import { Spinner } from './Spinner';
 
 interface IconButtonProps {
   label: string;
@@ -15,6 +16,8 @@ interface IconButtonProps {
   color?: ColorToken;
   background?: ColorToken;
   isDisabled?: boolean;
+  /** Shows a spinner in place of the icon, and ignores taps. */
+  isBusy?: boolean;
 }
 
 export function IconButton({
@@ -25,20 +28,22 @@ export function IconButton({
   color = 'text',
   background,
   isDisabled = false,
+  isBusy = false,
 }: IconButtonProps) {
   const { colors } = useTheme();
   return (
     <Pressable
       label={label}
       onPress={onPress}
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={size} color={color} />
+      {isBusy ? <Spinner color={color} /> : <Icon name={icon} size={size} color={color} />}
     </Pressable>
   );
 }

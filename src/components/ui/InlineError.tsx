@@ -6,8 +6,14 @@ import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function InlineError({ message }: { message: string }) {
-  useAnnouncement(message);
+interface InlineErrorProps {
+  message: string;
+  /** Changes with each failed attempt, so that a repeated error is announced again. */
+  attemptCount: number;
+}
+
+export function InlineError({ message, attemptCount }: InlineErrorProps) {
+  useAnnouncement(message, attemptCount);
   return (
     <View accessible role="alert" style={styles.error}>
       <Icon name="alert-circle" size={18} color="danger" />

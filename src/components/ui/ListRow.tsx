@@ -6,6 +6,7 @@ import { useTheme } from '@/contexts/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 interface ListRowContentProps {
@@ -27,6 +28,8 @@ interface ListRowProps
   onPress?(): void;
   role?: 'button' | 'link';
   isDisabled?: boolean;
+  /** Shows a spinner in place of `trailing`, and ignores taps. */
+  isBusy?: boolean;
 }
 
 export function ListRow({
@@ -34,6 +37,7 @@ export function ListRow({
   onPress,
   role,
   isDisabled = false,
+  isBusy = false,
   accessibilityActions,
   onAccessibilityAction,
   ...content
@@ -50,12 +54,17 @@ export function ListRow({
       label={label}
       role={role}
       onPress={onPress}
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
       accessibilityActions={accessibilityActions}
       onAccessibilityAction={onAccessibilityAction}
       style={styles.row}
     >
-      <ListRowContent {...content} isDisabled={isDisabled} />
+      <ListRowContent
+        {...content}
+        trailing={isBusy ? <Spinner /> : content.trailing}
+        isDisabled={isDisabled || isBusy}
+      />
     </Pressable>
   );
 }

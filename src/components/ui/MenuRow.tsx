@@ -10,9 +10,10 @@ interface MenuRowProps {
   subtitle?: string;
   onPress(): void;
   isDisabled?: boolean;
+  isBusy?: boolean;
 }
 
-export function MenuRow({ icon, title, subtitle, onPress, isDisabled }: MenuRowProps) {
+export function MenuRow({ icon, title, subtitle, onPress, isDisabled, isBusy }: MenuRowProps) {
   return (
     <ListRow
       label={subtitle ? `${title}, ${subtitle}` : title}
@@ -22,6 +23,7 @@ export function MenuRow({ icon, title, subtitle, onPress, isDisabled }: MenuRowP
       accessoryIcon="chevron-forward"
       onPress={onPress}
       isDisabled={isDisabled}
+      isBusy={isBusy}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import {
   // eslint-disable-next-line no-restricted-imports -- This is the wrapper that the rule points to.
   Pressable as NativePressable,
@@ -9,19 +10,24 @@ import {
 
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 
-interface PressableProps extends Omit<NativePressableProps, 'style' | 'role'> {
+import { acceptTap } from './doubleTapGuard';
+
+interface PressableProps extends Omit<NativePressableProps, 'style' | 'role' | 'onPress'> {
   label: string;
   role?: 'button' | 'link' | 'radio' | 'switch' | 'tab';
   style?: StyleProp<ViewStyle>;
+  onPress(): void;
 }
 
 /** The base of every control: it has a role, a label, a minimum size and a pressed state. */
-export function Pressable({ label, role = 'button', style, ...props }: PressableProps) {
+export function Pressable({ label, role = 'button', style, onPress, ...props }: PressableProps) {
+  const controlId = useId();
   return (
     <NativePressable
       {...props}
       role={role}
       aria-label={label}
+      onPress={(event) => acceptTap(controlId, event) && onPress()}
       style={({ pressed }) => [styles.control, style, pressed && styles.pressed]}
     />
   );

@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/contexts/theme';
+import { useRetryReads } from '@/hooks/queries/screenQuery';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-import { retryDiaryQueries } from '@/hooks/useDiaryQuery';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -17,18 +17,20 @@ const READ_ERROR_MESSAGE = "Couldn't load your diary";
 const SPINNER_DELAY_MS = 250;
 
 /** What a screen shows while its query has no data. */
-export function QueryFallback({ status }: { status: 'loading' | 'failed' }) {
-  return status === 'loading' ? <LoadingState /> : <ReadErrorState />;
+export function QueryFallback({ errorCount }: { errorCount: number }) {
+  return errorCount === 0 ? <LoadingState /> : <ReadErrorState errorCount={errorCount} />;
 }
 
-/** For a failed read that is only one part of a screen. */
-export function InlineReadError() {
+/** For a read that is only one part of a screen. It renders nothing unless the read has failed. */
+export function InlineReadError({ errorCount }: { errorCount: number }) {
+  const retryReads = useRetryReads();
+  if (errorCount === 0) return null;
   return (
     <View style={styles.inline}>
       <View style={styles.inlineMessage}>
-        <InlineError message={READ_ERROR_MESSAGE} />
+        <InlineError message={READ_ERROR_MESSAGE} attemptCount={errorCount} />
       </View>
-      <Button label="Retry" variant="plain" onPress={retryDiaryQueries} />
+      <Button label="Retry" variant="plain" onPress={retryReads} />
     </View>
   );
 }
@@ -47,15 +49,16 @@ function LoadingState() {
   );
 }
 
-function ReadErrorState() {
-  useAnnouncement(READ_ERROR_MESSAGE);
+function ReadErrorState({ errorCount }: { errorCount: number }) {
+  const retryReads = useRetryReads();
+  useAnnouncement(READ_ERROR_MESSAGE, errorCount);
   return (
     <ScreenScrollView>
       <EmptyState
         icon="alert-circle-outline"
         title={READ_ERROR_MESSAGE}
         message="Nothing has been changed or deleted."
-        action={{ label: 'Retry', onPress: retryDiaryQueries }}
+        action={{ label: 'Retry', onPress: retryReads }}
       />
     </ScreenScrollView>
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,17 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
 import { createStylesHook } from '@/contexts/theme';
 
-import { ToastHost } from './ToastHost';
-
 interface ScreenProps {
   header: ReactNode;
   /** Stays at the bottom of the screen, and above the keyboard. */
   footer?: ReactNode;
-  isToastHidden?: boolean;
+
   children: ReactNode;
 }
 
-export function Screen({ header, footer, isToastHidden = false, children }: ScreenProps) {
+export function Screen({ header, footer, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
@@ -30,12 +27,7 @@ export function Screen({ header, footer, isToastHidden = false, children }: Scre
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
-        {children}
-        <KeyboardStickyView offset={keyboardOffset} style={styles.toastAnchor}>
-          {!isToastHidden && <FocusedToastHost />}
-        </KeyboardStickyView>
-      </View>
+      <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>{children}</View>
       {footer && (
         <KeyboardStickyView offset={keyboardOffset}>
           <View
@@ -53,14 +45,10 @@ export function Screen({ header, footer, isToastHidden = false, children }: Scre
   );
 }
 
-function FocusedToastHost() {
-  return useIsFocused() ? <ToastHost /> : null;
-}
-
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  toastAnchor: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+
   footer: {
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: SPACING.sm,

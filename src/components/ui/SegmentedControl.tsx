@@ -11,6 +11,8 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
+  /** Dims the control and ignores taps while a change is being saved. */
+  isBusy?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -18,12 +20,18 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isBusy = false,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
     // Without the outer view, Yoga stretches the growing segments across a parent row.
     <View>
-      <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        aria-busy={isBusy}
+        style={[styles.group, isBusy && styles.busyGroup]}
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -33,6 +41,7 @@ export function SegmentedControl<Value>({
               label={option.label}
               accessibilityHint={label}
               aria-checked={isSelected}
+              disabled={isBusy}
               onPress={() => !isSelected && onChange(option.value)}
               style={styles.segment}
             >
@@ -64,6 +73,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.surfaceRaised,
   },
+  busyGroup: { opacity: 0.5 },
   segment: { minWidth: 52, flexGrow: 1, flexShrink: 1, padding: THUMB_INSET },
   thumb: {
     flexGrow: 1,

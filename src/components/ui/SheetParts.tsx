@@ -1,18 +1,15 @@
 import {
   BottomSheetFooter,
-  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/spacing';
 import { createStylesHook } from '@/contexts/theme';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
-import { useKeyboardHeight } from '@/hooks/ui/useKeyboardHeight';
 
 import { Pressable } from './Pressable';
 
@@ -21,21 +18,27 @@ export const SHEET_HANDLE_HEIGHT = 25;
 interface SheetState {
   footer: ReactNode;
   /** The footer floats over the content, which must end that much higher. */
-  setFooterHeight(height: number): void;
-  requestDismiss(): void;
+  setFooterContentHeight(height: number): void;
+  /** The height of the keyboard or the home bar under the footer. */
+  footerInset: number;
 }
 
 /** The library takes these parts as component types, so their changing inputs come by context. */
 export const SheetContext = createContext<SheetState | null>(null);
 
-export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
-  const { requestDismiss } = useRequiredContext(SheetContext, 'SheetContext');
+export function SheetBackdrop({
+  animatedIndex,
+  onPress,
+}: {
+  animatedIndex: SharedValue<number>;
+  onPress(): void;
+}) {
   const styles = useStyles();
   // animatedIndex runs from -1 (closed) to 0 (open).
   const fadeStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <Pressable label="Close" onPress={requestDismiss} style={styles.backdrop} />
+      <Pressable label="Close" onPress={onPress} style={styles.backdrop} />
     </Animated.View>
   );
 }
@@ -59,17 +62,18 @@ export function SheetHandle() {
  * a keyboard that is already open on Android, and mismeasures it under iOS's cross-fade setting.
  */
 export function SheetFooter({ animatedFooterPosition }: BottomSheetFooterProps) {
-  const { footer, setFooterHeight } = useRequiredContext(SheetContext, 'SheetContext');
+  const { footer, footerInset, setFooterContentHeight } = useRequiredContext(
+    SheetContext,
+    'SheetContext',
+  );
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = SPACING.sm + Math.max(useKeyboardHeight(), insets.bottom);
+
   return (
     <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
-      <View
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom }]}
-      >
-        {footer}
+      <View style={[styles.footer, { paddingBottom: SPACING.sm + footerInset }]}>
+        <View onLayout={(event) => setFooterContentHeight(event.nativeEvent.layout.height)}>
+          {footer}
+        </View>
       </View>
     </BottomSheetFooter>
   );

@@ -17,6 +17,8 @@ export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, '
   /** `number` is for amounts. `search` sits on the screen background. */
   appearance?: 'text' | 'number' | 'search';
   error?: string;
+  /** The number of submits, so that a repeated error is announced again. */
+  attemptCount?: number;
   hint?: string;
   /** Shown at the end of the field. `label` names it for screen readers. */
   unit?: string;
@@ -29,6 +31,7 @@ export function TextField({
   isLabelHidden = false,
   appearance = 'text',
   error,
+  attemptCount = 0,
   hint,
   unit,
   leading,
@@ -83,7 +86,7 @@ export function TextField({
         )}
         {trailing}
       </View>
-      {error !== undefined && <InlineError message={error} />}
+      {error !== undefined && <InlineError message={error} attemptCount={attemptCount} />}
       {error === undefined && hint !== undefined && (
         <Text variant="secondary" color="textMuted" style={styles.note}>
           {hint}

@@ -1,59 +1,73 @@
-import { useState } from 'react';
+import * as v from 'valibot';
 
+import { useServices } from '@/contexts/services';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { createQuickAddDraft, createUserFoodDraft } from '@/domain/entry';
+import { createQuickAddDraft } from '@/domain/entry';
 import type { EntryTime } from '@/domain/entryTime';
-import { EMPTY_FOOD_FORM, hasFoodFormChanged, parseFoodForm } from '@/domain/foodForm';
-import { parseQuickAdd } from '@/domain/quickAddForm';
-import { useEntryActions } from '@/hooks/useEntryActions';
-import { useFormValues } from '@/hooks/useFormValues';
-import { useSubmission } from '@/hooks/useSubmission';
-import { useUserFoodActions } from '@/hooks/useUserFoods';
+import { EMPTY_FOOD_FORM } from '@/domain/foodForm';
+import type { SodiumInput } from '@/domain/sodiumInput';
+import { createUserFood } from '@/domain/userFood';
+import { useCreateAddEntryWrite } from '@/hooks/queries/entries';
+import { useFormWrite } from '@/hooks/queries/submission';
+
+import {
+  entryTimeFieldSchema,
+  labelFieldSchema,
+  nameFieldSchema,
+  servingTextFieldSchema,
+  sodiumFieldSchema,
+} from './fieldSchemas';
+import { useSchemaForm } from './useSchemaForm';
+
+export interface QuickAddValues {
+  sodium: SodiumInput;
+  name: string;
+  servingText: string;
+  savesFood: boolean;
+  entryTime: Partial<EntryTime>;
+}
+
+const sharedFields = { sodium: sodiumFieldSchema, entryTime: entryTimeFieldSchema };
+const quickAddSchema = v.variant('savesFood', [
+  v.object({ ...sharedFields, savesFood: v.literal(false), name: labelFieldSchema }),
+  v.object({
+    ...sharedFields,
+    savesFood: v.literal(true),
+    name: nameFieldSchema,
+    servingText: servingTextFieldSchema,
+  }),
+]);
 
 export function useQuickAddForm(date: CalendarDate | undefined) {
-  const { addEntry } = useEntryActions();
-  const { buildUserFood } = useUserFoodActions();
-  const submission = useSubmission();
-  const { values, setField, getFieldProps, showErrors, clearError } = useFormValues(
-    EMPTY_FOOD_FORM,
-    ['amount', 'name', 'servingText'],
-  );
-  const [entryTime, setEntryTime] = useState<Partial<EntryTime>>({ date });
-  const [savesFood, setSavesFood] = useState(false);
-
-  function saveEntry() {
-    const result = parseQuickAdd(values.name, values.amount);
-    if (!result.isValid) return showErrors(result.errors);
-    submission.submitTask(() =>
-      addEntry(createQuickAddDraft(result.name, result.sodiumMg), entryTime),
-    );
-  }
-
-  function saveEntryWithFood() {
-    const result = parseFoodForm(values);
-    if (!result.isValid) return showErrors(result.errors);
-    const food = buildUserFood(result.fields);
-    submission.submitTask(() =>
-      addEntry({ ...createUserFoodDraft(food, 1), source: 'quick' }, entryTime, food),
-    );
-  }
-
-  function changeSavesFood(isOn: boolean) {
-    setSavesFood(isOn);
-    clearError('name');
-    clearError('servingText');
-  }
-
-  return {
-    values,
-    getFieldProps,
-    setField,
-    entryTime,
-    setEntryTime,
-    savesFood,
-    changeSavesFood,
-    hasChanges: hasFoodFormChanged(values, EMPTY_FOOD_FORM),
-    submission,
-    submitForm: savesFood ? saveEntryWithFood : saveEntry,
+  const { clock, generateId } = useServices();
+  const createAddEntryWrite = useCreateAddEntryWrite();
+  const submission = useFormWrite();
+  const initialValues: QuickAddValues = {
+    ...EMPTY_FOOD_FORM,
+    savesFood: false,
+    entryTime: { date },
   };
+  const { form, hasChanges, handleSubmit } = useSchemaForm(quickAddSchema, initialValues);
+
+  const submitForm = handleSubmit((values) => {
+    const { name, sodium, entryTime } = values;
+    const draft = createQuickAddDraft(name, sodium);
+    if (!values.savesFood) return submission.submit(createAddEntryWrite(draft, entryTime));
+
+    const { servingText } = values;
+    const food = createUserFood(
+      generateId(),
+      { name, category: null, servingText, sodiumMgPerServing: sodium },
+      clock.getCurrentTime(),
+    );
+    submission.submit(
+      createAddEntryWrite(
+        { ...draft, foodRef: food.id, servingTextSnapshot: servingText },
+        entryTime,
+        food,
+      ),
+    );
+  });
+
+  return { form, hasChanges, submission, submitForm };
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import type { CalendarDate } from '@/domain/calendarDate';
 
@@ -7,9 +7,11 @@ export function getDateParams(date: CalendarDate | undefined): { date?: Calendar
   return date === undefined ? {} : { date };
 }
 
-export function getServingPickerHref(foodId: string, date: CalendarDate | undefined) {
+export function getServingPickerHref(foodId: string, date: CalendarDate | undefined): Href {
   return { pathname: '/serving-picker', params: { foodId, ...getDateParams(date) } };
 }
+
+export const SHEET_ROUTE_NAMES = ['serving-picker', 'quick-add'];
 
 export function openSearch(date?: CalendarDate): void {
   router.navigate({ pathname: '/search', params: getDateParams(date) });

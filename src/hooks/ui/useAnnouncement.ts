@@ -1,12 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-/** The message is queued, because on iOS the next focus change would otherwise interrupt it. */
-export function announceMessage(message: string): void {
-  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-}
+import { announceMessage } from '@/services/announceMessage';
 
-/** Has the screen reader speak `message` when it appears or changes. */
-export function useAnnouncement(message: string): void {
-  useEffect(() => announceMessage(message), [message]);
+/** Has the screen reader speak `message` when it appears or changes, and on each further attempt. */
+export function useAnnouncement(message: string, attemptCount = 0): void {
+  useEffect(() => announceMessage(message), [message, attemptCount]);
 }

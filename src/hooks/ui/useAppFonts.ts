@@ -5,6 +5,9 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
+
+import { useServices } from '@/contexts/services';
 
 /** Returns true once loading has ended. After a failure, the diary opens in the system's font. */
 export function useAppFonts(): boolean {
@@ -16,5 +19,9 @@ export function useAppFonts(): boolean {
     Ionicons,
     MaterialDesignIcons,
   });
+  const { logError } = useServices();
+  useEffect(() => {
+    if (error) logError('loadFonts', error);
+  }, [error, logError]);
   return isLoaded || error !== null;
 }

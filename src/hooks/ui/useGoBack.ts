@@ -1,12 +1,13 @@
 import { router, useNavigation } from 'expo-router';
-import { useCallback } from 'react';
 
-/** Returns a function that closes this screen. The second tap of a double tap closes no other. */
+/** Returns a function that closes this screen. A second call closes no other. */
 export function useGoBack(): () => void {
   const navigation = useNavigation();
-  return useCallback(() => {
+  return () => {
     if (!navigation.isFocused()) return;
-    if (router.canGoBack()) router.back();
+    // With a target, the stack pops the dispatching screen and not whichever screen is on top.
+    if (navigation.canGoBack())
+      navigation.dispatch({ type: 'GO_BACK', target: navigation.getState()?.key });
     else router.replace('/');
-  }, [navigation]);
+  };
 }

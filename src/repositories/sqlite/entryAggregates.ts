@@ -35,17 +35,22 @@ export function selectDayTotals(database: SqlDatabase, { startDate, endDate }: D
   );
 }
 
-export async function selectLatestDayTotals(database: SqlDatabase, limit: number) {
+export async function selectLatestDayTotals(
+  database: SqlDatabase,
+  endDate: CalendarDate,
+  limit: number,
+) {
   const newestFirst = await database.getAllAsync<DayTotal>(
-    `SELECT date, ${TOTAL_COLUMNS} FROM entries GROUP BY date ORDER BY date DESC LIMIT ?`,
-    [limit],
+    `SELECT date, ${TOTAL_COLUMNS} FROM entries WHERE date <= ?
+     GROUP BY date ORDER BY date DESC LIMIT ?`,
+    [endDate, limit],
   );
   return newestFirst.reverse();
 }
 
 export function selectSodiumSources(database: SqlDatabase, { startDate, endDate }: DateRange) {
   return database.getAllAsync<SodiumSource>(
-    `SELECT name_snapshot AS name, category_snapshot AS category, totalMg, entryCount
+    `SELECT name_snapshot AS name, category_snapshot AS category, source, totalMg, entryCount
     FROM (
       SELECT max(sequence) AS last_sequence, ${TOTAL_COLUMNS} FROM entries
       WHERE date BETWEEN ? AND ?

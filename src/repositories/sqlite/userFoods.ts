@@ -21,9 +21,10 @@ export function selectUserFood(database: SqlDatabase, id: string) {
   return database.getFirstAsync<UserFood>(`${SELECT_USER_FOODS} WHERE id = ?`, [id]);
 }
 
-export function selectUserFoods(database: SqlDatabase) {
+export function selectUserFoods(database: SqlDatabase, ids?: string[]) {
+  const filter = ids ? 'WHERE id IN (SELECT value FROM json_each(?))' : '';
   return database.getAllAsync<UserFood>(
-    `${SELECT_USER_FOODS} ORDER BY name COLLATE NOCASE, id`,
-    [],
+    `${SELECT_USER_FOODS} ${filter} ORDER BY name COLLATE NOCASE, id`,
+    ids ? [JSON.stringify(ids)] : [],
   );
 }

@@ -9,4 +9,4 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 export type BackupResult =
   | { isValid: true; snapshot: DiarySnapshot; createdDate: CalendarDate }
-  | { isValid: false; message: string };
+  | { isValid: false; message: string; cause: unknown };

@@ -1,7 +1,7 @@
 /** A file that cannot be restored. `message` is shown to the user. */
 export class InvalidBackupError extends Error {
-  constructor(message: string) {
-    super(message);
+  constructor(message: string, cause?: unknown) {
+    super(message, { cause });
     this.name = 'InvalidBackupError';
   }
 }

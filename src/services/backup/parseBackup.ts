@@ -59,8 +59,8 @@ export async function parseBackup(
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
-    throw new InvalidBackupError(describeNonJsonText(text));
+  } catch (error) {
+    throw new InvalidBackupError(describeNonJsonText(text), error);
   }
 }
 

@@ -13,15 +13,16 @@ export async function readBackupFile(
   try {
     return { isValid: true, ...(await parseBackup(await readText(file), onProgress)) };
   } catch (error) {
-    if (error instanceof InvalidBackupError) return { isValid: false, message: error.message };
+    if (error instanceof InvalidBackupError)
+      return { isValid: false, message: error.message, cause: error.cause };
     throw error;
   }
 }
 
 async function readText(file: PickedFile): Promise<string> {
   if (file.sizeBytes > MAX_BACKUP_BYTES) throw new InvalidBackupError(BACKUP_MESSAGES.tooLarge);
-  const text = await file.readText().catch(() => {
-    throw new InvalidBackupError(BACKUP_MESSAGES.unreadable);
+  const text = await file.readText().catch((error) => {
+    throw new InvalidBackupError(BACKUP_MESSAGES.unreadable, error);
   });
   // `sizeBytes` is 0 if an Android document provider does not report the size.
   if (text.length > MAX_BACKUP_BYTES) throw new InvalidBackupError(BACKUP_MESSAGES.tooLarge);

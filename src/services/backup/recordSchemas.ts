@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { isCalendarDate, WEEK_STARTS } from '@/domain/calendarDate';
-import { calculateEntrySodiumMg, ENTRY_SOURCES, MULTIPLIERS } from '@/domain/entry';
+import { calculateEntrySodiumMg, MULTIPLIERS } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
 import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import {
@@ -44,28 +44,37 @@ export const timestampSchema = v.pipe(
   v.check((timestamp) => isCalendarDate(getEntryTime(timestamp).date)),
 );
 
+const entryFields = {
+  id: idSchema,
+  date: v.string(),
+  loggedAt: timestampSchema,
+  nameSnapshot: createTextSchema(MAX_SNAPSHOT_LENGTH),
+  servingTextSnapshot: v.nullable(createTextSchema(MAX_SNAPSHOT_LENGTH)),
+  categorySnapshot: categorySchema,
+  baseMg: servingMgSchema,
+  sodiumMg: v.number(),
+};
+
 export const entrySchema = v.pipe(
-  v.object({
-    id: idSchema,
-    date: v.string(),
-    loggedAt: timestampSchema,
-    source: v.picklist(ENTRY_SOURCES),
-    foodRef: v.nullable(idSchema),
-    nameSnapshot: createTextSchema(MAX_SNAPSHOT_LENGTH),
-    servingTextSnapshot: v.nullable(createTextSchema(MAX_SNAPSHOT_LENGTH)),
-    categorySnapshot: categorySchema,
-    baseMg: servingMgSchema,
-    multiplier: v.picklist(MULTIPLIERS),
-    sodiumMg: v.number(),
-  }),
+  v.variant('source', [
+    v.object({
+      ...entryFields,
+      source: v.picklist(['bundled', 'user']),
+      foodRef: idSchema,
+      multiplier: v.picklist(MULTIPLIERS),
+    }),
+    v.object({
+      ...entryFields,
+      source: v.literal('quick'),
+      foodRef: v.nullable(idSchema),
+      multiplier: v.literal(1),
+    }),
+  ]),
   v.forward(
     v.check((entry) => entry.date === getEntryTime(entry.loggedAt).date),
     ['date'],
   ),
-  v.forward(
-    v.check((entry) => entry.source !== 'quick' || entry.multiplier === 1),
-    ['multiplier'],
-  ),
+
   v.forward(
     v.check((entry) => entry.sodiumMg === calculateEntrySodiumMg(entry.baseMg, entry.multiplier)),
     ['sodiumMg'],

@@ -2,13 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
 import { openBrowserAsync } from 'expo-web-browser';
-import { useWindowDimensions } from 'react-native';
 
 import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
 import type { AppServices } from '@/services/appServices';
 
 import { openDeviceDatabase } from './deviceDatabase';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { logDeviceError } from './deviceErrorLog';
 import { deviceFileService } from './deviceFileService';
 
 export function createDeviceServices(): AppServices {
@@ -25,11 +25,10 @@ export function createDeviceServices(): AppServices {
     },
     playHaptic: () => {
       // A phone without a vibrator rejects, and the write that caused the haptic has succeeded.
-      impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+      impactAsync(ImpactFeedbackStyle.Light).catch((error) => logDeviceError('playHaptic', error));
     },
-    useFontScale: function useFontScale() {
-      return useWindowDimensions().fontScale;
-    },
+    logError: logDeviceError,
+
     DateTimePicker: DeviceDateTimePicker,
   };
 }

@@ -2,15 +2,15 @@ import { BACKUP_PROMPT_DAY_COUNT, getBackupPromptStartDate } from '@/domain/back
 import { getWeekRange, type CalendarDate } from '@/domain/calendarDate';
 import { summarizeDay, summarizeDays, type DaySummary } from '@/domain/daySummary';
 import type { Entry } from '@/domain/entry';
-import { rankRecentFoods, type RecentFood } from '@/domain/recentFoods';
-import type { Settings } from '@/domain/settings';
-import type { Target } from '@/domain/target';
+import type { RecentFood } from '@/domain/recentFoods';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
+
+import { readRecentFoods } from './readRecentFoods';
 
 export interface Day {
   summary: DaySummary;
   week: DaySummary[];
-  /** Newest first. */
+  /** Oldest first, so that a new entry leaves the index of the others unchanged. */
   entries: Entry[];
   recentFoods: RecentFood[];
   isBackupDue: boolean;
@@ -23,24 +23,23 @@ const RECENT_FOOD_LIMIT = 12;
 export async function readDay(
   repository: DiaryRepository,
   date: CalendarDate,
-  targets: Target[],
-  settings: Settings,
   currentHour?: number,
 ): Promise<Day> {
+  const settings = await repository.getSettings();
   const weekRange = getWeekRange(date, settings.weekStart);
-  const [entries, weekTotals, recentEntries, userFoods, unsavedDayCount] = await Promise.all([
+  const [targets, entries, weekTotals, recentFoods, unsavedDayCount] = await Promise.all([
+    repository.listTargets(),
     repository.listEntries({ startDate: date, endDate: date }),
     repository.listDayTotals(weekRange),
-    repository.listRecentEntries(RECENT_ENTRY_LIMIT),
-    repository.listUserFoods(),
+    readRecentFoods(repository, RECENT_ENTRY_LIMIT, currentHour),
     repository.countLoggedDaysAfter(getBackupPromptStartDate(settings), BACKUP_PROMPT_DAY_COUNT),
   ]);
   const dayTotal = weekTotals.find((total) => total.date === date);
   return {
     summary: summarizeDay(dayTotal ?? { date, totalMg: 0, entryCount: 0 }, targets),
     week: summarizeDays(weekRange, weekTotals, targets),
-    entries: entries.reverse(),
-    recentFoods: rankRecentFoods(recentEntries, userFoods, currentHour).slice(0, RECENT_FOOD_LIMIT),
+    entries,
+    recentFoods: recentFoods.slice(0, RECENT_FOOD_LIMIT),
     isBackupDue: unsavedDayCount >= BACKUP_PROMPT_DAY_COUNT,
   };
 }

@@ -5,5 +5,5 @@ export {
   type FoodQuery,
   type FoodSearchResults,
 } from './queryFoodCatalog';
-export { splitMatchedText, type TextSegment } from './splitMatchedText';
+
 export { filterUserFoods } from './userFoodSearch';

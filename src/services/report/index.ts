@@ -1,2 +1,3 @@
 export { createReportDocument } from './createReportDocument';
 export { getReportRange, REPORT_DAY_COUNTS } from './reportRange';
+export type { ReportOptions } from './reportData';

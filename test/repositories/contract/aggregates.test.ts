@@ -1,3 +1,4 @@
+import { addEntries } from '../../support/diaryWrites';
 import { buildBundledEntry, buildEntry } from '../../support/factories';
 import { REPOSITORY_FACTORIES } from '../repositoryFactories';
 
@@ -18,7 +19,7 @@ describe.each(REPOSITORY_FACTORIES)('aggregates in the %s repository', (_, creat
     ],
   ) {
     const repository = createRepository();
-    await repository.addEntries(entries);
+    await addEntries(repository, entries);
     return repository;
   }
 
@@ -42,7 +43,7 @@ describe.each(REPOSITORY_FACTORIES)('aggregates in the %s repository', (_, creat
 
   test.each([2, 3, 10])('lists the latest %i day totals in ascending order', async (limit) => {
     const repository = await createDiary();
-    expect(await repository.listLatestDayTotals(limit)).toEqual(DAY_TOTALS.slice(-limit));
+    expect(await repository.listLatestDayTotals('2026-12-31', limit)).toEqual(DAY_TOTALS.slice(-limit));
   });
 
   test.each([
@@ -61,7 +62,7 @@ describe.each(REPOSITORY_FACTORIES)('aggregates in the %s repository', (_, creat
       buildBundledEntry({ nameSnapshot: 'New name', categorySnapshot: 'Meals', sodiumMg: 50 }),
     ]);
     expect(await repository.listSodiumSources(MAY)).toEqual([
-      { name: 'New name', category: 'Meals', totalMg: 150, entryCount: 2 },
+      { name: 'New name', category: 'Meals', source: 'bundled', totalMg: 150, entryCount: 2 },
     ]);
   });
 

@@ -1,7 +1,7 @@
-import { ENTRY_SOURCES } from '@/domain/entry';
 import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import * as limits from '@/domain/limits';
 
+import { addEntries, addUserFood } from '../../support/diaryWrites';
 import { buildBundledEntry, buildEntry, buildTarget, buildUserFood } from '../../support/factories';
 import { REPOSITORY_FACTORIES } from '../repositoryFactories';
 
@@ -31,7 +31,7 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { loggedAt: '0026-05-06T12:00:00.000Z' },
     { loggedAt: '2026-05-06' },
   ])('refuses an entry with %j', async (fields) => {
-    await expect(createRepository().addEntries([buildBundledEntry(fields)])).rejects.toThrow();
+    await expect(addEntries(createRepository(), [buildBundledEntry(fields)])).rejects.toThrow();
   });
 
   test.each([
@@ -45,7 +45,7 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { createdAt: 'yesterday' },
     { updatedAt: '' },
   ])('refuses a user food with %j', async (fields) => {
-    await expect(createRepository().saveUserFood(buildUserFood(fields))).rejects.toThrow();
+    await expect(addUserFood(createRepository(), buildUserFood(fields))).rejects.toThrow();
   });
 
   test.each([
@@ -73,7 +73,7 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     const merge = createRepository().mergeSnapshot({
       entries: [
         ...FOOD_CATEGORIES.map((categorySnapshot) => buildEntry({ categorySnapshot })),
-        ...ENTRY_SOURCES.map((source) => buildEntry({ source })),
+        ...['bundled', 'user', 'quick'].map((source) => buildBundledEntry({ source })),
         buildBundledEntry({ baseMg: limits.MAX_SERVING_MG, multiplier: 2 }),
         buildBundledEntry({ nameSnapshot: 'x'.repeat(500), servingTextSnapshot: 'x'.repeat(500) }),
       ],

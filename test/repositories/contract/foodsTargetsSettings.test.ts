@@ -1,5 +1,11 @@
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
+import {
+  addEntryWithUserFood,
+  addUserFood,
+  deleteUserFood,
+  updateUserFood,
+} from '../../support/diaryWrites';
 import { buildEntry, buildTarget, buildUserFood } from '../../support/factories';
 import { REPOSITORY_FACTORIES } from '../repositoryFactories';
 
@@ -13,29 +19,29 @@ describe.each(REPOSITORY_FACTORIES)('the %s repository', (_, createRepository) =
     test('replaces the food that has the same id', async () => {
       const food = buildUserFood();
       const editedFood = { ...food, category: null, sodiumMgPerServing: 900 };
-      await repository.saveUserFood(food);
-      await repository.saveUserFood(editedFood);
+      await addUserFood(repository, food);
+      await updateUserFood(repository, editedFood);
       expect(await repository.listUserFoods()).toEqual([editedFood]);
     });
 
     test('keeps the saved food if its replacement is refused', async () => {
       const food = buildUserFood();
-      await repository.saveUserFood(food);
-      await expect(repository.saveUserFood({ ...food, name: '' })).rejects.toThrow();
+      await addUserFood(repository, food);
+      await expect(updateUserFood(repository, { ...food, name: '' })).rejects.toThrow();
       expect(await repository.getUserFood(food.id)).toEqual(food);
     });
 
     test('orders foods by name, ignoring case', async () => {
       const foods = ['Crackers', 'apple pie', 'Bagel'].map((name) => buildUserFood({ name }));
-      for (const food of foods) await repository.saveUserFood(food);
+      for (const food of foods) await addUserFood(repository, food);
       expect(await repository.listUserFoods()).toEqual([foods[1], foods[2], foods[0]]);
     });
 
     test('keeps the entries of a deleted food', async () => {
       const food = buildUserFood();
       const entry = buildEntry({ source: 'user', foodRef: food.id });
-      await repository.addEntryWithUserFood(entry, food);
-      await repository.deleteUserFood(food.id);
+      await addEntryWithUserFood(repository, entry, food);
+      await deleteUserFood(repository, food.id);
       expect(await repository.getUserFood(food.id)).toBeNull();
       expect(await repository.listEntries()).toEqual([entry]);
     });

@@ -1,3 +1,4 @@
+import { addEntries, deleteEntry } from '../../support/diaryWrites';
 import { buildEntry, buildSnapshot, buildTarget, buildUserFood } from '../../support/factories';
 import { REPOSITORY_FACTORIES } from '../repositoryFactories';
 
@@ -28,7 +29,7 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
   });
 
   test.each(['previewMerge', 'mergeSnapshot'])('%s counts only missing records', async (method) => {
-    await repository.addEntries([SNAPSHOT.entries[0]]);
+    await addEntries(repository, [SNAPSHOT.entries[0]]);
     expect(await repository[method](SNAPSHOT)).toEqual({
       entryCount: 1,
       entryDateRange: { startDate: '2025-01-02', endDate: '2025-01-02' },
@@ -69,7 +70,7 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
 
   test('brings back an entry that was deleted', async () => {
     await repository.mergeSnapshot(SNAPSHOT);
-    await repository.deleteEntry(SNAPSHOT.entries[0].id);
+    await deleteEntry(repository, SNAPSHOT.entries[0].id);
     await repository.mergeSnapshot(SNAPSHOT);
     expect(await repository.countEntries()).toBe(2);
   });

@@ -5,6 +5,7 @@ import { formatLoggedAt } from '@/domain/entryTime';
 import { createCsvFile } from '@/services/csvExport';
 
 import { createSqlJsRepository } from '../../repositories/repositoryFactories';
+import { addEntries } from '../../support/diaryWrites';
 import { buildBundledEntry, buildEntry } from '../../support/factories';
 
 const TODAY = '2026-11-06';
@@ -50,7 +51,7 @@ test('sorts rows by instant', () => {
 test('keeps the date and time of an entry after travel', async () => {
   const repository = createSqlJsRepository();
   setTimeZone('Europe/Berlin');
-  await repository.addEntries([
+  await addEntries(repository, [
     buildEntry({ loggedAt: formatLoggedAt(new Date(2026, 4, 2, 0, 30)) }),
   ]);
   setTimeZone('America/Los_Angeles');
@@ -61,7 +62,10 @@ test('keeps the date and time of an entry after travel', async () => {
 test('exports the same day of two years', async () => {
   const repository = createSqlJsRepository();
   const dates = ['2025-11-05', '2026-11-05'];
-  await repository.addEntries(dates.map((date) => buildEntry({ date })));
+  await addEntries(
+    repository,
+    dates.map((date) => buildEntry({ date })),
+  );
   expect(exportRows(await repository.listEntries()).map((row) => row.date)).toEqual(dates);
 });
 

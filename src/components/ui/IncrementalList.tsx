@@ -1,0 +1,59 @@
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { KeyboardSpacer } from './KeyboardSpacer';
+import { SCREEN_SCROLL_PROPS } from './ScreenScrollView';
+
+const ROW_HEIGHT = 62;
+/** The height of the header, the search controls and the footer around the list. */
+const CHROME_HEIGHT = 280;
+
+interface IncrementalListProps {
+  /** A change returns the list to its top. */
+  resetKey: string;
+  header?: ReactNode;
+  children: ReactNode[];
+}
+
+/**
+ * A list of up to a few hundred rows that changes on every keystroke. It mounts one screen of rows,
+ * and more as it scrolls. A virtualized list would also measure every row after each change.
+ */
+export function IncrementalList({ resetKey, header, children }: IncrementalListProps) {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const screenRowCount = Math.max(
+    Math.ceil((useWindowDimensions().height - CHROME_HEIGHT) / ROW_HEIGHT),
+    4,
+  );
+  const [scrolled, setScrolled] = useState({ resetKey, screenCount: 0 });
+  const screenCount = scrolled.resetKey === resetKey ? scrolled.screenCount : 0;
+
+  useEffect(() => {
+    if (scrolled.screenCount > 0 && scrolled.resetKey !== resetKey)
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey, scrolled]);
+
+  function mountRowsAhead(offsetY: number) {
+    const neededCount = offsetY <= 0 ? 0 : Math.floor(offsetY / (screenRowCount * ROW_HEIGHT)) + 2;
+    if (neededCount > screenCount || scrolled.resetKey !== resetKey)
+      setScrolled({ resetKey, screenCount: neededCount });
+  }
+
+  const rowCount = screenRowCount * (1 + screenCount);
+  return (
+    <ScrollView
+      {...SCREEN_SCROLL_PROPS}
+      ref={scrollRef}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => mountRowsAhead(nativeEvent.contentOffset.y)}
+    >
+      {header}
+      {children.slice(0, rowCount)}
+      {/* The spacer keeps the list scrollable, also for a screen reader, while rows remain. */}
+      {children.length > rowCount && <View style={styles.spacer} />}
+      <KeyboardSpacer />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ spacer: { height: 4 * ROW_HEIGHT } });

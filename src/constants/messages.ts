@@ -1,1 +1,0 @@
-export const SAVE_ERROR_MESSAGE = "Couldn't save — try again";

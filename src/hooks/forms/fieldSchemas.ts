@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+
+import { parseSodiumInput } from '@/domain/sodiumInput';
+import { parseLabel, parseName, parseServingText } from '@/domain/textInput';
+
+type ParseResult<Valid> = (Valid & { isValid: true }) | { isValid: false; message: string };
+
+/** Adapts a domain parser to a schema whose issue is the parser's message. */
+export function createFieldSchema<Input, Valid, Output>(
+  parse: (input: Input) => ParseResult<Valid>,
+  selectOutput: (result: Valid) => Output,
+) {
+  return v.pipe(
+    v.unknown(),
+    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+      const result = parse(dataset.value as Input);
+      if (result.isValid) return selectOutput(result);
+      addIssue({ message: result.message });
+      return NEVER;
+    }),
+  );
+}
+
+const selectText = ({ text }: { text: string }) => text;
+export const selectSodiumMg = ({ sodiumMg }: { sodiumMg: number }) => sodiumMg;
+
+export const nameFieldSchema = createFieldSchema(parseName, selectText);
+export const labelFieldSchema = createFieldSchema(parseLabel, selectText);
+export const servingTextFieldSchema = createFieldSchema(parseServingText, selectText);
+export const sodiumFieldSchema = createFieldSchema(parseSodiumInput, selectSodiumMg);
+export const entryTimeFieldSchema = v.partial(v.object({ date: v.string(), time: v.string() }));

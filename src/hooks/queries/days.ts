@@ -1,0 +1,31 @@
+import { useClock } from '@/contexts/clock';
+import type { CalendarDate, DateRange } from '@/domain/calendarDate';
+import { summarizeDays, type DaySummary } from '@/domain/daySummary';
+import { getHour } from '@/domain/entryTime';
+import { readDay } from '@/services/diaryQueries/readDay';
+
+import { useScreenQuery } from './screenQuery';
+
+export function useDay(date: CalendarDate) {
+  const hour = getHour(useClock().timeOfDay);
+  return useScreenQuery(
+    ['day', date, hour],
+    ['entries', 'userFoods', 'targets', 'settings'],
+    (repository) => readDay(repository, date, hour),
+  );
+}
+
+export function useDaySummaries(range: DateRange) {
+  return useScreenQuery(['daySummaries', range], ['entries', 'targets'], async (repository) => {
+    const [dayTotals, targets] = await Promise.all([
+      repository.listDayTotals(range),
+      repository.listTargets(),
+    ]);
+    return summarizeDays(range, dayTotals, targets);
+  });
+}
+
+export function useDaySummary(date: CalendarDate): { day?: DaySummary; errorCount: number } {
+  const { data, errorCount } = useDaySummaries({ startDate: date, endDate: date });
+  return { day: data?.[0], errorCount };
+}

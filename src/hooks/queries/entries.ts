@@ -1,0 +1,104 @@
+import { useServices } from '@/contexts/services';
+import { formatEntryCount, formatMg } from '@/domain/amountText';
+import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import { formatShortDate } from '@/domain/dateText';
+import { createChange, type DiaryChange } from '@/domain/diaryChange';
+import { createEntry, type Entry, type EntryDraft } from '@/domain/entry';
+import { createLoggedAt, type EntryTime } from '@/domain/entryTime';
+import type { UserFood } from '@/domain/userFood';
+import { createChangeWrite, type DiaryWrite } from '@/services/diaryWrite';
+import { showToast, useToastStore } from '@/stores/toastStore';
+import { offerUndo, selectUndoableChange, useUndoStore } from '@/stores/undoStore';
+
+import { useFormQuery, useScreenQuery } from './screenQuery';
+
+export function useEntryCount() {
+  return useScreenQuery(['entryCount'], ['entries'], (repository) => repository.countEntries());
+}
+
+export function useLoggedDateRange() {
+  return useScreenQuery(['loggedDateRange'], ['entries'], (repository) =>
+    repository.getLoggedDateRange(),
+  );
+}
+
+export interface EditedEntry {
+  entry: Entry;
+  /** The user food that was saved together with a quick add. */
+  savedFood: UserFood | null;
+}
+
+export function useEditedEntry(id: string) {
+  return useFormQuery(['entry', id], async (repository): Promise<EditedEntry | null> => {
+    const entry = await repository.getEntry(id);
+    const savedFoodId = entry?.source === 'quick' ? entry.foodRef : null;
+    return (
+      entry && { entry, savedFood: savedFoodId ? await repository.getUserFood(savedFoodId) : null }
+    );
+  });
+}
+
+/** Returns a function that builds the write for a new entry. `newFood` is saved with the entry. */
+export function useCreateAddEntryWrite() {
+  const { clock, generateId } = useServices();
+  return (draft: EntryDraft, entryTime: Partial<EntryTime>, newFood?: UserFood): DiaryWrite => {
+    const now = clock.getCurrentTime();
+    const entry = createEntry(generateId(), draft, createLoggedAt(entryTime, now));
+    const change = createChange({}, { entries: [entry], userFoods: newFood ? [newFood] : [] });
+    function showAddedToast() {
+      const today = toCalendarDate(clock.getCurrentTime());
+      const dateSuffix = entry.date === today ? '' : ` to ${formatShortDate(entry.date, today)}`;
+      offerUndo(
+        change,
+        showToast(`Added ${formatMg(entry.sodiumMg)}${dateSuffix} · ${entry.nameSnapshot}`),
+      );
+    }
+    return createChangeWrite(change, {
+      action: 'save',
+      subject: formatEntrySubject(entry),
+      hasHaptic: true,
+      onSuccess: showAddedToast,
+    });
+  };
+}
+
+/** `change` updates one entry, and possibly the user food that was saved with it. */
+export function createUpdateEntryWrite(change: DiaryChange, today: CalendarDate): DiaryWrite {
+  const entry = change.after.entries[0]!;
+  const isMoved = entry.date !== change.before.entries[0]!.date;
+  const parts = [
+    `${isMoved ? 'Moved' : 'Saved'} ${formatMg(entry.sodiumMg)}`,
+    isMoved && `to ${formatShortDate(entry.date, today)}`,
+    change.after.userFoods.length > 0 && 'and updated My Foods',
+    `· ${entry.nameSnapshot}`,
+  ];
+  return createChangeWrite(change, {
+    action: 'save',
+    subject: formatEntrySubject(entry),
+    onSuccess: () => offerUndo(change, showToast(parts.filter(Boolean).join(' '))),
+  });
+}
+
+export function createDeleteEntryWrite(entry: Entry): DiaryWrite {
+  return createChangeWrite(createChange({ entries: [entry] }, {}), {
+    action: 'delete',
+    subject: formatEntrySubject(entry),
+    hasHaptic: true,
+    onSuccess: () => showDeletedToast(entry),
+  });
+}
+
+/** Deletions within one toast are undone together. */
+function showDeletedToast(entry: Entry): void {
+  const earlierChange = selectUndoableChange(
+    useUndoStore.getState(),
+    useToastStore.getState().deletion,
+  );
+  const entries = [...(earlierChange?.before.entries ?? []), entry];
+  const subject = entries.length === 1 ? entry.nameSnapshot : formatEntryCount(entries.length);
+  offerUndo(createChange({ entries }, {}), showToast(`Deleted ${subject}`, 'deletion'));
+}
+
+function formatEntrySubject({ nameSnapshot, sodiumMg }: Entry): string {
+  return `${nameSnapshot}, ${formatMg(sodiumMg)}`;
+}

@@ -1,0 +1,13 @@
+import { rankRecentFoods, type RecentFood } from '@/domain/recentFoods';
+import type { DiaryRepository } from '@/repositories/diaryRepository';
+
+/** Ranks the foods of the last `entryLimit` entries. It reads only the user foods that they refer to. */
+export async function readRecentFoods(
+  repository: DiaryRepository,
+  entryLimit: number,
+  currentHour?: number,
+): Promise<RecentFood[]> {
+  const entries = await repository.listRecentEntries(entryLimit);
+  const foodRefs = new Set(entries.flatMap(({ foodRef }) => foodRef ?? []));
+  return rankRecentFoods(entries, await repository.listUserFoods([...foodRefs]), currentHour);
+}

@@ -1,0 +1,116 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { formatMg } from '@/domain/amountText';
+
+import { buildEntry, buildUserFood } from '../support/factories';
+import { renderApp, YESTERDAY } from '../support/renderApp';
+import { getButton, listButtonLabels, listEntryLabels } from '../support/screenQueries';
+import {
+  addQuickEntry,
+  advanceTime,
+  deleteRow,
+  enterText,
+  fillFields,
+  pickDateTime,
+  pressButton,
+  submitSheet,
+  toggleSwitch,
+} from '../support/userActions';
+
+const buildTea = (overrides) => buildEntry({ nameSnapshot: 'Tea', ...overrides });
+
+async function addChiliWithFood(amountText) {
+  await pressButton('Quick add');
+  await toggleSwitch('Also save as my food');
+  await fillFields({ 'Sodium in mg': amountText, Name: 'Chili', Serving: '1 bowl' });
+  await submitSheet();
+}
+
+test('a deletion stays undoable after an addition', async () => {
+  await renderApp({ entries: [buildTea(), buildEntry({ nameSnapshot: 'Soup' })] });
+  await deleteRow(/^Soup/);
+  await pressButton(/^Log again: Tea/);
+  await advanceTime(4000);
+
+  await fireEvent.press(screen.getByHintText('Deleted Soup'));
+
+  expect(listEntryLabels()).toHaveLength(3);
+});
+
+test('Undo of a quick add also removes the food that it saved', async () => {
+  const app = await renderApp();
+  await addChiliWithFood('650');
+
+  await pressButton('Undo');
+
+  expect(await app.repository.readSnapshot()).toMatchObject({ entries: [], userFoods: [] });
+});
+
+test('a pending Undo is busy, and reverses the write once', async () => {
+  const app = await renderApp({ entries: [buildTea()] });
+  await deleteRow(/^Tea/);
+  app.faults.delay(/^applyChange/, 1000);
+
+  await pressButton('Undo');
+  expect(getButton('Undo')).toBeBusy();
+  await pressButton('Undo');
+  await advanceTime(1000);
+
+  expect(listEntryLabels()).toHaveLength(1);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test.each([
+  ['Correct both', 650],
+  ['Only this entry', 6500],
+])(
+  'after a saved quick add is corrected with "%s", its chip logs %d mg',
+  async (choice, expectedMg) => {
+    await renderApp();
+    await addChiliWithFood('6500');
+    await pressButton(/^Chili, 6,500 mg/);
+    await enterText('Sodium in mg', '650');
+
+    await pressButton('Save');
+    await pressButton(choice);
+
+    expect(listEntryLabels()[0]).toMatch(/^Chili, 650 mg/);
+    expect(getButton(new RegExp(`^Log again: Chili, .*${formatMg(expectedMg)}`))).toBeOnTheScreen();
+  },
+);
+
+test('an edit replaces the toast of the addition', async () => {
+  await renderApp();
+  await addQuickEntry('5000');
+  await pressButton(/^Quick add, 5,000 mg/);
+  await enterText('Sodium in mg', '500');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Saved 500 mg · Quick add')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Added/)).toBeNull();
+});
+
+test('a move names the new day, and can be undone', async () => {
+  await renderApp({ entries: [buildTea()] });
+  await pressButton(/^Tea/);
+  await pickDateTime('Date', `${YESTERDAY}T12:00`);
+  await pressButton('Save');
+  expect(screen.getByText('Moved 100 mg to May 5 · Tea')).toBeOnTheScreen();
+
+  await pressButton('Undo');
+
+  expect(listEntryLabels()).toEqual(['Tea, 100 mg, 12:00 PM']);
+});
+
+test('a food that is saved while My Foods is filtered is listed first', async () => {
+  await renderApp({ url: '/my-foods', userFoods: [buildUserFood()] });
+  await enterText('Search my foods', 'soup');
+  await pressButton('New food');
+  await fillFields({ Name: 'Tofu', Serving: '1 block', 'Sodium in mg': '20' });
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Saved to My Foods · Tofu')).toBeOnTheScreen();
+  expect(listButtonLabels(/ mg$/)[0]).toBe('Tofu, 1 block, 20 mg');
+});

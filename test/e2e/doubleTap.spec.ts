@@ -1,0 +1,94 @@
+import { fillField, searchFoods } from '../../scripts/screenshots/steps';
+import { expectStoredDay } from './support/diary';
+import { expect, test } from './support/fixtures';
+import { getStableCenter } from './support/gestures';
+import { getButton, getEntryRows, getField, getHeading } from './support/locators';
+import { openPreview } from './support/preview';
+
+const SECOND_TAP_DELAY_SECONDS = 0.3;
+
+/** The events carry their own timestamps, so the interval does not depend on the machine's load. */
+async function tapTwice(page, control, revealedControl, secondPoint) {
+  const point = await getStableCenter(control);
+  await page.waitForTimeout(500);
+  const session = await page.context().newCDPSession(page);
+  const startTime = Date.now() / 1000;
+  async function tapAt({ x, y }, timestamp) {
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      await session.send('Input.dispatchMouseEvent', {
+        type,
+        x,
+        y,
+        timestamp,
+        button: 'left',
+        clickCount: 1,
+      });
+    }
+  }
+  await tapAt(point, startTime);
+  await revealedControl.click({ trial: true });
+  await tapAt(secondPoint ?? point, startTime + SECOND_TAP_DELAY_SECONDS);
+  await page.waitForTimeout(500);
+}
+
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test.describe(`with reduced motion set to ${reducedMotion}`, () => {
+    test.use({ contextOptions: { reducedMotion } });
+
+    test('a double tap on "Delete entry" deletes once and keeps its Undo', async ({ page }) => {
+      await openPreview(page, '/?demo=under');
+      await getEntryRows(page).first().tap();
+
+      await tapTwice(page, getButton(page, 'Delete entry'), getButton(page, 'Add food'));
+
+      await expect(getEntryRows(page)).toHaveCount(4);
+      await expect(page.getByText(/^Added/)).toHaveCount(0);
+    });
+
+    test('a double tap on a low search row logs nothing', async ({ page }) => {
+      await openPreview(page, '/search');
+      await searchFoods('bread')(page);
+
+      await tapTwice(page, getButton(page, /^Bread.* mg$/).nth(6), getButton(page, /^1 serving/));
+
+      await expect(getButton(page, /^1 serving/)).toBeEnabled();
+      await expectStoredDay(page, '0 mg', []);
+    });
+
+    test('a double tap on Quick add leaves its sheet open and untouched', async ({ page }) => {
+      await openPreview(page);
+
+      await tapTwice(page, getButton(page, 'Quick add'), getButton(page, 'Save'));
+
+      await expect(getField(page, 'Sodium in mg')).toBeVisible();
+      await expect(page.getByRole('alert')).toHaveCount(0);
+    });
+
+    test("a double tap on the Food Editor's Save logs nothing", async ({ page }) => {
+      await openPreview(page, '/food/new?name=Miso&next=log');
+      await fillField('Serving', '1 cup')(page);
+      await fillField('Sodium in mg', '640')(page);
+
+      await tapTwice(page, getButton(page, 'Save'), getButton(page, /^1 serving/));
+
+      await expectStoredDay(page, '0 mg', []);
+    });
+
+    test('a double tap on Back closes one screen', async ({ page }) => {
+      await openPreview(page, '/day/2027-01-05');
+      await getButton(page, 'Add food').tap();
+
+      await tapTwice(page, getButton(page, 'Back'), getButton(page, 'Previous day'));
+
+      await expect(getHeading(page, 'Jan 5')).toBeVisible();
+    });
+  });
+}
+
+test('a second tap elsewhere is not delayed', async ({ page }) => {
+  await openPreview(page);
+
+  await tapTwice(page, getButton(page, 'Add food'), getButton(page, 'Back'), { x: 26, y: 30 });
+
+  await expect(getHeading(page, 'Today')).toBeVisible();
+});
