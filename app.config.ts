@@ -80,7 +80,7 @@ const config: ExpoConfig = {
     ],
     ['./plugins/withAndroidThemeColors', { light: LIGHT_COLORS, dark: DARK_COLORS }],
     './plugins/withAndroidDebugInternet',
-    './plugins/withAndroidBackupExclusion',
+    './plugins/withAndroidBackupRules',
     './plugins/withIosBackupExclusion',
     './plugins/withIosSourceMap',
   ],

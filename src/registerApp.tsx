@@ -1,4 +1,4 @@
-import { registerRootComponent } from 'expo';
+import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync, setOptions } from 'expo-splash-screen';
 
@@ -10,7 +10,8 @@ import { routeContext } from './routeContext';
 
 export function registerApp(services: AppServices): void {
   void preventAutoHideAsync();
-  setOptions({ duration: DURATION_MS.fade, fade: true });
+  // Expo Go shows its own splash screen, and setOptions logs a warning there.
+  if (!isRunningInExpoGo()) setOptions({ duration: DURATION_MS.fade, fade: true });
 
   registerRootComponent(function App() {
     return (

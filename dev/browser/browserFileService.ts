@@ -1,9 +1,13 @@
 import type { FileService, PickedFile } from '@/services/appServices';
 
-/** Downloads stand in for the share sheet. The report downloads as HTML, which a browser can print. */
+/** Downloads stand in for sharing and saving. The report downloads as HTML, which a browser can print. */
 export const browserFileService: FileService = {
   async shareTextFile({ fileName, mimeType, text }) {
     downloadFile(fileName, new Blob([text], { type: mimeType }));
+  },
+  async saveTextFile(file) {
+    await browserFileService.shareTextFile(file);
+    return true;
   },
   async sharePdf({ fileName, html }) {
     downloadFile(fileName.replace(/\.pdf$/, '.html'), new Blob([html], { type: 'text/html' }));

@@ -20,8 +20,9 @@ export function createBrowserServices(): AppServices {
   return {
     ...deviceServices,
     repository: createPreviewRepository(options, getCurrentTime()),
-    clock: { ...deviceServices.clock, getCurrentTime },
+    clock: { ...deviceServices.clock, getCurrentTime, hasTimeZoneChanged: () => false },
     files: browserFileService,
+    reloadApp: async () => window.location.reload(),
 
     DateTimePicker: BrowserDateTimePicker,
   };

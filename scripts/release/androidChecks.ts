@@ -6,7 +6,10 @@ import { findUnreviewedPackages } from './reviewedPackages';
 
 const ALLOWED_PERMISSION = 'android.permission.VIBRATE';
 const INTERNET_PERMISSION = 'android.permission.INTERNET';
-const EXTRACTION_SECTIONS = ['cloud-backup', 'device-transfer'] as const;
+const DATABASE_DIRECTORY_PATTERN = /filesDir\.canonicalPath \+ File\.separator \+ "SQLite"/;
+const DATABASE_PATHS = ['', '-wal', '-shm', '-journal'].map(
+  (suffix) => `file:SQLite/sodiary.db${suffix}`,
+);
 const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
 function listPermissions({ manifest }: AndroidManifest) {
@@ -55,18 +58,35 @@ export function findExtractableDomains({ extractionRules }: AndroidProject) {
   if (extractionRules === null) {
     return ['The main manifest has no android:dataExtractionRules'];
   }
-  return EXTRACTION_SECTIONS.flatMap((section) => {
-    const exclusions = extractionRules[section]?.[0]?.exclude ?? [];
-    return STORAGE_DOMAINS.filter(
-      (domain) => !exclusions.some(({ $ }) => $.domain === domain && $.path === '.'),
-    ).map((domain) => `<${section}> does not exclude the domain ${domain}`);
-  });
+  const exclusions = extractionRules['cloud-backup']?.[0]?.exclude ?? [];
+  return STORAGE_DOMAINS.filter(
+    (domain) => !exclusions.some(({ $ }) => $.domain === domain && $.path === '.'),
+  ).map((domain) => `<cloud-backup> does not exclude the domain ${domain}`);
+}
+
+export function findTransferViolations({ extractionRules, sqliteModuleSource }: AndroidProject) {
+  if (!DATABASE_DIRECTORY_PATTERN.test(sqliteModuleSource)) {
+    return ["expo-sqlite's default directory is not SQLite/ in filesDir"];
+  }
+  const { include = [], exclude = [] } = extractionRules?.['device-transfer']?.[0] ?? {};
+  const includedPaths = include.map(({ $ }) => `${$.domain}:${$.path}`);
+  return [
+    ...DATABASE_PATHS.filter((path) => !includedPaths.includes(path)).map(
+      (path) => `<device-transfer> does not include ${path}`,
+    ),
+    ...includedPaths
+      .filter((path) => !DATABASE_PATHS.includes(path))
+      .map((path) => `<device-transfer> includes ${path}`),
+    // An exclusion takes precedence over an inclusion.
+    ...exclude.map(({ $ }) => `<device-transfer> excludes ${$.domain}:${$.path}`),
+  ];
 }
 
 export const ANDROID_CHECKS: ReleaseCheck<AndroidProject>[] = [
   { name: 'Android: a release requests only VIBRATE', findViolations: findReleasePermissions },
   { name: 'Android: debug builds can reach Metro', findViolations: findOfflineDebugBuilds },
   { name: 'Android: allowBackup is false', findViolations: findEnabledBackup },
-  { name: 'Android: extraction rules exclude all data', findViolations: findExtractableDomains },
+  { name: 'Android: cloud backups exclude all data', findViolations: findExtractableDomains },
+  { name: 'Android: a transfer carries only the database', findViolations: findTransferViolations },
   { name: 'Android: only reviewed packages are linked', findViolations: findUnreviewedPackages },
 ];

@@ -9,7 +9,10 @@ import { type LinkedPackage, listLinkedPackages } from './linkedPackages';
 export type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
 export type ExtractionRules = Partial<
-  Record<'cloud-backup' | 'device-transfer', { exclude?: { $: Record<string, string> }[] }[]>
+  Record<
+    'cloud-backup' | 'device-transfer',
+    Partial<Record<'include' | 'exclude', { $: Record<string, string> }[]>>[]
+  >
 >;
 
 export interface PrivacyManifest {
@@ -35,6 +38,8 @@ export interface AndroidProject {
   debugManifests: SourceFile<AndroidManifest>[];
   /** The resource that android:dataExtractionRules names, or null without that attribute. */
   extractionRules: ExtractionRules | null;
+  /** The source in which expo-sqlite defines its default directory. */
+  sqliteModuleSource: string;
   linkedPackageNames: string[];
 }
 
@@ -122,6 +127,13 @@ export async function readAndroidProject(outputDirectory: string): Promise<Andro
     ],
     debugManifests: await readManifests([app], /^src\/debug\w*\/AndroidManifest\.xml$/),
     extractionRules: await readExtractionRules(mainManifest, path.join(mainDirectory, 'res')),
+    sqliteModuleSource: await readFile(
+      path.join(
+        PROJECT_DIRECTORY,
+        'node_modules/expo-sqlite/android/src/main/java/expo/modules/sqlite/SQLiteModule.kt',
+      ),
+      'utf8',
+    ),
     linkedPackageNames: packages.map(({ name }) => name),
   };
 }

@@ -21,6 +21,11 @@ export interface PickedFile {
 /** A share resolves when the share sheet closes, whether or not the file was sent. */
 export interface FileService {
   shareTextFile(file: TextFile): Promise<void>;
+  /**
+   * Writes `file` to a directory that the user picks, beside any file of the same name. Resolves to
+   * false if the picker is cancelled. A failed write rejects and leaves no file.
+   */
+  saveTextFile(file: TextFile): Promise<boolean>;
   sharePdf(document: PrintableDocument): Promise<void>;
   /** Resolves to null if the picker is cancelled. */
   pickFile(): Promise<PickedFile | null>;
@@ -29,6 +34,8 @@ export interface FileService {
 export interface Clock {
   getCurrentTime(): Date;
   uses24HourClock(): boolean;
+  /** Whether the device has left the zone that `Date` uses. `reloadApp` resets this to false. */
+  hasTimeZoneChanged(): boolean;
 }
 
 export interface DateTimePickerProps {
@@ -49,6 +56,8 @@ export interface AppServices {
   generateId(): string;
   openLink(url: string): Promise<void>;
   playHaptic(): void;
+  /** Restarts the JavaScript runtime, which discards all unsaved state. */
+  reloadApp(): Promise<void>;
   /** Records a caught error on the device. `operation` is a constant, never diary text. */
   logError(operation: string, error: unknown): void;
 

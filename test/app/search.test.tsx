@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
+import { ANDROID_FOCUS_DELAY_MS } from '@/hooks/ui/useFocusOnReturn';
+
 import { buildBundledEntry, buildEntry, buildTarget, buildUserFood } from '../support/factories';
 import { renderApp, YESTERDAY } from '../support/renderApp';
 import {
@@ -14,6 +16,7 @@ import {
   listEntryLabels,
 } from '../support/screenQueries';
 import {
+  advanceTime,
   enterText,
   fillFields,
   openSearchResult,
@@ -50,6 +53,7 @@ describe('after a save', () => {
 
   test('Search stays open with its field cleared and focused', async () => {
     await logFromSearch();
+    await advanceTime(ANDROID_FOCUS_DELAY_MS);
 
     expect(getField('Search foods')).toHaveDisplayValue('');
     expect(getOption('All')).toBeChecked();

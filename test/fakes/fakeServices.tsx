@@ -37,15 +37,21 @@ export function createFakeServices({ repository, faults, uses24HourClock }) {
   let idCount = 0;
   return {
     repository: interceptRepository(repository, faults.beforeCall),
-    clock: { getCurrentTime: () => new Date(), uses24HourClock: () => uses24HourClock },
+    clock: {
+      getCurrentTime: () => new Date(),
+      uses24HourClock: () => uses24HourClock,
+      hasTimeZoneChanged: jest.fn().mockReturnValue(false),
+    },
     files: {
       shareTextFile: jest.fn().mockResolvedValue(undefined),
+      saveTextFile: jest.fn().mockResolvedValue(true),
       sharePdf: jest.fn().mockResolvedValue(undefined),
       pickFile: jest.fn().mockResolvedValue(null),
     },
     generateId: () => `generated-${String((idCount += 1)).padStart(6, '0')}`,
     openLink: jest.fn().mockResolvedValue(undefined),
     playHaptic: jest.fn(),
+    reloadApp: jest.fn().mockResolvedValue(undefined),
     logError: jest.fn(),
 
     DateTimePicker: FakeDateTimePicker,

@@ -3,6 +3,7 @@ import {
   findExtractableDomains,
   findOfflineDebugBuilds,
   findReleasePermissions,
+  findTransferViolations,
 } from '../../scripts/release/androidChecks';
 
 function createManifest(permissionName, mergeRule, tagName = 'uses-permission') {
@@ -80,4 +81,33 @@ test('reports a storage domain that is only partly excluded', () => {
   expect(findExtractableDomains({ extractionRules: { 'cloud-backup': [{ exclude }] } })).toContain(
     '<cloud-backup> does not exclude the domain file',
   );
+});
+
+describe('device transfer', () => {
+  const sqliteModuleSource = 'filesDir.canonicalPath + File.separator + "SQLite"';
+  const createRule = (path) => ({ $: { domain: 'file', path } });
+  const include = ['', '-wal', '-shm', '-journal'].map((suffix) =>
+    createRule(`SQLite/sodiary.db${suffix}`),
+  );
+  const findViolations = (section, source = sqliteModuleSource) =>
+    findTransferViolations({
+      extractionRules: { 'device-transfer': [section] },
+      sqliteModuleSource: source,
+    });
+
+  test('accepts the database and its journals', () => {
+    expect(findViolations({ include })).toEqual([]);
+  });
+
+  test.each([
+    [{ include: include.slice(1) }, 'does not include file:SQLite/sodiary.db'],
+    [{ include: [...include, createRule('.')] }, 'includes file:.'],
+    [{ include, exclude: [createRule('.')] }, 'excludes file:.'],
+  ])('reports incorrect rules (%#)', (section, message) => {
+    expect(findViolations(section)).toEqual([`<device-transfer> ${message}`]);
+  });
+
+  test('reports that expo-sqlite uses another directory', () => {
+    expect(findViolations({ include }, 'noBackupFilesDir')).toHaveLength(1);
+  });
 });

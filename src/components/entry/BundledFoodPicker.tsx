@@ -50,6 +50,7 @@ export function BundledFoodPicker({ choices, date }: BundledFoodPickerProps) {
     <ServingSheet
       draft={createBundledFoodDraft(food, serving, 1)}
       initialDate={date}
+      header={<FoodHeading foodId={food.id} name={food.name} category={food.category} />}
       renderSecondaryAction={(chosenDate) => (
         <Button
           label="Save as my food"
@@ -59,7 +60,6 @@ export function BundledFoodPicker({ choices, date }: BundledFoodPickerProps) {
         />
       )}
     >
-      <FoodHeading foodId={food.id} name={food.name} category={food.category} />
       {unsaltedFood && (
         <SegmentedControl
           label="Salt"

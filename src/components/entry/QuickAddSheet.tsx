@@ -21,6 +21,14 @@ export function QuickAddSheet({ date }: { date: CalendarDate | undefined }) {
     <Sheet
       submission={submission}
       hasUnsavedChanges={hasChanges}
+      header={
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="title">
+            Quick add
+          </Text>
+          <SodiumUnitControl form={form} name="sodium" />
+        </View>
+      }
       footer={<SubmitButton label="Save" submission={submission} onPress={submitForm} />}
     >
       <QuickAddFields form={form} />
@@ -37,12 +45,6 @@ function QuickAddFields({ form }: { form: Form<QuickAddValues> }) {
 
   return (
     <>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="title">
-          Quick add
-        </Text>
-        <SodiumUnitControl form={form} name="sodium" />
-      </View>
       <SodiumField form={form} name="sodium" autoFocus />
       <FormTextField
         form={form}

@@ -16,8 +16,9 @@ interface ServingSheetProps {
   /** The chosen food and serving. The tapped button replaces its multiplier. */
   draft: FoodEntryDraft;
   initialDate: CalendarDate | undefined;
-  /** The food's heading and its choice of servings. */
-  children: ReactNode;
+  header: ReactNode;
+  /** The food's choice of servings. */
+  children?: ReactNode;
   /** Receives the date chosen in the sheet. */
   renderSecondaryAction?(date: CalendarDate | undefined): ReactNode;
 }
@@ -25,6 +26,7 @@ interface ServingSheetProps {
 export function ServingSheet({
   draft,
   initialDate,
+  header,
   children,
   renderSecondaryAction,
 }: ServingSheetProps) {
@@ -36,6 +38,7 @@ export function ServingSheet({
   return (
     <Sheet
       submission={submission}
+      header={header}
       footer={submission.status === 'error' && <WriteError submission={submission} action="save" />}
     >
       {children}

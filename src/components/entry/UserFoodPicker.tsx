@@ -7,13 +7,17 @@ import { ServingSheet } from './ServingSheet';
 
 export function UserFoodPicker({ food, date }: { food: UserFood; date: CalendarDate | undefined }) {
   return (
-    <ServingSheet draft={createUserFoodDraft(food, 1)} initialDate={date}>
-      <FoodHeading
-        foodId={food.id}
-        name={food.name}
-        category={food.category}
-        servingText={food.servingText}
-      />
-    </ServingSheet>
+    <ServingSheet
+      draft={createUserFoodDraft(food, 1)}
+      initialDate={date}
+      header={
+        <FoodHeading
+          foodId={food.id}
+          name={food.name}
+          category={food.category}
+          servingText={food.servingText}
+        />
+      }
+    />
   );
 }

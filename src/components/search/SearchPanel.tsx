@@ -1,4 +1,3 @@
-import { useFocusEffect } from 'expo-router';
 import { useDeferredValue, useRef, useState, type ComponentRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -11,6 +10,7 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import type { FoodCategory } from '@/domain/foodCategory';
 import { useChangeListener } from '@/hooks/queries/controlWrite';
 import { useSearchContext } from '@/hooks/queries/foods';
+import { useFocusOnReturn } from '@/hooks/ui/useFocusOnReturn';
 
 import { SearchResults } from './SearchResults';
 
@@ -23,17 +23,13 @@ export function SearchPanel({ date }: { date: CalendarDate | undefined }) {
   // The field shows a keystroke first; the rows follow at once and yield to the next keystroke.
   const deferredText = useDeferredValue(text);
 
-  const needsFocusRef = useRef(false);
+  const scheduleFocus = useFocusOnReturn(inputRef);
 
   useChangeListener(({ before, after }) => {
     if (after.entries.length <= before.entries.length) return;
     setText('');
     setCategory(null);
-    needsFocusRef.current = true;
-  });
-  useFocusEffect(() => {
-    if (needsFocusRef.current) inputRef.current?.focus();
-    needsFocusRef.current = false;
+    scheduleFocus();
   });
 
   return (

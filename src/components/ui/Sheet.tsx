@@ -19,6 +19,7 @@ import {
   SheetContext,
   SheetFooter,
   SheetHandle,
+  SheetHeader,
 } from './SheetParts';
 import { SheetScrollView } from './SheetScrollView';
 import { TOAST_HEIGHT, ToastView } from './ToastView';
@@ -27,6 +28,8 @@ interface SheetProps {
   /** The sheet stays open while this is pending, and closes when it succeeds. */
   submission: Submission;
   hasUnsavedChanges?: boolean;
+  /** Sits beside the Close button, and scrolls with the content. */
+  header: ReactNode;
   /** Stays at the bottom of the sheet, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -35,7 +38,13 @@ interface SheetProps {
 const ANIMATION_CONFIG = { duration: DURATION_MS.sheet };
 
 /** The body of a sheet route. Closing the sheet pops the route. */
-export function Sheet({ submission, hasUnsavedChanges = false, footer, children }: SheetProps) {
+export function Sheet({
+  submission,
+  hasUnsavedChanges = false,
+  header,
+  footer,
+  children,
+}: SheetProps) {
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   // A deletion stays undoable while a sheet is open. Its toast has the space above the sheet.
@@ -117,6 +126,7 @@ export function Sheet({ submission, hasUnsavedChanges = false, footer, children 
             footerComponent={SheetFooter}
           >
             <SheetScrollView topInset={topInset} footerHeight={footerHeight}>
+              <SheetHeader onClose={requestDismiss}>{header}</SheetHeader>
               {children}
             </SheetScrollView>
           </BottomSheet>

@@ -7,10 +7,11 @@ import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/spacing';
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING, SPACING } from '@/constants/spacing';
 import { createStylesHook } from '@/contexts/theme';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
 
+import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 
 export const SHEET_HANDLE_HEIGHT = 25;
@@ -26,6 +27,7 @@ interface SheetState {
 /** The library takes these parts as component types, so their changing inputs come by context. */
 export const SheetContext = createContext<SheetState | null>(null);
 
+/** Hidden from screen readers: VoiceOver would tap its centre, which the sheet covers. */
 export function SheetBackdrop({
   animatedIndex,
   onPress,
@@ -37,8 +39,14 @@ export function SheetBackdrop({
   // animatedIndex runs from -1 (closed) to 0 (open).
   const fadeStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <Pressable label="Close" onPress={onPress} style={styles.backdrop} />
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable
+        label="Close"
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        style={styles.backdrop}
+      />
     </Animated.View>
   );
 }
@@ -53,6 +61,20 @@ export function SheetHandle() {
   return (
     <View style={styles.handleArea}>
       <View style={styles.handle} />
+    </View>
+  );
+}
+
+export function SheetHeader({ onClose, children }: { onClose(): void; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.headerContent}>{children}</View>
+      <Pressable label="Close" onPress={onClose} style={styles.closeButton}>
+        <View style={styles.closeCircle}>
+          <Icon name="close" size={20} color="textMuted" />
+        </View>
+      </Pressable>
     </View>
   );
 }
@@ -89,6 +111,17 @@ const useStyles = createStylesHook((colors) => ({
   },
   handleArea: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', paddingTop: SPACING.sm },
   handle: { width: 36, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  headerContent: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  closeButton: { alignItems: 'flex-end', justifyContent: 'center' },
+  closeCircle: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
   footer: {
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: SPACING.sm,

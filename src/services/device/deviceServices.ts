@@ -1,11 +1,12 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { getCalendars } from 'expo-localization';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
 import type { AppServices } from '@/services/appServices';
 
+import { createDeviceClock } from './deviceClock';
 import { openDeviceDatabase } from './deviceDatabase';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { logDeviceError } from './deviceErrorLog';
@@ -14,10 +15,7 @@ import { deviceFileService } from './deviceFileService';
 export function createDeviceServices(): AppServices {
   return {
     repository: createSqliteDiaryRepository(openDeviceDatabase),
-    clock: {
-      getCurrentTime: () => new Date(),
-      uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
-    },
+    clock: createDeviceClock(),
     files: deviceFileService,
     generateId: randomUUID,
     openLink: async (url) => {
@@ -27,6 +25,7 @@ export function createDeviceServices(): AppServices {
       // A phone without a vibrator rejects, and the write that caused the haptic has succeeded.
       impactAsync(ImpactFeedbackStyle.Light).catch((error) => logDeviceError('playHaptic', error));
     },
+    reloadApp: () => reloadAppAsync(),
     logError: logDeviceError,
 
     DateTimePicker: DeviceDateTimePicker,

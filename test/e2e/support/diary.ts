@@ -1,6 +1,6 @@
 import { fillField, pressButton, runSteps, searchFoods } from '../../../scripts/screenshots/steps';
 import { expect } from './fixtures';
-import { getEntryRows, getRing, getSearchResult, getSheetBackdrop } from './locators';
+import { getEntryRows, getRing, getSearchResult, getSheetCloseButton } from './locators';
 import { openPreview } from './preview';
 
 export async function addQuickEntry(page, label, sodiumMg) {
@@ -21,7 +21,7 @@ export async function openWhiteBread(page) {
 
 /** The URL changes last. Until it has, the router's step back can cancel the next page load. */
 export async function waitForSheetToClose(page) {
-  await expect(getSheetBackdrop(page)).toHaveCount(0);
+  await expect(getSheetCloseButton(page)).toHaveCount(0);
   await expect(page).not.toHaveURL(/\/(quick-add|serving-picker)/);
 }
 

@@ -31,6 +31,6 @@ export function getSearchResult(page: Page, foodName: string) {
     .getByRole('button', { name: new RegExp(`^${foodName}, \\d`) });
 }
 
-export function getSheetBackdrop(page: Page) {
+export function getSheetCloseButton(page: Page) {
   return getButton(page, 'Close');
 }

@@ -5,7 +5,13 @@ import { Platform } from 'react-native';
 
 import { deviceFileService } from '@/services/device/deviceFileService';
 
-import { contentByUri, File, resetFileSystem } from './fakeFileSystem';
+import {
+  contentByUri,
+  DENIED_DIRECTORY_URI,
+  Directory,
+  File,
+  resetFileSystem,
+} from './fakeFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
@@ -25,16 +31,20 @@ function pickFileAt(uri, text = '{}') {
   return deviceFileService.pickFile();
 }
 
+function setPrintDirectory(directoryUri) {
+  printToFileAsync.mockImplementation(async ({ html, base64 }) => {
+    const uri = `${directoryUri}/Print/${printToFileAsync.mock.calls.length}.pdf`;
+    contentByUri.set(uri, Buffer.from(html));
+    return { uri, base64: base64 ? Buffer.from(html).toString('base64') : undefined };
+  });
+}
+
 beforeEach(() => {
   jest.restoreAllMocks();
   jest.clearAllMocks();
   resetFileSystem();
   getLocales.mockReturnValue([{ regionCode: 'US' }]);
-  printToFileAsync.mockImplementation(async ({ html }) => {
-    const uri = `file:///cache/Print/${printToFileAsync.mock.calls.length}.pdf`;
-    contentByUri.set(uri, Buffer.from(html));
-    return { uri };
-  });
+  setPrintDirectory('file:///cache');
 });
 
 describe('shareTextFile', () => {
@@ -71,8 +81,66 @@ describe('shareTextFile', () => {
   });
 });
 
+describe.each([
+  ['ios', 'file:///picked', 'File picking was cancelled by the user'],
+  ['android', 'content://picked', 'The file picker was cancelled by the user'],
+])('saveTextFile on %s', (platform, directoryUri, cancellationMessage) => {
+  const listFiles = () =>
+    [...contentByUri].map(([uri, content]) => [
+      uri.replace(`${directoryUri}/`, ''),
+      String(content),
+    ]);
+  const rejectPicker = (message) =>
+    Directory.pickDirectoryAsync.mockRejectedValue(new Error(message));
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const directory = new Directory(directoryUri);
+    directory.create();
+    Directory.pickDirectoryAsync.mockResolvedValue(directory);
+  });
+
+  test('writes the file to the picked directory', async () => {
+    expect(await deviceFileService.saveTextFile(BACKUP_FILE)).toBe(true);
+    expect(listFiles()).toEqual([['backup.json', '{}']]);
+  });
+
+  test('overwrites no file of the same name', async () => {
+    for (const text of ['a', 'b', 'c'])
+      await deviceFileService.saveTextFile({ ...BACKUP_FILE, text });
+    expect(listFiles()).toEqual([
+      ['backup.json', 'a'],
+      ['backup (1).json', 'b'],
+      ['backup (2).json', 'c'],
+    ]);
+  });
+
+  test('resolves to false if the picker is cancelled', async () => {
+    rejectPicker(cancellationMessage);
+    expect(await deviceFileService.saveTextFile(BACKUP_FILE)).toBe(false);
+  });
+
+  test('rejects if the picker fails', async () => {
+    rejectPicker('No activity found');
+    await expect(deviceFileService.saveTextFile(BACKUP_FILE)).rejects.toThrow('No activity found');
+  });
+
+  test('rejects and deletes only the new file if the write fails', async () => {
+    await deviceFileService.saveTextFile(BACKUP_FILE);
+    jest.spyOn(File.prototype, 'write').mockRejectedValue(new Error('No space left'));
+    await expect(deviceFileService.saveTextFile(BACKUP_FILE)).rejects.toThrow('No space left');
+    expect(listFiles()).toEqual([['backup.json', '{}']]);
+  });
+});
+
 describe('sharePdf', () => {
   test('shares the printed document', async () => {
+    await deviceFileService.sharePdf(REPORT);
+    expect(getSharedContent().toString()).toBe(REPORT.html);
+  });
+
+  test('shares the document in Expo Go, where the printed file is inaccessible', async () => {
+    setPrintDirectory(DENIED_DIRECTORY_URI);
     await deviceFileService.sharePdf(REPORT);
     expect(getSharedContent().toString()).toBe(REPORT.html);
   });

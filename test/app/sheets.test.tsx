@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
+
+import { ANDROID_FOCUS_DELAY_MS } from '@/hooks/ui/useFocusOnReturn';
+
+import { renderApp } from '../support/renderApp';
+import { queryButton } from '../support/screenQueries';
+import { advanceTime, openSearchResult, pressButton, submitSheet } from '../support/userActions';
+
+test('a screen reader finds the Close button of a sheet, and not its backdrop', async () => {
+  await renderApp();
+  await pressButton('Quick add');
+
+  expect(screen.getAllByLabelText('Close')).toEqual([queryButton('Close')]);
+});
+
+test('Search requests focus only when the closed sheet no longer blocks it', async () => {
+  await renderApp({ url: '/search' });
+  await openSearchResult('white bread', /^Bread, white, 1 /);
+  // As in React Native, only the first request reaches the native view.
+  let isBlocked = Platform.OS === 'android';
+  let isFocused;
+  jest.mocked(TextInput.prototype.focus).mockImplementationOnce(() => (isFocused = !isBlocked));
+
+  await submitSheet(/^1 serving/);
+  // react-native-screens lifts the block after the frame that unmounts the sheet.
+  await advanceTime(32);
+  isBlocked = false;
+  await advanceTime(ANDROID_FOCUS_DELAY_MS);
+
+  expect(isFocused).toBe(true);
+});
