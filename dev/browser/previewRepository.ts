@@ -1,5 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { createChange } from '@/domain/diaryChange';
+import type { DiarySnapshot } from '@/domain/diarySnapshot';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
 import { openDeviceDatabase } from '@/services/device/deviceDatabase';
@@ -21,6 +23,13 @@ export function createPreviewRepository(
 /** A demo diary lives in memory, so it never touches the diary that the browser stores. */
 function createDemoRepository(demoName: NonNullable<PreviewOptions['demoName']>, now: Date) {
   const repository = createSqliteDiaryRepository(() => openDatabaseAsync(':memory:'));
-  const seeding = repository.mergeSnapshot(createDemoDiary(demoName, now));
+  const seeding = seedRepository(repository, createDemoDiary(demoName, now));
   return interceptRepository(repository, () => seeding);
+}
+
+/** Merged entries count as backed up, so those of a diary with no backup are added as a change. */
+async function seedRepository(repository: DiaryRepository, diary: DiarySnapshot): Promise<void> {
+  const unsavedEntries = diary.settings.lastBackupDate ? [] : diary.entries;
+  await repository.applyChange(createChange({}, { entries: unsavedEntries }));
+  await repository.mergeSnapshot(diary);
 }

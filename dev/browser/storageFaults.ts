@@ -5,7 +5,7 @@ export const STORAGE_FAULTS = ['failing', 'failing-reads', 'slow', 'unopenable',
 
 export type StorageFault = (typeof STORAGE_FAULTS)[number];
 
-const WRITE_METHOD_PATTERN = /^(apply|update|set|merge)/;
+const WRITE_METHOD_PATTERN = /^(apply|clear|delete|update|set|merge)/;
 const STARTUP_METHODS = ['listTargets', 'getSettings'];
 const SLOW_DELAY_MS = 3_000;
 

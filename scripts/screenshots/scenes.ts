@@ -124,12 +124,23 @@ export const SCENES: Record<string, Scene> = {
     ),
   },
   'settings-end': { url: '/settings?demo=under', prepare: scrollBy(2000) },
+  'target-history-removal': {
+    url: '/target-history?demo=under',
+    prepare: pressButton(/^Remove: /),
+  },
+  'backup-confirmation': { url: '/backup?demo=under', prepare: pressButton('Share the file') },
+  'restore-differences': {
+    url: '/backup?demo=ten-years',
+    prepare: chooseBackupFile(BACKUP_FIXTURE_PATH),
+  },
   'target-history': { url: '/target-history?demo=under' },
   report: { url: '/report?demo=under' },
   'report-empty': { url: '/report' },
   backup: { url: '/backup?demo=under' },
   'restore-preview': { url: '/backup', prepare: chooseBackupFile(BACKUP_FIXTURE_PATH) },
   'restore-refused': { url: '/backup', prepare: chooseBackupFile(FOREIGN_FILE_PATH) },
+  privacy: { url: '/privacy' },
+  'later-entries': { url: '/later-entries' },
   about: { url: '/about' },
   'about-sources': { url: '/about', prepare: scrollBy(700) },
 };

@@ -14,6 +14,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FailureScreen } from '@/components/app/FailureScreen';
 import { renderScreenLayout } from '@/components/app/ScreenVisibilityProvider';
 import { StartupGate } from '@/components/app/StartupGate';
+import { TimeZoneReloader } from '@/components/app/TimeZoneReloader';
 import { useServices } from '@/contexts/services';
 import { useTheme } from '@/contexts/theme';
 import { SHEET_ROUTE_NAMES } from '@/hooks/ui/navigation';
@@ -39,6 +40,7 @@ export default function RootLayout() {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <StatusBar style="auto" />
+      <TimeZoneReloader />
       <SafeAreaProvider>
         <StartupGate>
           <Stack

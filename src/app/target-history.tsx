@@ -1,39 +1,34 @@
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 
+import { TargetRow } from '@/components/settings/TargetRow';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
-import { MenuIcon } from '@/components/ui/MenuRow';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
-import { formatDate } from '@/domain/dateText';
-import { listTargetChanges } from '@/domain/target';
-import { formatTarget } from '@/domain/targetText';
-import { useTargets } from '@/hooks/queries/targets';
+import type { Target } from '@/domain/target';
+import { describeTargetRemoval } from '@/domain/targetText';
+import { useControlWrite } from '@/hooks/queries/controlWrite';
+import { createDeleteTargetWrite, useTargets } from '@/hooks/queries/targets';
 
 export default function TargetHistoryRoute() {
-  const changes = listTargetChanges(useTargets()).reverse();
+  const targets = useTargets();
+  const submitWrite = useControlWrite();
+  const [targetToRemove, setTargetToRemove] = useState<Target | null>(null);
+  const removalIndex = targets.findIndex((target) => target === targetToRemove);
   return (
     <Screen header={<StackHeader title="Target history" />}>
       <FlatList
         {...SCREEN_SCROLL_PROPS}
-        data={changes}
+        data={[...targets].reverse()}
         keyExtractor={(target) => target.effectiveFrom}
-        renderItem={({ item: target, index }) => {
-          const title = target.mode === 'none' ? 'No target' : formatTarget(target);
-          const subtitle = `From ${formatDate(target.effectiveFrom, 'monthDayYear')}`;
-          return (
-            <RowGroupItem isFirst={index === 0} isLast={index === changes.length - 1}>
-              <ListRow
-                label={`${title}, ${subtitle}`}
-                title={title}
-                subtitle={subtitle}
-                leading={<MenuIcon name={index === 0 ? 'flag' : 'flag-outline'} />}
-              />
-            </RowGroupItem>
-          );
-        }}
+        renderItem={({ item: target, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === targets.length - 1}>
+            <TargetRow target={target} onRemove={() => setTargetToRemove(target)} />
+          </RowGroupItem>
+        )}
         ListEmptyComponent={
           <EmptyState
             icon="flag-outline"
@@ -42,6 +37,18 @@ export default function TargetHistoryRoute() {
           />
         }
       />
+      {removalIndex >= 0 && (
+        <ConfirmDialog
+          title="Remove this target?"
+          message={describeTargetRemoval(targets, removalIndex)}
+          confirmLabel="Remove"
+          onConfirm={() => {
+            setTargetToRemove(null);
+            submitWrite(createDeleteTargetWrite(targets[removalIndex]!));
+          }}
+          onCancel={() => setTargetToRemove(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -53,8 +53,7 @@ export async function replaceRows<Row extends SqlRow<Row> & { id: string }>(
   database: SqlDatabase,
   table: Table<Row>,
   previousRows: Row[],
-  nextRows: Row[],
-): Promise<void> {
+  nextRows: Row[], onInserted?: (rowCount: number) => void): Promise<void> {
   const previousIds = new Set(previousRows.map((row) => row.id));
   const nextIds = new Set(nextRows.map((row) => row.id));
   for (const id of previousIds) {
@@ -66,8 +65,7 @@ export async function replaceRows<Row extends SqlRow<Row> & { id: string }>(
   await insertRows(
     database,
     table,
-    nextRows.filter((row) => !previousIds.has(row.id)),
-  );
+    nextRows.filter((row) => !previousIds.has(row.id)), onInserted);
 }
 
 /** Rejects if no row has `row.id`. */

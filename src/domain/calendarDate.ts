@@ -23,8 +23,17 @@ export type WeekStart = (typeof WEEK_STARTS)[number];
 
 export const DAYS_PER_WEEK = 7;
 
+/** The calendar dates in force on Earth at one instant differ by at most two days. */
+const MAX_TRAVEL_DAY_COUNT = 2;
+
+/** String order holds only for years of four digits, so date arithmetic stops at these. */
+const FIRST_DATE = '1000-01-01';
+export const LAST_DATE = '9999-12-31';
+
 export function toCalendarDate(date: Date): CalendarDate {
-  return lightFormat(date, 'yyyy-MM-dd');
+if (date.getFullYear() < 1000) return FIRST_DATE;
+if (date.getFullYear() > 9999) return LAST_DATE;
+return lightFormat(date, 'yyyy-MM-dd');
 }
 
 /** Returns local midnight. `new Date(date)` would return UTC midnight, the previous day in the west. */
@@ -38,6 +47,11 @@ export function isCalendarDate(text: string): boolean {
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+/** After travel west, a record can be dated up to this date. A later one implies a wrong clock. */
+export function getLatestTravelDate(today: CalendarDate): CalendarDate {
+return addCalendarDays(today, MAX_TRAVEL_DAY_COUNT);
 }
 
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {

@@ -24,6 +24,12 @@ export function invertChange({ before, after }: DiaryChange): DiaryChange {
   return { before: after, after: before };
 }
 
+/** Names what a backup file made before `change` lacks: each changed day and each changed food. */
+export function listUnsavedKeys({ before, after }: DiaryChange): string[] {
+const keys = [before, after].flatMap(({ entries, userFoods }) => [...entries.map(({ date }) => date), ...userFoods.map(({ id }) => id)]);
+return [...new Set(keys)];
+}
+
 export function listChangedIds({ before, after }: DiaryChange): string[] {
   return [before, after].flatMap(({ entries, userFoods }) =>
     [...entries, ...userFoods].map(({ id }) => id),

@@ -1,4 +1,3 @@
-import type { DateRange } from './calendarDate';
 import type { Entry } from './entry';
 import type { Settings } from './settings';
 import type { Target } from './target';
@@ -11,14 +10,4 @@ export interface DiarySnapshot {
   targets: Target[];
   /** Only the settings that have been written; the others have their default values. */
   settings: Partial<Settings>;
-}
-
-/** The records of a snapshot that the diary does not have. */
-export interface MergeSummary {
-  entryCount: number;
-  /** The dates of those entries; null if `entryCount` is 0. */
-  entryDateRange: DateRange | null;
-  userFoodCount: number;
-  targetCount: number;
-  settingCount: number;
 }

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import isDeepEqual from 'fast-deep-equal';
 
 import { toCalendarDate, type CalendarDate } from './calendarDate';
 
@@ -14,6 +15,10 @@ export interface EntryTime {
 
 export function toTimeOfDay(date: Date): TimeOfDay {
   return lightFormat(date, 'HH:mm');
+}
+
+export function toEntryTime(date: Date): EntryTime {
+  return { date: toCalendarDate(date), time: toTimeOfDay(date) };
 }
 
 export function getHour(time: TimeOfDay): number {
@@ -38,7 +43,7 @@ export function parseEntryTime({ date, time }: EntryTime): Date {
  * seconds, which order entries within one minute.
  */
 export function createLoggedAt(selection: Partial<EntryTime>, now: Date): string {
-  const current = { date: toCalendarDate(now), time: toTimeOfDay(now) };
+  const current = toEntryTime(now);
   const { date = current.date, time = current.time } = selection;
   // In the repeated hour of a clock change, parsing the wall-clock time could give the other instant.
   if (date === current.date && time === current.time) return formatLoggedAt(now);
@@ -48,13 +53,42 @@ export function createLoggedAt(selection: Partial<EntryTime>, now: Date): string
 }
 
 /**
- * Returns `loggedAt` moved to `entryTime`. Within one date the stored UTC offset is kept, so an
- * entry that is edited after travel stays in order with the other entries of its day.
+ * Returns `loggedAt` moved to `entryTime`, with the device's UTC offset at that time. An entry from
+ * another zone keeps its offset within its date, so that it stays in order with that day's others.
  */
 export function moveLoggedAt(loggedAt: string, entryTime: EntryTime): string {
-  if (entryTime.date !== getEntryTime(loggedAt).date) {
-    return formatLoggedAt(parseEntryTime(entryTime));
+  const previousTime = getEntryTime(loggedAt);
+  const instant = parseISO(loggedAt);
+  const isInDeviceZone = isDeepEqual(previousTime, toEntryTime(instant));
+  if (
+    entryTime.date === previousTime.date &&
+    (entryTime.time === previousTime.time || !isInDeviceZone)
+  ) {
+    const secondsAndOffset = loggedAt.slice(16);
+    return `${entryTime.date}T${entryTime.time}${secondsAndOffset}`;
   }
-  const secondsAndOffset = loggedAt.slice(16);
-  return `${entryTime.date}T${entryTime.time}${secondsAndOffset}`;
+  const movedInstant = parseEntryTime(entryTime);
+  movedInstant.setSeconds(instant.getSeconds(), instant.getMilliseconds());
+  return formatLoggedAt(movedInstant);
+}
+
+const EARLIEST_ENTRY_DATE = '1900-01-01';
+/** A time this far ahead of the clock is taken as meant, because people round up. */
+const MAX_UNCONFIRMED_LEAD_MS = 15 * 60_000;
+
+/** Returns why an entry cannot have `date`, or null. It may keep its `storedDate`, even a later one. */
+export function validateEntryDate(
+  date: CalendarDate,
+  today: CalendarDate,
+  storedDate?: CalendarDate,
+): string | null {
+  if (date === storedDate) return null;
+  if (date < EARLIEST_ENTRY_DATE) return 'Choose a date in 1900 or later';
+  return date > today ? 'Choose today or an earlier date' : null;
+}
+
+/** Tells whether `entryTime` is still to come today, in which case yesterday may be meant. */
+export function isLaterToday(entryTime: EntryTime, now: EntryTime): boolean {
+  const leadMs = parseEntryTime(entryTime).getTime() - parseEntryTime(now).getTime();
+  return entryTime.date === now.date && leadMs > MAX_UNCONFIRMED_LEAD_MS;
 }

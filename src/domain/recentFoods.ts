@@ -1,5 +1,6 @@
 import { createUserFoodDraft, DEFAULT_QUICK_ADD_NAME, type Entry, type EntryDraft } from './entry';
 import { getEntryTime, getHour } from './entryTime';
+import { normalizeName } from './textInput';
 import type { UserFood } from './userFood';
 
 export interface RecentFood {
@@ -30,7 +31,7 @@ export function rankRecentFoods(
   const userFoodById = new Map(userFoods.map((food) => [food.id, food]));
   const groups = new Map<string, { lastEntry: Entry; logCount: number; score: number }>();
   entries.forEach((entry, index) => {
-    const key = entry.foodRef ?? `label:${entry.nameSnapshot.toLowerCase()}`;
+    const key = entry.foodRef ?? `label:${normalizeName(entry.nameSnapshot)}`;
     const group = groups.get(key) ?? { lastEntry: entry, logCount: 0, score: 0 };
     group.logCount += 1;
     group.score += 0.5 ** (index / HALF_LIFE_ENTRY_COUNT) * getMealWeight(entry, currentHour);

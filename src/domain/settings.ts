@@ -3,7 +3,7 @@ import type { CalendarDate, WeekStart } from './calendarDate';
 export interface Settings {
   weekStart: WeekStart;
   isTargetBannerDismissed: boolean;
-  /** The date on which a backup file was last created. */
+  /** The date on which a backup file was last kept. */
   lastBackupDate: CalendarDate | null;
   backupPromptDismissedDate: CalendarDate | null;
 }

@@ -1,9 +1,10 @@
 import type { EntrySource } from './entry';
 import type { FoodCategory } from './foodCategory';
+import { normalizeName } from './textInput';
 
 const TOP_SOURCE_COUNT = 5;
 
-/** The entries of one food within a date range, added up. */
+/** The entries of one name within a date range, added up. */
 export interface SodiumSource {
   name: string;
   category: FoodCategory | null;
@@ -17,11 +18,23 @@ export interface TopSource extends SodiumSource {
   share: number;
 }
 
-/** `sources` holds every source of the range, sorted by descending `totalMg`. */
+/** `sources` holds every source of the range, largest first. The largest spelling names its group. */
 export function selectTopSources(sources: SodiumSource[]): TopSource[] {
   const rangeTotalMg = sources.reduce((sum, source) => sum + source.totalMg, 0);
-  return sources
+  const groups = new Map<string, SodiumSource>();
+  for (const source of sources) {
+    const key = normalizeName(source.name);
+    const group = groups.get(key) ?? { ...source, totalMg: 0, entryCount: 0 };
+    groups.set(key, {
+      ...group,
+      category: group.category ?? source.category,
+      totalMg: group.totalMg + source.totalMg,
+      entryCount: group.entryCount + source.entryCount,
+    });
+  }
+  return [...groups.values()]
     .filter((source) => source.totalMg > 0)
+    .sort((left, right) => right.totalMg - left.totalMg)
     .slice(0, TOP_SOURCE_COUNT)
     .map((source) => ({ ...source, share: source.totalMg / rangeTotalMg }));
 }

@@ -1,4 +1,9 @@
-import { addCalendarDays, type CalendarDate, type DateRange } from './calendarDate';
+import {
+  addCalendarDays,
+  getLatestTravelDate,
+  type CalendarDate,
+  type DateRange,
+} from './calendarDate';
 
 export const ACTIVE_TARGET_MODES = ['under', 'atLeast'] as const;
 
@@ -26,15 +31,20 @@ export function getTargetForDate(targets: Target[], date: CalendarDate): ActiveT
   return { mode: target.mode, valueMg: target.valueMg };
 }
 
-/** The calendar dates in force on Earth at one instant differ by at most two days. */
-const MAX_TRAVEL_DAY_COUNT = 2;
+/** Returns the history after `target` is saved. Records beyond the reach of travel are kept. */
+export function applyTarget(targets: Target[], target: Target): Target[] {
+  const { effectiveFrom } = target;
+  const earlierTargets = targets.filter((other) => other.effectiveFrom < effectiveFrom);
+  const laterTargets = targets.filter(
+    (other) => other.effectiveFrom > getLatestTravelDate(effectiveFrom),
+  );
+  const hasNothingToClear =
+    target.mode === 'none' && !getTargetForDate(earlierTargets, effectiveFrom);
+  return [...earlierTargets, ...(hasNothingToClear ? [] : [target]), ...laterTargets];
+}
 
-/**
- * Returns the dates whose records a target saved on `today` replaces. After travel west, an earlier
- * save can be dated later than today. A record beyond that implies a wrong clock, so it is kept.
- */
-export function getReplacedTargetRange(today: CalendarDate): DateRange {
-  return { startDate: today, endDate: addCalendarDays(today, MAX_TRAVEL_DAY_COUNT) };
+export function isSameTarget(left: TargetValue, right: TargetValue): boolean {
+  return left.mode === right.mode && left.valueMg === right.valueMg;
 }
 
 export function isTargetMet(totalMg: number, { mode, valueMg }: ActiveTarget): boolean {
@@ -42,11 +52,8 @@ export function isTargetMet(totalMg: number, { mode, valueMg }: ActiveTarget): b
 }
 
 /** Leaves out each record that repeats the target before it. */
-export function listTargetChanges(targets: Target[]): Target[] {
-  return targets.filter((target, index) => {
-    const previousTarget = targets[index - 1] ?? NO_TARGET;
-    return target.mode !== previousTarget.mode || target.valueMg !== previousTarget.valueMg;
-  });
+function listTargetChanges(targets: Target[]): Target[] {
+  return targets.filter((target, index) => !isSameTarget(target, targets[index - 1] ?? NO_TARGET));
 }
 
 /** Returns the parts of `range` that have a target, oldest first, one span for each change. */

@@ -16,6 +16,11 @@ export function parseLabel(text: string): TextParseResult {
   return parseName(text.trim() || DEFAULT_QUICK_ADD_NAME);
 }
 
+/** Returns a key that is equal for names that differ only in case, spacing or Unicode form. */
+export function normalizeName(name: string): string {
+return name.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
+}
+
 /** Cuts `text` at a word boundary so that, with its ellipsis, it has at most `maxLength` characters. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;

@@ -2,15 +2,23 @@ import { NewerDatabaseError } from '@/db/errors';
 import type { CalendarDate, DateRange } from '@/domain/calendarDate';
 import type { DayTotal } from '@/domain/daySummary';
 import type { DiaryChange } from '@/domain/diaryChange';
-import type { DiarySnapshot, MergeSummary } from '@/domain/diarySnapshot';
+import type { ConflictWinner, MergeSummary } from '@/domain/diaryMerge';
+import type { DiarySnapshot } from '@/domain/diarySnapshot';
 import type { Entry } from '@/domain/entry';
 import type { Settings } from '@/domain/settings';
 import type { SodiumSource } from '@/domain/sodiumSources';
 import type { Target } from '@/domain/target';
 import type { UserFood } from '@/domain/userFood';
 
+import type { UnsavedChanges } from './sqlite/unsavedChanges';
+
 /** Receives the completed fraction of a long operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
+
+export interface MergeOptions {
+  winner?: ConflictWinner;
+  onProgress?: ProgressListener;
+}
 
 /**
  * The diary's storage. Calls run one at a time, in call order. A write is atomic and rejects if it
@@ -22,8 +30,8 @@ export interface DiaryRepository {
   getEntry(id: string): Promise<Entry | null>;
   /** Oldest first. Without `range`, returns every entry. */
   listEntries(range?: DateRange): Promise<Entry[]>;
-  /** Newest first. */
-  listRecentEntries(limit: number): Promise<Entry[]>;
+  /** Newest first. Entries dated after `endDate` are left out. */
+  listRecentEntries(endDate: CalendarDate, limit: number): Promise<Entry[]>;
   /** Returns the most recently inserted entry whose `foodRef` is in `foodRefs`. */
   findLastEntryForFoods(foodRefs: string[]): Promise<Entry | null>;
   countEntries(): Promise<number>;
@@ -36,10 +44,9 @@ export interface DiaryRepository {
   listDayTotals(range: DateRange): Promise<DayTotal[]>;
   /** Returns the last `limit` dates up to `endDate` that have an entry, ascending by date. */
   listLatestDayTotals(endDate: CalendarDate, limit: number): Promise<DayTotal[]>;
-  /** Counts the dates after `date` (all dates if null) that have an entry, stopping at `limit`. */
-  countLoggedDaysAfter(date: CalendarDate | null, limit: number): Promise<number>;
+
   /**
-   * Groups the entries in `range` by `foodRef`, or by name if they have none. Name and category are
+   * Groups the entries in `range` by their exact name. Source and category are
    * those of the group's most recently inserted entry. Descending by `totalMg`.
    */
   listSodiumSources(range: DateRange): Promise<SodiumSource[]>;
@@ -50,17 +57,23 @@ export interface DiaryRepository {
 
   /** Ascending by `effectiveFrom`. */
   listTargets(): Promise<Target[]>;
-  /** Replaces the records in `getReplacedTargetRange(target.effectiveFrom)`. */
+  /** Changes the history as `applyTarget` does. */
   setTarget(target: Target): Promise<void>;
+  deleteTarget(effectiveFrom: CalendarDate): Promise<void>;
 
   getSettings(): Promise<Settings>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
 
+  /** Returns the days, foods and targets that have changed since the last `clearUnsavedChanges`. */
+  getUnsavedChanges(): Promise<UnsavedChanges>;
+  /** Clears the changes up to `lastSequence` and writes `settings`, in one transaction. */
+  clearUnsavedChanges(lastSequence: number, settings: Partial<Settings>): Promise<void>;
+
   readSnapshot(): Promise<DiarySnapshot>;
   /** Returns what `mergeSnapshot` would add, without writing. */
   previewMerge(snapshot: DiarySnapshot): Promise<MergeSummary>;
-  /** Adds the records that the diary does not have. It overwrites and deletes nothing. */
-  mergeSnapshot(snapshot: DiarySnapshot, onProgress?: ProgressListener): Promise<MergeSummary>;
+  /** Applies `planMerge`. The merged records are in a file, so they are no unsaved changes. */
+  mergeSnapshot(snapshot: DiarySnapshot, options?: MergeOptions): Promise<MergeSummary>;
 }
 
 /** Tells whether a call failed because a later release wrote the diary. */

@@ -1,10 +1,11 @@
 import { createDatabaseQueue } from '@/db/databaseQueue';
 import type { SqlDatabase } from '@/db/sqlDatabase';
-import { replaceRows } from '@/db/table';
+import { listUnsavedKeys } from '@/domain/diaryChange';
+import { planMerge } from '@/domain/diaryMerge';
+import { applyTarget, type Target } from '@/domain/target';
 
 import type { DiaryRepository } from './diaryRepository';
 import {
-  ENTRIES_TABLE,
   selectEntries,
   selectEntry,
   selectLastEntryForFoods,
@@ -12,51 +13,72 @@ import {
 } from './sqlite/entries';
 import {
   countEntries,
-  countLoggedDaysAfter,
   selectDayTotals,
   selectLatestDayTotals,
   selectLoggedDateRange,
   selectSodiumSources,
 } from './sqlite/entryAggregates';
 import { selectSettings, writeSettings } from './sqlite/settings';
-import { mergeSnapshot, previewMerge, selectSnapshot } from './sqlite/snapshots';
-import { saveTarget, selectTargets } from './sqlite/targets';
-import { selectUserFood, selectUserFoods, USER_FOODS_TABLE } from './sqlite/userFoods';
+import { mergeSnapshot, selectSnapshot, writeChange } from './sqlite/snapshots';
+import { replaceTargets, selectTargets } from './sqlite/targets';
+import {
+  deleteUnsavedChanges,
+  recordUnsavedChanges,
+  selectUnsavedChanges,
+} from './sqlite/unsavedChanges';
+import { selectUserFood, selectUserFoods } from './sqlite/userFoods';
 
 export function createSqliteDiaryRepository(
   openDatabase: () => Promise<SqlDatabase>,
 ): DiaryRepository {
   const { read, write } = createDatabaseQueue(openDatabase);
+  function changeTargets(transform: (targets: Target[]) => Target[]) {
+    return write(async (db) => {
+      await replaceTargets(db, transform(await selectTargets(db)));
+      await recordUnsavedChanges(db, ['targets']);
+    });
+  }
+
   return {
     getEntry: (id) => read((db) => selectEntry(db, id)),
     listEntries: (range) => read((db) => selectEntries(db, range)),
-    listRecentEntries: (limit) => read((db) => selectRecentEntries(db, limit)),
+    listRecentEntries: (endDate, limit) => read((db) => selectRecentEntries(db, endDate, limit)),
     findLastEntryForFoods: (foodRefs) => read((db) => selectLastEntryForFoods(db, foodRefs)),
     countEntries: () => read(countEntries),
-    applyChange: ({ before, after }) =>
+    applyChange: (change) =>
       write(async (db) => {
-        await replaceRows(db, USER_FOODS_TABLE, before.userFoods, after.userFoods);
-        await replaceRows(db, ENTRIES_TABLE, before.entries, after.entries);
+        await writeChange(db, change);
+        await recordUnsavedChanges(db, listUnsavedKeys(change));
       }),
 
     getLoggedDateRange: () => read(selectLoggedDateRange),
     listDayTotals: (range) => read((db) => selectDayTotals(db, range)),
     listLatestDayTotals: (endDate, limit) =>
       read((db) => selectLatestDayTotals(db, endDate, limit)),
-    countLoggedDaysAfter: (date, limit) => read((db) => countLoggedDaysAfter(db, date, limit)),
+
     listSodiumSources: (range) => read((db) => selectSodiumSources(db, range)),
 
     getUserFood: (id) => read((db) => selectUserFood(db, id)),
     listUserFoods: (ids) => read((db) => selectUserFoods(db, ids)),
 
     listTargets: () => read(selectTargets),
-    setTarget: (target) => write((db) => saveTarget(db, target)),
+    setTarget: (target) => changeTargets((targets) => applyTarget(targets, target)),
+    deleteTarget: (date) =>
+      changeTargets((targets) => targets.filter(({ effectiveFrom }) => effectiveFrom !== date)),
 
     getSettings: () => read(selectSettings),
     updateSettings: (changes) => write((db) => writeSettings(db, changes)),
 
+    getUnsavedChanges: () => read(selectUnsavedChanges),
+    clearUnsavedChanges: (lastSequence, settings) =>
+      write(async (db) => {
+        await deleteUnsavedChanges(db, lastSequence);
+        await writeSettings(db, settings);
+      }),
+
     readSnapshot: () => read(selectSnapshot),
-    previewMerge: (snapshot) => read((db) => previewMerge(db, snapshot)),
-    mergeSnapshot: (snapshot, onProgress) => write((db) => mergeSnapshot(db, snapshot, onProgress)),
+    previewMerge: (snapshot) =>
+      read(async (db) => planMerge(await selectSnapshot(db), snapshot, 'device').summary),
+    mergeSnapshot: (snapshot, options) => write((db) => mergeSnapshot(db, snapshot, options)),
   };
 }

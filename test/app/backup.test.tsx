@@ -1,21 +1,34 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDays } from '../support/diaryFixtures';
+import { buildConsecutiveDays, buildDays } from '../support/diaryFixtures';
 import { buildBundledEntry, buildEntry, buildTarget, buildUserFood } from '../support/factories';
 import { createPickedFile } from '../support/pickedFile';
 import { renderApp, YESTERDAY } from '../support/renderApp';
-import { getAlert, getButton, getHeading, getRingLabel } from '../support/screenQueries';
-import { advanceTime, chooseBackupFile, pressButton, previewBackup } from '../support/userActions';
+import {
+  getAlert,
+  getButton,
+  getHeading,
+  getRingLabel,
+  getText,
+  queryButton,
+} from '../support/screenQueries';
+import {
+  advanceTime,
+  chooseBackupFile,
+  pressButton,
+  previewBackup,
+  selectOption,
+} from '../support/userActions';
 
 describe('backup and restore', () => {
   test('Settings shows when a backup file was last created', async () => {
     await renderApp({ url: '/settings' });
     await pressButton('Back up and restore, No backup file yet');
 
-    await pressButton('Back up');
+    await pressButton('Save to a folder');
     await pressButton('Back');
 
-    expect(getButton('Back up and restore, Last file created May 6')).toBeOnTheScreen();
+    expect(getButton('Back up and restore, Last backup May 6')).toBeOnTheScreen();
   });
 
   test('the preview counts only what is missing, and Cancel writes nothing', async () => {
@@ -64,8 +77,8 @@ describe('a backup restored on a new phone', () => {
 
   async function restoreOnNewPhone() {
     const oldPhone = await renderApp({ url: '/backup', ...diary });
-    await pressButton('Back up');
-    const backupFile = createPickedFile(oldPhone.files.shareTextFile.mock.lastCall[0].text);
+    await pressButton('Save to a folder');
+    const backupFile = createPickedFile(oldPhone.files.saveTextFile.mock.lastCall[0].text);
     const newPhone = await renderApp({ url: '/backup' });
     newPhone.files.pickFile.mockResolvedValue(backupFile);
     await chooseBackupFile();
@@ -87,4 +100,92 @@ describe('a backup restored on a new phone', () => {
     expect(getHeading('Nothing to add')).toBeOnTheScreen();
     expect(await newPhone.repository.readSnapshot()).toMatchObject(diary);
   });
+});
+
+describe('a file that differs from the diary', () => {
+  const entry = buildEntry({ nameSnapshot: 'Chili', sodiumMg: 5000 });
+  const target = buildTarget({ valueMg: 1500 });
+
+  async function previewConflicts() {
+    const app = await renderApp({ url: '/backup', entries: [entry], targets: [target] });
+    await previewBackup(app, {
+      entries: [buildEntry({ ...entry, baseMg: 500, sodiumMg: 500 })],
+      targets: [buildTarget({ effectiveFrom: '2026-04-01', mode: 'atLeast', valueMg: 3000 })],
+    });
+    return app;
+  }
+
+  test('has each difference named', async () => {
+    await previewConflicts();
+
+    expect(screen.getAllByText(/^(This phone|File): /).map(getText)).toEqual([
+      'This phone: Stay under 1,500 mg',
+      'File: Reach at least 3,000 mg',
+      'This phone: 5,000 mg',
+      'File: 500 mg',
+    ]);
+    expect(screen.queryByText(/already on this phone/)).toBeNull();
+  });
+
+  test("leaves the phone's records by default", async () => {
+    const app = await previewConflicts();
+    await pressButton('Apply');
+
+    expect(await app.repository.readSnapshot()).toMatchObject({
+      entries: [entry],
+      targets: [target],
+    });
+  });
+
+  test('replaces them on request', async () => {
+    await previewConflicts();
+    await selectOption('Use the file’s');
+    await pressButton('Apply');
+    await pressButton('Back');
+
+    expect(getRingLabel()).toMatch(/^500 mg sodium so far, Reach at least 3,000 mg/);
+  });
+});
+
+describe('the reminder, with 30 days in no kept file,', () => {
+  async function isRemindedAfter(act, options) {
+    const app = await renderApp({
+      url: '/backup',
+      entries: buildConsecutiveDays(YESTERDAY, 30),
+      ...options,
+    });
+    await act(app);
+    await pressButton('Back');
+    return queryButton('Back up your diary to a file') !== null;
+  }
+  const shareAndAnswer = (answer) => () =>
+    pressButton('Share the file').then(() => pressButton(answer));
+
+  test.each([
+    ['a confirmed share', shareAndAnswer('Yes, I kept it'), false],
+    ['an unconfirmed share', shareAndAnswer('No'), true],
+    [
+      'a cancelled directory picker',
+      (app) => {
+        app.files.saveTextFile.mockResolvedValue(false);
+        return pressButton('Save to a folder');
+      },
+      true,
+    ],
+    [
+      'a restore of other entries',
+      (app) =>
+        previewBackup(app, { entries: [buildEntry()] }).then(() => pressButton('Add to my diary')),
+      true,
+    ],
+  ])('follows %s', async (_event, act, isReminded) => {
+    expect(await isRemindedAfter(act)).toBe(isReminded);
+  });
+
+  test.each(['2026-05-06', '2099-01-01'])(
+    'is shown although the last backup is dated %s',
+    async (lastBackupDate) => {
+      expect(await isRemindedAfter(() => {}, { settings: { lastBackupDate } })).toBe(true);
+    },
+  );
 });

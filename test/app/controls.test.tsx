@@ -69,6 +69,8 @@ test.each([
   { name: 'the target history', url: '/target-history' },
   { name: 'the report', url: '/report' },
   { name: 'a restore', url: '/backup', prepare: (app) => previewBackup(app, DIARY) },
+  { name: 'the privacy policy', url: '/privacy' },
+  { name: 'the later entries', url: '/later-entries' },
   { name: 'About', url: '/about' },
   { name: 'a missing page', url: '/nowhere' },
 ])(

@@ -26,7 +26,7 @@ import {
 const SAVE_ERROR = "Couldn't save — try again";
 const DELETE_ERROR = "Couldn't delete — try again";
 const UNDO_ERROR = "Couldn't undo — try again";
-const WRITE_METHOD_PATTERN = /^(apply|update|set|merge)/;
+const WRITE_METHOD_PATTERN = /^(apply|clear|delete|update|set|merge)/;
 
 const DIARY = {
   entries: [buildEntry({ id: 'tea', nameSnapshot: 'Tea' })],
@@ -282,11 +282,11 @@ test('a second invalid Save of the target is announced again', async () => {
   expect(listAnnouncements()).toEqual(Array(2).fill('Enter a whole number from 100 to 20,000'));
 });
 
-test('a failed write after a backup was shared does not read as a failed backup', async () => {
+test('a failed write after a backup was saved does not read as a failed backup', async () => {
   const app = await renderApp({ url: '/backup', ...DIARY });
   app.faults.fail(WRITE_METHOD_PATTERN);
 
-  await pressButton('Back up');
+  await pressButton('Save to a folder');
 
   expect(getAlert()).toHaveTextContent(/The file was created/);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { processColor, TextInput } from 'react-native';
 
+import { COLORS } from '@/constants/colors';
 import { ANDROID_FOCUS_DELAY_MS } from '@/hooks/ui/useFocusOnReturn';
 
 import { buildBundledEntry, buildEntry, buildTarget, buildUserFood } from '../support/factories';
@@ -14,6 +15,7 @@ import {
   listButtonLabels,
   listButtons,
   listEntryLabels,
+  listVisibleElements,
 } from '../support/screenQueries';
 import {
   advanceTime,
@@ -217,4 +219,13 @@ describe('search text', () => {
 
     expect(getField('Search foods')).toHaveDisplayValue(text);
   });
+});
+
+test("with no target, the footer's ring is an empty track", async () => {
+  await renderApp({ url: '/search', entries: [buildEntry()] });
+
+  const circles = listVisibleElements(({ type }) => type === 'RNSVGCircle');
+  expect(circles.map(({ props }) => props.stroke.payload)).toEqual([
+    processColor(COLORS.light.track),
+  ]);
 });

@@ -99,7 +99,7 @@ test('a Sunday week start applies to the strip, the calendar and the averages', 
 
 test.each([
   ['/settings', /^Export CSV/, 'shareTextFile', "Couldn't export — try again"],
-  ['/backup', 'Back up', 'shareTextFile', "Couldn't create the backup — try again"],
+  ['/backup', 'Share the file', 'shareTextFile', "Couldn't create the backup — try again"],
   ['/report', 'Share PDF', 'sharePdf', "Couldn't create the report — try again"],
   ['/backup', 'Restore', 'pickFile', "Couldn't read that file — try again"],
 ])('on %s, a failure of %s changes nothing and can be retried', async (url, name, method, text) => {

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { PICKER_LABEL } from '../fakes/fakeServices';
 import { buildConsecutiveDays, buildDays } from '../support/diaryFixtures';
-import { buildEntry } from '../support/factories';
-import { renderApp, TODAY } from '../support/renderApp';
+import { buildEntry, buildTarget } from '../support/factories';
+import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import {
+  getAlert,
   getButton,
   getCalendarColumnIndex,
   getHeading,
@@ -18,9 +19,11 @@ import {
   advanceTime,
   enterText,
   openTab,
+  pickDateTime,
   pressButton,
   resumeAppAt,
   scrollListToEnd,
+  submitSheet,
 } from '../support/userActions';
 
 /** React renders after each step, as it does between the minutes of a real clock. */
@@ -158,4 +161,115 @@ describe('the same day of two years', () => {
       expect.stringMatching(/^2026-11-05,/),
     ]);
   });
+});
+
+describe('after travel west across the date line', () => {
+  const TOMORROW = '2026-05-07';
+
+  async function editTomorrowsEntry() {
+    const app = await renderApp({
+      url: `/day/${TOMORROW}`,
+      entries: [buildEntry({ date: TOMORROW })],
+    });
+    await pressButton(/^Quick add, 100 mg/);
+    await pickDateTime('Date', `${TODAY}T12:00`);
+    return app;
+  }
+
+  test('Settings shows the target and when it starts', async () => {
+    await renderApp({ url: '/settings', targets: [buildTarget({ effectiveFrom: TOMORROW })] });
+
+    expect(screen.getByLabelText('Starts May 7: Stay under 2,000 mg')).toBeOnTheScreen();
+  });
+
+  test('an entry can return to its own date', async () => {
+    await editTomorrowsEntry();
+    await pickDateTime('Date', `${TOMORROW}T12:00`);
+
+    expect(getButton('Date: Thu, May 7')).toBeOnTheScreen();
+  });
+
+  test("moving a day's last entry returns to today", async () => {
+    await editTomorrowsEntry();
+    await pressButton('Save');
+
+    expect(getHeading('May 6')).toBeOnTheScreen();
+  });
+});
+
+describe('when the zone has changed in the background', () => {
+  async function resumeInNewZone(app) {
+    jest.spyOn(app.clock, 'hasTimeZoneChanged').mockReturnValue(true);
+    await resumeAppAt(`${TODAY}T20:00`);
+  }
+
+  test('the app reloads on resume', async () => {
+    const app = await renderApp();
+    await resumeInNewZone(app);
+
+    expect(app.reloadApp).toHaveBeenCalledTimes(1);
+  });
+
+  test('the reload waits for a form that holds input, and for its Undo', async () => {
+    const app = await renderApp({ url: '/quick-add' });
+    await enterText('Sodium in mg', '200');
+    await resumeInNewZone(app);
+    await submitSheet();
+    expect(app.reloadApp).not.toHaveBeenCalled();
+
+    await advanceTime(5000);
+
+    expect(app.reloadApp).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the time of a new entry', () => {
+  async function saveAndGetLoggedAt({ repository }) {
+    await enterText('Sodium in mg', '200');
+    await submitSheet();
+    return (await repository.listEntries())[0].loggedAt.slice(0, 16);
+  }
+
+  test.each([
+    ['Yesterday', `${YESTERDAY}T23:30`],
+    ['Later today', `${TODAY}T23:30`],
+  ])('set to 23:30 at 00:20 asks for the day, and "%s" gives %s', async (choice, expectedTime) => {
+    const app = await renderApp({ url: '/quick-add', now: `${TODAY}T00:20` });
+    await pickDateTime('Time', `${TODAY}T23:30`);
+    expect(getHeading('Yesterday, or later today?')).toBeOnTheScreen();
+
+    await pressButton(choice);
+
+    expect(await saveAndGetLoggedAt(app)).toBe(expectedTime);
+  });
+
+  test('keeps the date that was shown when its dialog is open across midnight', async () => {
+    const app = await renderApp({ url: '/quick-add', now: `${TODAY}T23:59` });
+
+    await pickDateTime('Time', `${TODAY}T22:00`, () => resumeAppAt('2026-05-07T00:01'));
+
+    expect(await saveAndGetLoggedAt(app)).toBe(`${TODAY}T22:00`);
+  });
+
+  test("stays as shown when a sheet from today's Day Detail is open across midnight", async () => {
+    const app = await renderApp({ url: `/quick-add?date=${TODAY}`, now: `${TODAY}T23:59` });
+
+    await resumeAppAt('2026-05-07T00:01');
+
+    expect(await saveAndGetLoggedAt(app)).toBe(`${TODAY}T23:59`);
+  });
+
+  test('in the year 26 is a date error', async () => {
+    await renderApp({ url: '/quick-add' });
+    await pickDateTime('Date', '0026-05-06T12:00');
+
+    expect(getAlert()).toHaveTextContent(/Choose a date in 1900 or later/);
+  });
+});
+
+test('an empty past day has no remainder', async () => {
+  await renderApp({ url: `/day/${YESTERDAY}`, targets: [buildTarget()] });
+
+  expect(getRingLabel()).toBe('0 mg sodium, Stay under 2,000 mg');
+  expect(screen.queryByText(/mg left/)).toBeNull();
 });

@@ -137,7 +137,7 @@ describe('the backup prompt', () => {
     await renderApp({ entries: buildConsecutiveDays(TODAY, 30) });
 
     await pressButton(BACKUP_BANNER);
-    await pressButton('Back up');
+    await pressButton('Save to a folder');
     await pressButton('Back');
 
     expect(getHeading('Today')).toBeOnTheScreen();

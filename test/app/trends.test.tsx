@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildConsecutiveDays, buildDays } from '../support/diaryFixtures';
 import { buildBundledEntry, buildEntry, buildTarget } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { getHeading, getLabel } from '../support/screenQueries';
+import { getHeading, getLabel, getText } from '../support/screenQueries';
 import { runAccessibilityAction, scrollListToEnd } from '../support/userActions';
 
 const getChart = () => screen.getByRole('adjustable');
@@ -112,4 +112,19 @@ test('a day with one 0 mg entry counts as logged', async () => {
   expect(
     screen.getByLabelText('May 4 – 10, average 1,000 mg, 2 of 7 days logged'),
   ).toBeOnTheScreen();
+});
+
+test('a change of mode gives each target its own label', async () => {
+  await renderTrends({
+    targets: [
+      buildTarget(),
+      buildTarget({ effectiveFrom: '2026-04-29', mode: 'atLeast', valueMg: 3000 }),
+    ],
+    entries: buildDays({ '2026-04-20': 1000, [YESTERDAY]: 3000 }),
+  });
+
+  expect(screen.getAllByText(/^(Stay under|Reach at least)/).map(getText)).toEqual([
+    'Stay under 2,000 mg, until Apr 28',
+    'Reach at least 3,000 mg',
+  ]);
 });

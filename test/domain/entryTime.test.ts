@@ -50,3 +50,16 @@ describe('an entry from Berlin, edited in New York', () => {
     expect(getEntryTime(moveLoggedAt(loggedAt, entryTime))).toEqual(entryTime);
   });
 });
+
+test('an edit across a clock change takes the offset in force at the new time', () => {
+  setTimeZone('Europe/Berlin');
+
+  expect(moveLoggedAt('2026-03-29T01:30:00.000+01:00', { date: '2026-03-29', time: '12:00' })).toBe('2026-03-29T12:00:00.000+02:00');
+});
+
+test('an edit that leaves the time alone keeps the second instant of a repeated hour', () => {
+  setTimeZone('Europe/Berlin');
+  const loggedAt = '2026-10-25T02:30:00.000+01:00';
+
+  expect(moveLoggedAt(loggedAt, getEntryTime(loggedAt))).toBe(loggedAt);
+});

@@ -7,7 +7,7 @@ import { openPreview } from './support/preview';
 
 async function downloadBackup(page, url) {
   await openPreview(page, url);
-  const { filePath, text } = await downloadFile(getButton(page, 'Back up'));
+  const { filePath, text } = await downloadFile(getButton(page, 'Save to a folder'));
   const { createdAt, ...diary } = JSON.parse(text);
   return { filePath, diary };
 }

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
 import { isDateInRange, type DateRange } from '@/domain/calendarDate';
+import { listUnsavedKeys } from '@/domain/diaryChange';
+import { planMerge } from '@/domain/diaryMerge';
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
-import type { Entry } from '@/domain/entry';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { getReplacedTargetRange } from '@/domain/target';
+import { applyTarget } from '@/domain/target';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import {
   entrySchema,
@@ -41,49 +42,49 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
 
   const filterEntries = (range?: DateRange) =>
     diary.entries.filter((entry) => !range || isDateInRange(entry.date, range));
-  const appendEntries = (entries: Entry[]) => [
-    ...diary.entries,
-    ...v.parse(v.array(entrySchema), entries),
-  ];
-
-  function planMerge(snapshot: DiarySnapshot) {
-    const entries = omitExisting(snapshot.entries, diary.entries, 'id');
-    const userFoods = omitExisting(snapshot.userFoods, diary.userFoods, 'id');
-    const targets = omitExisting(snapshot.targets, diary.targets, 'effectiveFrom');
-    const settings = { ...snapshot.settings, ...diary.settings };
-    const summary = {
-      entryCount: entries.length,
-      entryDateRange: getDateRange(entries),
-      userFoodCount: userFoods.length,
-      targetCount: targets.length,
-      settingCount: Object.keys(settings).length - Object.keys(diary.settings).length,
+  function replaceChanged({ before, after }) {
+    return {
+      entries: replaceRecords(
+        diary.entries,
+        before.entries,
+        v.parse(v.array(entrySchema), after.entries),
+      ),
+      userFoods: replaceRecords(
+        diary.userFoods,
+        before.userFoods,
+        v.parse(v.array(userFoodSchema), after.userFoods),
+      ),
     };
-    return { entries, userFoods, targets, settings, summary };
   }
+
+  const sequenceByUnsavedKey = new Map();
+  let changeCount = 0;
+  function commitUnsavedChanges(changes, keys) {
+    commitChanges(changes);
+    for (const key of keys) sequenceByUnsavedKey.set(key, (changeCount += 1));
+  }
+  const commitTargets = (targets) =>
+    commitUnsavedChanges({ targets: v.parse(v.array(targetSchema), targets) }, ['targets']);
+  const mergeSettings = (changes) => ({
+    settings: { ...diary.settings, ...copyValue(v.parse(settingsSchema, changes)) },
+  });
 
   return {
     getEntry: async (id) => copyValue(diary.entries.find((entry) => entry.id === id) ?? null),
     listEntries: async (range) => copyValue(sortEntries(filterEntries(range))),
-    listRecentEntries: async (limit) =>
-      copyValue(sortEntries(diary.entries).reverse().slice(0, limit)),
+    listRecentEntries: async (endDate, limit) =>
+      copyValue(
+        sortEntries(filterEntries({ startDate: '', endDate }))
+          .reverse()
+          .slice(0, limit),
+      ),
     findLastEntryForFoods: async (foodRefs) =>
       copyValue(
         diary.entries.findLast(({ foodRef }) => foodRef && foodRefs.includes(foodRef)) ?? null,
       ),
     countEntries: async () => diary.entries.length,
-    applyChange: async ({ before, after }) =>
-      commitChanges({
-        entries: replaceRecords(
-          diary.entries,
-          before.entries,
-          v.parse(v.array(entrySchema), after.entries),
-        ),
-        userFoods: replaceRecords(
-          diary.userFoods,
-          before.userFoods,
-          v.parse(v.array(userFoodSchema), after.userFoods),
-        ),
-      }),
+    applyChange: async (change) =>
+      commitUnsavedChanges(replaceChanged(change), listUnsavedKeys(change)),
 
     getLoggedDateRange: async () => getDateRange(diary.entries),
     listDayTotals: async (range) => calculateDayTotals(filterEntries(range)),
@@ -92,10 +93,7 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
         .reverse()
         .slice(0, limit)
         .reverse(),
-    countLoggedDaysAfter: async (date, limit) =>
-      calculateDayTotals(diary.entries)
-        .filter((day) => date === null || day.date > date)
-        .slice(0, limit).length,
+
     listSodiumSources: async (range) => calculateSodiumSources(filterEntries(range)),
 
     getUserFood: async (id) => copyValue(diary.userFoods.find((food) => food.id === id) ?? null),
@@ -103,27 +101,31 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
       copyValue(diary.userFoods.filter((food) => !ids || ids.includes(food.id))),
 
     listTargets: async () => copyValue(diary.targets),
-    async setTarget(target) {
-      const range = getReplacedTargetRange(target.effectiveFrom);
-      const keptTargets = diary.targets.filter((row) => !isDateInRange(row.effectiveFrom, range));
-      commitChanges({ targets: [...keptTargets, v.parse(targetSchema, target)] });
-    },
+    setTarget: async (target) => commitTargets(applyTarget(diary.targets, target)),
+    deleteTarget: async (date) =>
+      commitTargets(diary.targets.filter(({ effectiveFrom }) => effectiveFrom !== date)),
 
     getSettings: async () => ({ ...DEFAULT_SETTINGS, ...diary.settings }),
-    updateSettings: async (changes) =>
-      commitChanges({
-        settings: { ...diary.settings, ...copyValue(v.parse(settingsSchema, changes)) },
-      }),
+    updateSettings: async (changes) => commitChanges(mergeSettings(changes)),
+
+    getUnsavedChanges: async () => ({
+      count: sequenceByUnsavedKey.size,
+      lastSequence: Math.max(0, ...sequenceByUnsavedKey.values()),
+    }),
+    async clearUnsavedChanges(lastSequence, settings) {
+      commitChanges(mergeSettings(settings));
+      for (const [key, sequence] of sequenceByUnsavedKey)
+        if (sequence <= lastSequence) sequenceByUnsavedKey.delete(key);
+    },
 
     readSnapshot: async () => copyValue(diary),
-    previewMerge: async (snapshot) => planMerge(snapshot).summary,
-    async mergeSnapshot(snapshot, onProgress) {
-      const { entries, userFoods, targets, settings, summary } = planMerge(snapshot);
+    previewMerge: async (snapshot) => planMerge(diary, snapshot, 'device').summary,
+    async mergeSnapshot(snapshot, { winner = 'device', onProgress } = {}) {
+      const { change, targets, settings, summary } = planMerge(diary, snapshot, winner);
       commitChanges({
-        entries: appendEntries(entries),
-        userFoods: [...diary.userFoods, ...v.parse(v.array(userFoodSchema), userFoods)],
-        targets: [...diary.targets, ...v.parse(v.array(targetSchema), targets)],
-        settings: v.parse(settingsSchema, settings),
+        ...replaceChanged(change),
+        ...mergeSettings(settings),
+        targets: v.parse(v.array(targetSchema), targets),
       });
       onProgress?.(1);
       return summary;
@@ -151,9 +153,4 @@ function replaceRecords(records, previousRecords, nextRecords) {
 
 function assertUnique(keys: string[]) {
   if (new Set(keys).size !== keys.length) throw new Error('Two records have the same key');
-}
-
-function omitExisting<Row>(rows: Row[], existingRows: Row[], keyField: keyof Row): Row[] {
-  const existingKeys = new Set(existingRows.map((row) => row[keyField]));
-  return rows.filter((row) => !existingKeys.has(row[keyField]));
 }

@@ -29,10 +29,8 @@ export function calculateDayTotals(entries: Entry[]): DayTotal[] {
 }
 
 export function calculateSodiumSources(entries: Entry[]): SodiumSource[] {
-  const getKey = ({ foodRef, nameSnapshot }: Entry) =>
-    foodRef === null ? `name:${nameSnapshot}` : `food:${foodRef}`;
-  return groupEntries(entries, getKey)
-    .map(({ lastEntry, ...totals }) => ({
+  
+  return groupEntries(entries, (entry) => entry.nameSnapshot).map(({ lastEntry, ...totals }) => ({
       name: lastEntry.nameSnapshot,
       category: lastEntry.categorySnapshot,
       source: lastEntry.source,

@@ -1,4 +1,8 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { applyMigrations } from '@/db/applyMigrations';
+import { MIGRATIONS } from '@/db/migrations';
 import { createChange } from '@/domain/diaryChange';
 import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
 
@@ -36,13 +40,16 @@ const WRITES = [
   ],
   ['applyChange', [createChange(DIARY, {})]],
   ['setTarget', [buildTarget({ valueMg: 1500 })]],
+  ['deleteTarget', [DIARY.targets[0].effectiveFrom]],
+  ['clearUnsavedChanges', [5, BACKUP.settings]],
   ['updateSettings', [BACKUP.settings]],
 ];
 
-/** `intercept` sees only the statements after the seeding. A null `snapshot` leaves no schema. */
-async function createDiary(intercept, snapshot = DIARY) {
-  const database = await openSqlJsDatabase();
-  if (snapshot) await createSqliteDiaryRepository(async () => database).mergeSnapshot(snapshot);
+/** `intercept` sees only the statements after the seeding. `contents` is a snapshot or a database file. */
+async function createDiary(intercept, contents = DIARY) {
+  const isFile = contents instanceof Uint8Array;
+  const database = await openSqlJsDatabase(isFile ? contents : undefined);
+  if (!isFile) await createSqliteDiaryRepository(async () => database).mergeSnapshot(contents);
   const interceptedDatabase = interceptStatements(database, (sql) => intercept(sql, database));
   const repository = createSqliteDiaryRepository(async () => interceptedDatabase);
   return { database, interceptedDatabase, repository };
@@ -80,10 +87,14 @@ describe('when any one statement fails', () => {
     },
   );
 
-  test('the migration changes nothing and its retry succeeds', async () => {
+  test.each([
+    [1, new Uint8Array()],
+    [2, new Uint8Array(readFileSync(path.join(__dirname, '../fixtures/version1/sodiary.db')))],
+  ])('migration %d changes nothing and its retry succeeds', async (version, file) => {
     await expectAtomicAtEachStatement(
-      ({ interceptedDatabase }) => applyMigrations(interceptedDatabase),
-      null,
+      ({ interceptedDatabase }) =>
+        applyMigrations(interceptedDatabase, MIGRATIONS.slice(0, version)),
+      file,
     );
   });
 });

@@ -1,5 +1,7 @@
 import { createChange } from '@/domain/diaryChange';
 
+import { buildEntry } from './factories';
+
 export const addEntries = (repository, entries) =>
   repository.applyChange(createChange({}, { entries }));
 
@@ -16,7 +18,7 @@ export const updateUserFood = (repository, food) =>
   repository.applyChange(createChange({ userFoods: [food] }, { userFoods: [food] }));
 
 export const deleteEntry = (repository, id) =>
-  repository.applyChange(createChange({ entries: [{ id }] }, {}));
+  repository.applyChange(createChange({ entries: [buildEntry({ id })] }, {}));
 
 export const deleteUserFood = (repository, id) =>
   repository.applyChange(createChange({ userFoods: [{ id }] }, {}));

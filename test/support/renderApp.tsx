@@ -1,5 +1,6 @@
 import { cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import { useFailedWriteStore } from '@/stores/failedWriteStore';
@@ -9,8 +10,8 @@ import { useUndoStore } from '@/stores/undoStore';
 
 import { createFakeServices, createStorageFaults } from '../fakes/fakeServices';
 import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
+import { addEntries } from './diaryWrites';
 import { buildSnapshot } from './factories';
-import { Dimensions } from 'react-native';
 
 /** A Wednesday, and the default date of `buildEntry`. */
 export const TODAY = '2026-05-06';
@@ -33,6 +34,8 @@ export async function renderApp({
   jest.useFakeTimers({ now: new Date(now) });
   for (const store of [useFailedWriteStore, useTargetStore, useToastStore, useUndoStore])
     store.setState(store.getInitialState(), true);
+  // Entries that are added as a change count as not yet backed up.
+  await addEntries(repository, diary.entries ?? []);
   await repository.mergeSnapshot(buildSnapshot(diary));
   const services = createFakeServices({ repository, faults, uses24HourClock });
   const dimensions = { ...Dimensions.get('window'), fontScale };

@@ -14,7 +14,7 @@ export interface SqlJsDatabase extends SqlDatabase {
 /** Opens real SQLite in memory, empty or on a copy of the database file in `bytes`. */
 export async function openSqlJsDatabase(bytes?: Uint8Array): Promise<SqlJsDatabase> {
   const sqlJs = await initSqlJs();
-  const database = new sqlJs.Database(bytes);
+  const database = new sqlJs.Database(bytes && Uint8Array.from(bytes));
   return {
     async execAsync(sql) {
       database.exec(sql);

@@ -66,9 +66,10 @@ export async function saveTarget(modeName, amountText) {
 }
 
 /** Opens the "Date" or "Time" picker and confirms the local time `dateTimeText`. */
-export async function pickDateTime(fieldName, dateTimeText) {
+export async function pickDateTime(fieldName, dateTimeText, whileOpen) {
   await pressButton(new RegExp(`^${fieldName}: `));
-  await fireEvent(screen.getByLabelText(PICKER_LABEL), 'valueChange', new Date(dateTimeText));
+  await whileOpen?.();
+await fireEvent(screen.getByLabelText(PICKER_LABEL), 'valueChange', new Date(dateTimeText));
   if (Platform.OS === 'ios') await pressButton('Set');
 }
 

@@ -1,3 +1,4 @@
+import { LaterEntriesLink } from '@/components/history/LaterEntriesLink';
 import { MonthList } from '@/components/history/MonthList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -11,6 +12,7 @@ export default function HistoryRoute() {
   const query = useLoggedDateRange();
   return (
     <Screen header={<TabHeader title="History" />}>
+      <LaterEntriesLink />
       <QueryContent query={query}>
         {(loggedRange) =>
           loggedRange ? (

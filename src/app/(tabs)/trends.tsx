@@ -1,3 +1,4 @@
+import { LaterEntriesLink } from '@/components/history/LaterEntriesLink';
 import { TrendsList } from '@/components/trends/TrendsList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -12,6 +13,7 @@ export default function TrendsRoute() {
   const { query, loadOlderWeeks } = useWeeklyAverages(useClock().today);
   return (
     <Screen header={<TabHeader title="Trends" />}>
+      <LaterEntriesLink />
       <QueryContent query={query}>
         {(weeks) =>
           weeks.length > 0 ? (

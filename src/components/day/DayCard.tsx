@@ -9,7 +9,7 @@ import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { DaySummary } from '@/domain/daySummary';
 import type { ActiveTarget } from '@/domain/target';
-import { formatTarget, formatTargetCaption, TARGET_MODE_LABELS } from '@/domain/targetText';
+import { formatDayCaption, formatTarget, TARGET_MODE_LABELS } from '@/domain/targetText';
 
 import { SodiumRing } from './SodiumRing';
 import { WeekStrip } from './WeekStrip';
@@ -26,7 +26,7 @@ export function DayCard({ day, week, today, onSelectDate }: DayCardProps) {
   return (
     <Card style={styles.card}>
       <View accessible role="img" aria-label={describeRing(day, today)} style={styles.summary}>
-        <SodiumRing day={day} />
+        <SodiumRing day={day} today={today} />
         {day.target && <TargetPill target={day.target} />}
       </View>
       <WeekStrip days={week} selectedDate={day.date} today={today} onSelectDate={onSelectDate} />
@@ -49,10 +49,11 @@ function TargetPill({ target }: { target: ActiveTarget }) {
   );
 }
 
-function describeRing({ date, totalMg, target }: DaySummary, today: CalendarDate): string {
-  const total = `${formatMg(totalMg)} sodium${date === today ? ' so far' : ''}`;
-  if (!target) return total;
-  return `${total}, ${formatTarget(target)}, ${formatTargetCaption(totalMg, target)}`;
+function describeRing(day: DaySummary, today: CalendarDate): string {
+  const total = `${formatMg(day.totalMg)} sodium${day.date === today ? ' so far' : ''}`;
+  return [total, day.target && formatTarget(day.target), formatDayCaption(day, today)]
+    .filter(Boolean)
+    .join(', ');
 }
 
 const useStyles = createStylesHook((colors) => ({

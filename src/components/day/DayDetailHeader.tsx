@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { useClock } from '@/contexts/clock';
-import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
+import { addCalendarDays, LAST_DATE, type CalendarDate } from '@/domain/calendarDate';
 import { formatDate, formatShortDate } from '@/domain/dateText';
 import { useDaySummary } from '@/hooks/queries/days';
 import { switchDay } from '@/hooks/ui/navigation';
@@ -29,7 +29,7 @@ export function DayDetailHeader({ date }: { date: CalendarDate }) {
             icon="arrow-forward"
             size={22}
             color="accent"
-            isDisabled={nextDate > today && nextDayEntryCount === 0}
+            isDisabled={date === LAST_DATE || (nextDate > today && nextDayEntryCount === 0)}
             onPress={() => switchDay(nextDate)}
           />
         </>

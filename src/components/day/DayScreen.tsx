@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
@@ -30,12 +31,21 @@ interface DayScreenProps {
 export function DayScreen({ fixedDate, header }: DayScreenProps) {
   const { today } = useClock();
   const date = fixedDate ?? today;
+  const navigation = useNavigation<{ setParams(params: { date: CalendarDate }): void }>();
   const query = useDay(date);
   const isFuture = date > today;
 
-  if (isFuture && query.data?.entries.length === 0) {
-    return <NotFoundScreen subject="day" />;
-  }
+  const isEmptyFuture = isFuture && query.data?.entries.length === 0;
+
+  // A later day exists only through its entries. When its last one leaves, today takes its place.
+  const [shownDate, setShownDate] = useState<CalendarDate | null>(null);
+  if (query.data && !isEmptyFuture && shownDate !== date) setShownDate(date);
+  const hasBeenEmptied = isEmptyFuture && shownDate === date;
+  useEffect(() => {
+    if (hasBeenEmptied) navigation.setParams({ date: today });
+  }, [hasBeenEmptied, navigation, today]);
+
+  if (isEmptyFuture && !hasBeenEmptied) return <NotFoundScreen subject="day" />;
   return (
     <Screen header={header} footer={!isFuture && <AddButtons date={fixedDate} />}>
       <QueryContent query={query}>

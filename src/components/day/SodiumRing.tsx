@@ -2,8 +2,9 @@ import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
 import { useTheme } from '@/contexts/theme';
 import { formatInteger } from '@/domain/amountText';
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { DaySummary } from '@/domain/daySummary';
-import { formatTargetCaption } from '@/domain/targetText';
+import { formatDayCaption } from '@/domain/targetText';
 
 import { AnimatedRing } from './AnimatedRing';
 
@@ -14,19 +15,20 @@ const MAX_RING_SCALE = 1.3;
 /** The longest total that fits the ring at full size, as in "12,345". */
 const FULL_SIZE_TOTAL_LENGTH = 6;
 
-export function SodiumRing({ day }: { day: DaySummary }) {
+export function SodiumRing({ day, today }: { day: DaySummary; today: CalendarDate }) {
   const { fontScale, isLargeText } = useTheme();
   const ringScale = Math.min(Math.max(fontScale, 1), MAX_RING_SCALE);
   const totalText = formatInteger(day.totalMg);
   const totalScale = ringScale * Math.min(FULL_SIZE_TOTAL_LENGTH / totalText.length, 1);
-  const caption = day.target && (
+  const captionText = formatDayCaption(day, today);
+  const caption = captionText && (
     <Text
       variant="secondary"
       weight="semibold"
       color={DAY_STATE_COLORS[day.state].text}
       align="center"
     >
-      {formatTargetCaption(day.totalMg, day.target)}
+      {captionText}
     </Text>
   );
 

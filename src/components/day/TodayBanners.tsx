@@ -2,13 +2,16 @@ import { router } from 'expo-router';
 
 import { Banner } from '@/components/ui/Banner';
 import { useClock } from '@/contexts/clock';
+import { BACKUP_DISMISSAL_KEY, createBackupDismissalWrite } from '@/hooks/queries/backup';
+import { useControlWrite, useIsWritePending } from '@/hooks/queries/controlWrite';
 import { useSetting } from '@/hooks/queries/settings';
 import { useTargets } from '@/hooks/queries/targets';
 
 export function TodayBanners({ isBackupDue }: { isBackupDue: boolean }) {
   const { today } = useClock();
   const targetDismissal = useSetting('isTargetBannerDismissed', 'Hiding the target suggestion');
-  const backupDismissal = useSetting('backupPromptDismissedDate', 'Hiding the backup reminder');
+  const submitWrite = useControlWrite();
+  const isDismissingBackup = useIsWritePending([BACKUP_DISMISSAL_KEY]);
   const hasTargetHistory = useTargets().length > 0;
 
   return (
@@ -29,8 +32,8 @@ export function TodayBanners({ isBackupDue }: { isBackupDue: boolean }) {
           message="Back up your diary to a file"
           dismissLabel="Dismiss backup reminder"
           onPress={() => router.navigate('/backup')}
-          isDismissing={backupDismissal.isPending}
-          onDismiss={() => backupDismissal.setValue(today)}
+          isDismissing={isDismissingBackup}
+          onDismiss={() => submitWrite(createBackupDismissalWrite(today))}
         />
       )}
     </>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
+import { ChoiceDialog } from '@/components/ui/ChoiceDialog';
 import { Icon } from '@/components/ui/Icon';
 import { InlineError } from '@/components/ui/InlineError';
 import { Pressable } from '@/components/ui/Pressable';
@@ -9,9 +10,15 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { useClock } from '@/contexts/clock';
 import { createStylesHook } from '@/contexts/theme';
-import { toCalendarDate } from '@/domain/calendarDate';
+import { addCalendarDays, getLatestTravelDate, type CalendarDate } from '@/domain/calendarDate';
 import { formatRelativeDate, formatTimeOfDay } from '@/domain/dateText';
-import { parseEntryTime, toTimeOfDay, type EntryTime } from '@/domain/entryTime';
+import {
+  isLaterToday,
+  parseEntryTime,
+  toEntryTime,
+  validateEntryDate,
+  type EntryTime,
+} from '@/domain/entryTime';
 import { useFormField, type Form } from '@/hooks/forms/useSchemaForm';
 
 import { DateTimeDialog } from './DateTimeDialog';
@@ -19,33 +26,49 @@ import { DateTimeDialog } from './DateTimeDialog';
 interface DateTimeRowProps {
   /** A field that is omitted follows the clock. */
   value: Partial<EntryTime>;
-  onChange(value: Partial<EntryTime>): void;
+  onChange(value: EntryTime): void;
+  /** The date of the entry being edited. It stays valid even if it is later than today. */
+  storedDate?: CalendarDate;
 }
 
 /** Chooses an entry's date and time. It never moves the date into the future. */
-export function DateTimeRow({ value, onChange }: DateTimeRowProps) {
+export function DateTimeRow({ value, onChange, storedDate }: DateTimeRowProps) {
   const styles = useStyles();
   const { today, timeOfDay, uses24HourClock } = useClock();
-  const [openMode, setOpenMode] = useState<'date' | 'time' | null>(null);
-  const [isDateInvalid, setIsDateInvalid] = useState(false);
+  /** `shownTime` is what the row showed on opening, which midnight must not change. */
+  const [dialog, setDialog] = useState<{ mode: 'date' | 'time'; shownTime: EntryTime } | null>(
+    null,
+  );
+  const [dateError, setDateError] = useState<string | null>(null);
+  const [laterTime, setLaterTime] = useState<EntryTime | null>(null);
   const date = value.date ?? today;
   const time = value.time ?? timeOfDay;
-  // After travel west an entry can be dated later than today, and it may keep that date.
-  const latestDate = date > today ? date : today;
+  const isAfterTravel =
+    storedDate !== undefined && storedDate > today && storedDate <= getLatestTravelDate(today);
+  const maximumDate = isAfterTravel ? storedDate : today;
 
   function openDialog(mode: 'date' | 'time') {
     Keyboard.dismiss();
-    setIsDateInvalid(false);
-    setOpenMode(mode);
+    setDateError(null);
+    // The date picker opens at today for a date that a wrong clock gave.
+    const initialDate = mode === 'date' && date > maximumDate ? today : date;
+    setDialog({ mode, shownTime: { date: initialDate, time } });
   }
 
   function confirmDialog(pickedValue: Date) {
-    setOpenMode(null);
-    const pickedDate = toCalendarDate(pickedValue);
-    // A chosen time belongs to the date shown, even if midnight passes before the save.
-    if (openMode === 'time') onChange({ date, time: toTimeOfDay(pickedValue) });
-    else if (pickedDate > latestDate) setIsDateInvalid(true);
-    else onChange({ ...value, date: pickedDate });
+    const { mode, shownTime } = dialog!;
+    const entryTime = { ...shownTime, [mode]: toEntryTime(pickedValue)[mode] };
+    const error = validateEntryDate(entryTime.date, today, storedDate);
+    setDialog(null);
+    setDateError(error);
+    if (mode === 'time' && isLaterToday(entryTime, { date: today, time: timeOfDay }))
+      setLaterTime(entryTime);
+    else if (!error) onChange(entryTime);
+  }
+
+  function chooseDay(entryTime: EntryTime) {
+    setLaterTime(null);
+    onChange(entryTime);
   }
 
   return (
@@ -68,16 +91,32 @@ export function DateTimeRow({ value, onChange }: DateTimeRowProps) {
           />
         </View>
       </View>
-      {isDateInvalid && <InlineError message="Choose today or an earlier date" attemptCount={1} />}
-      {openMode && (
+      {dateError && <InlineError message={dateError} attemptCount={1} />}
+      {dialog && (
         <DateTimeDialog
-          mode={openMode}
-          initialValue={parseEntryTime({ date, time })}
+          mode={dialog.mode}
+          initialValue={parseEntryTime(dialog.shownTime)}
           maximumDate={
-            openMode === 'date' ? parseEntryTime({ date: latestDate, time: '23:59' }) : undefined
+            dialog.mode === 'date'
+              ? parseEntryTime({ date: maximumDate, time: '23:59' })
+              : undefined
           }
           onConfirm={confirmDialog}
-          onCancel={() => setOpenMode(null)}
+          onCancel={() => setDialog(null)}
+        />
+      )}
+      {laterTime && (
+        <ChoiceDialog
+          title="Yesterday, or later today?"
+          message={`${formatTimeOfDay(laterTime.time, uses24HourClock)} is still to come today.`}
+          choices={[
+            {
+              label: 'Yesterday',
+              onPress: () => chooseDay({ ...laterTime, date: addCalendarDays(laterTime.date, -1) }),
+            },
+            { label: 'Later today', onPress: () => chooseDay(laterTime) },
+          ]}
+          onCancel={() => setLaterTime(null)}
         />
       )}
     </View>
@@ -87,14 +126,16 @@ export function DateTimeRow({ value, onChange }: DateTimeRowProps) {
 interface DateTimeFieldProps<Values extends FieldValues> {
   form: Form<Values>;
   name: FieldPathByValue<Values, Partial<EntryTime>>;
+  storedDate?: CalendarDate;
 }
 
 export function DateTimeField<Values extends FieldValues>({
   form,
   name,
+  storedDate,
 }: DateTimeFieldProps<Values>) {
   const { value, setValue } = useFormField<Values, Partial<EntryTime>>(form, name);
-  return <DateTimeRow value={value} onChange={setValue} />;
+  return <DateTimeRow value={value} onChange={setValue} storedDate={storedDate} />;
 }
 
 function ValueButton({ name, text, onPress }: { name: string; text: string; onPress(): void }) {

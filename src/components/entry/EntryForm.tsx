@@ -55,7 +55,7 @@ export function EntryForm({ entry, savedFood }: EditedEntry) {
         </Card>
       )}
       <Card>
-        <DateTimeField form={form} name="entryTime" />
+        <DateTimeField form={form} name="entryTime" storedDate={entry.date} />
       </Card>
       <SubmitButton
         label="Delete entry"

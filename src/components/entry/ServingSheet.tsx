@@ -5,9 +5,9 @@ import { WriteError } from '@/components/ui/SubmitButton';
 import { useClock } from '@/contexts/clock';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { FoodEntryDraft } from '@/domain/entry';
-import type { EntryTime } from '@/domain/entryTime';
 import { useCreateAddEntryWrite } from '@/hooks/queries/entries';
 import { useFormWrite } from '@/hooks/queries/submission';
+import { useInitialEntryTime } from '@/hooks/ui/useInitialEntryTime';
 
 import { AddAmountPanel } from './AddAmountPanel';
 import { DateTimeRow } from './DateTimeRow';
@@ -33,7 +33,7 @@ export function ServingSheet({
   const { today } = useClock();
   const createAddEntryWrite = useCreateAddEntryWrite();
   const submission = useFormWrite();
-  const [entryTime, setEntryTime] = useState<Partial<EntryTime>>({ date: initialDate });
+  const [entryTime, setEntryTime] = useState(useInitialEntryTime(initialDate));
 
   return (
     <Sheet

@@ -13,10 +13,10 @@ import {
 } from '@/domain/calendarDate';
 import type { DaySummary } from '@/domain/daySummary';
 
-/** Returns the first date of each month that spans `loggedRange` and `today`, newest first. */
+/** Returns the first date of each month from that of `today` back to the first logged one. */
 export function listHistoryMonths(loggedRange: DateRange, today: CalendarDate): CalendarDate[] {
   const start = parseCalendarDate(loggedRange.startDate < today ? loggedRange.startDate : today);
-  const end = parseCalendarDate(loggedRange.endDate > today ? loggedRange.endDate : today);
+  const end = parseCalendarDate(today);
   return eachMonthOfInterval({ start, end }).map(toCalendarDate).reverse();
 }
 

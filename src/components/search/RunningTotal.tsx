@@ -11,7 +11,7 @@ import { formatEntryCount, formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { formatShortDate } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
-import { formatTargetCaption } from '@/domain/targetText';
+import { formatDayCaption } from '@/domain/targetText';
 import { useDaySummary } from '@/hooks/queries/days';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 
@@ -45,9 +45,7 @@ function DayTotal({ day }: { day: DaySummary }) {
           maxScale={MAX_TEXT_SCALE}
         >{`${dateText} ${formatMg(day.totalMg)}`}</Text>
         <Text variant="secondary" color="textMuted" maxScale={MAX_TEXT_SCALE}>
-          {day.target
-            ? formatTargetCaption(day.totalMg, day.target)
-            : formatEntryCount(day.entryCount)}
+          {formatDayCaption(day, today) ?? formatEntryCount(day.entryCount)}
         </Text>
       </View>
     </View>

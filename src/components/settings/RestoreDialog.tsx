@@ -11,9 +11,13 @@ import { Text } from '@/components/ui/Text';
 import { formatInteger } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { formatDate, formatFullDateRange } from '@/domain/dateText';
+import { countConflicts, type ConflictWinner } from '@/domain/diaryMerge';
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
+import { formatTarget } from '@/domain/targetText';
 import { createRestoreWrite, useMergePreview } from '@/hooks/queries/backup';
 import { useFormWrite } from '@/hooks/queries/submission';
+
+import { ConflictChoice } from './ConflictChoice';
 
 interface RestoreDialogProps {
   snapshot: DiarySnapshot;
@@ -24,6 +28,7 @@ interface RestoreDialogProps {
 export function RestoreDialog({ snapshot, createdDate, onClose }: RestoreDialogProps) {
   const { data: summary, errorCount } = useMergePreview(snapshot);
   const submission = useFormWrite();
+  const [winner, setWinner] = useState<ConflictWinner>('device');
   const [progress, setProgress] = useState(0);
   useEffect(() => {
     if (submission.status === 'success') onClose();
@@ -38,14 +43,16 @@ export function RestoreDialog({ snapshot, createdDate, onClose }: RestoreDialogP
     );
   }
 
-  const { entryCount, entryDateRange, userFoodCount, targetCount, settingCount } = summary;
+  const { entryCount, entryDateRange, userFoodCount, addedTargets, settingCount } = summary;
+  const hasAdditions = entryCount + userFoodCount + addedTargets.length + settingCount > 0;
+  const hasConflicts = countConflicts(summary) > 0;
   const createdText = formatDate(createdDate, 'monthDayYear');
 
-  if (entryCount + userFoodCount + targetCount + settingCount === 0) {
+  if (!hasAdditions && !hasConflicts) {
     return (
       <Dialog title="Nothing to add" onDismiss={onClose}>
         <Text color="textMuted">
-          Everything in the backup of {createdText} is already on this phone.
+          Every entry, food and target in the backup of {createdText} is already on this phone.
         </Text>
         <Button label="Done" variant="secondary" onPress={onClose} />
       </Dialog>
@@ -53,25 +60,39 @@ export function RestoreDialog({ snapshot, createdDate, onClose }: RestoreDialogP
   }
   return (
     <Dialog title="Restore this backup?" onDismiss={() => !submission.isLocked && onClose()}>
-      <Text color="textMuted">The backup of {createdText} will add:</Text>
-      <KeyValueRow name="Entries" value={formatInteger(entryCount)} />
+      <Text color="textMuted">{`The backup of ${createdText} ${hasAdditions ? 'will add:' : 'has nothing new.'}`}</Text>
+      {entryCount > 0 && <KeyValueRow name="Entries" value={formatInteger(entryCount)} />}
       {entryDateRange && <KeyValueRow name="Dates" value={formatFullDateRange(entryDateRange)} />}
-      <KeyValueRow name="My foods" value={formatInteger(userFoodCount)} />
-      <KeyValueRow name="Targets" value={formatInteger(targetCount)} />
+      {userFoodCount > 0 && <KeyValueRow name="My foods" value={formatInteger(userFoodCount)} />}
+      {addedTargets.map((target) => (
+        <KeyValueRow
+          key={target.effectiveFrom}
+          name={`From ${formatDate(target.effectiveFrom, 'monthDayYear')}`}
+          value={formatTarget(target)}
+        />
+      ))}
       {settingCount > 0 && <KeyValueRow name="Settings" value="Any not set here" />}
-      <Text variant="secondary" color="textMuted">
-        Entries and foods that you deleted since the backup come back. Nothing on this phone is
-        deleted or overwritten.
-      </Text>
+      {hasAdditions && (
+        <Text variant="secondary" color="textMuted">
+          Entries and foods that you deleted since the backup come back.
+        </Text>
+      )}
+      {hasConflicts && (
+        <ConflictChoice conflicts={summary.conflicts} winner={winner} onChange={setWinner} />
+      )}
       {submission.isLocked ? (
         <LabelledProgress label="Restoring…" fraction={progress} />
       ) : (
         <>
           <SubmitButton
             action="restore"
-            label="Add to my diary"
+            label={hasAdditions ? 'Add to my diary' : 'Apply'}
             submission={submission}
-            onPress={() => submission.submit(createRestoreWrite(snapshot, summary, setProgress))}
+            onPress={() =>
+              submission.submit(
+                createRestoreWrite(snapshot, summary, { winner, onProgress: setProgress }),
+              )
+            }
           />
           <Button label="Cancel" variant="secondary" onPress={onClose} />
         </>

@@ -1,14 +1,18 @@
 import { Card } from '@/components/ui/Card';
+import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useClock } from '@/contexts/clock';
+import { formatShortDate } from '@/domain/dateText';
 import { formatSaltEquivalent, parseTargetMg } from '@/domain/sodiumInput';
 import { ACTIVE_TARGET_MODES, type TargetMode } from '@/domain/target';
-import { TARGET_MODE_LABELS } from '@/domain/targetText';
+import { formatTarget, TARGET_MODE_LABELS } from '@/domain/targetText';
 import { useFormField } from '@/hooks/forms/useSchemaForm';
 import { useTargetForm, type TargetFormValues } from '@/hooks/forms/useTargetForm';
+import { useTargets } from '@/hooks/queries/targets';
 
 const MODE_OPTIONS = (['none', ...ACTIVE_TARGET_MODES] as const).map((mode) => ({
   value: mode,
@@ -33,6 +37,7 @@ export function TargetSection() {
         isFirst
       />
       <Card>
+        <UpcomingTarget />
         <SegmentedControl
           label="Kind of target"
           options={MODE_OPTIONS}
@@ -64,5 +69,18 @@ export function TargetSection() {
         )}
       </Card>
     </>
+  );
+}
+
+/** After travel west, the target that was saved last can start on a later day. */
+function UpcomingTarget() {
+  const { today } = useClock();
+  const target = useTargets().find(({ effectiveFrom }) => effectiveFrom > today);
+  if (!target) return null;
+  return (
+    <KeyValueRow
+      name={`Starts ${formatShortDate(target.effectiveFrom, today)}`}
+      value={formatTarget(target)}
+    />
   );
 }

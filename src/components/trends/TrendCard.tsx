@@ -6,12 +6,12 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { formatCount, formatInteger, formatMg } from '@/domain/amountText';
 import { isDateInRange, type CalendarDate } from '@/domain/calendarDate';
-import { formatDateRange } from '@/domain/dateText';
+import { formatDateRange, formatShortDate } from '@/domain/dateText';
 import { includesLoggedDay } from '@/domain/periodSummary';
+import type { TargetSpan } from '@/domain/target';
 import { formatTarget } from '@/domain/targetText';
 import { TREND_WEEK_COUNT, type WeeklyAverage } from '@/domain/weeklyAverages';
 import { useTargets } from '@/hooks/queries/targets';
-import { useTargetStore } from '@/stores/targetStore';
 
 import { TargetLineLegend } from './TargetLineLegend';
 import { TrendChart } from './TrendChart';
@@ -20,7 +20,7 @@ import { calculateTrendLayout, isNextWeek } from './trendLayout';
 /** `weeks` is sorted oldest first. */
 export function TrendCard({ weeks, today }: { weeks: WeeklyAverage[]; today: CalendarDate }) {
   const targets = useTargets();
-  const target = useTargetStore((state) => state.currentTarget);
+
   const [selectedStartDate, setSelectedStartDate] = useState<CalendarDate | null>(null);
   const chartWeeks = weeks.slice(-TREND_WEEK_COUNT);
   const week = chartWeeks.find(({ startDate }) => startDate === selectedStartDate) ?? weeks.at(-1);
@@ -30,7 +30,10 @@ export function TrendCard({ weeks, today }: { weeks: WeeklyAverage[]; today: Cal
   const layout = calculateTrendLayout(chartWeeks, targets, today);
   const heading = formatHeading(week, today);
 
-  const targetText = target ? formatTarget(target) : 'Earlier target';
+  // The legend names the latest step of each mode.
+  const legendSteps = layout.targetSteps.filter(
+    (step) => step === layout.targetSteps.findLast(({ mode }) => mode === step.mode),
+  );
 
   return (
     <Card style={styles.card}>
@@ -55,9 +58,19 @@ export function TrendCard({ weeks, today }: { weeks: WeeklyAverage[]; today: Cal
         selectedIndex={selectedIndex}
         onSelectWeek={({ startDate }) => setSelectedStartDate(startDate)}
       />
-      {layout.targetSteps.length > 0 && <TargetLineLegend text={targetText} />}
+      {legendSteps.map((step) => (
+        <TargetLineLegend key={step.mode} mode={step.mode} text={formatStep(step, today)} />
+      ))}
     </Card>
   );
+}
+
+function formatStep(step: TargetSpan, today: CalendarDate): string {
+  if (step.startDate > today)
+    return `${formatTarget(step)}, from ${formatShortDate(step.startDate, today)}`;
+  return step.endDate < today
+    ? `${formatTarget(step)}, until ${formatShortDate(step.endDate, today)}`
+    : formatTarget(step);
 }
 
 function formatHeading(week: WeeklyAverage, today: CalendarDate): string {

@@ -56,11 +56,11 @@ export function calculateTrendGeometry(
       .map(({ path }) => path)
       .join(''),
     areaPath: solidSegments.map(({ start, path }) => `${path}V${plot.bottom}H${start.x}Z`).join(''),
-    targetPath: targetSteps
-      .map((step, index) => {
-        const command = targetSteps[index - 1]?.endX === step.startX ? 'L' : 'M';
-        return `${command}${toX(step.startX)},${toY(step.valueMg)}H${toX(step.endX)}`;
-      })
-      .join(''),
-  };
+    targetLines: targetSteps.map(({ mode, startX, endX, valueMg }, index) => {
+// A riser joins two amounts of one mode. A change of mode starts a new line.
+const previousStep = targetSteps[index - 1];
+const isJoined = previousStep?.endX === startX && previousStep.mode === mode;
+const startY = toY(isJoined ? previousStep.valueMg : valueMg);
+return { mode, path: `M${toX(startX)},${startY}V${toY(valueMg)}H${toX(endX)}` };
+}) };
 }

@@ -4,7 +4,7 @@ import {
   DAYS_PER_WEEK,
   type CalendarDate,
 } from '@/domain/calendarDate';
-import { listTargetSpans, type Target } from '@/domain/target';
+import { listTargetSpans, type Target, type TargetSpan } from '@/domain/target';
 import type { WeeklyAverage } from '@/domain/weeklyAverages';
 import { calculateChartAxis, type ChartAxis } from '@/services/chartAxis';
 
@@ -22,8 +22,7 @@ export interface TrendPoint {
   followsGap: boolean;
 }
 
-export interface TargetStep {
-  valueMg: number;
+export interface TargetStep extends TargetSpan {
   startX: number;
   endX: number;
 }
@@ -47,14 +46,18 @@ export function calculateTrendLayout(
 
   function getDayStartX(date: CalendarDate): number {
     if (date > endDate) return 1;
-    const column = columns.findLast(({ week }) => week.startDate <= date);
-    if (!column) return 0;
-    const elapsedWeeks = countDaysBetween(column.week.startDate, date) / DAYS_PER_WEEK;
-    return (column.columnIndex + Math.min(elapsedWeeks, 1.5)) / columnCount;
+    const index = columns.findLastIndex(({ week }) => week.startDate <= date);
+    const { week, columnIndex } = columns[index]!;
+    const elapsedDayCount = countDaysBetween(week.startDate, date);
+    if (date <= week.endDate) return (columnIndex + elapsedDayCount / DAYS_PER_WEEK) / columnCount;
+    // The days of a gap share its one column.
+    const gapEndDate = columns[index + 1]?.week.startDate ?? addCalendarDays(endDate, 1);
+    const gapDayCount = countDaysBetween(week.startDate, gapEndDate) - DAYS_PER_WEEK;
+    return (columnIndex + 1 + (elapsedDayCount - DAYS_PER_WEEK) / gapDayCount) / columnCount;
   }
 
   const targetSteps = listTargetSpans(targets, { startDate, endDate }).map((span) => ({
-    valueMg: span.valueMg,
+    ...span,
     startX: getDayStartX(span.startDate),
     endX: getDayStartX(addCalendarDays(span.endDate, 1)),
   }));

@@ -9,6 +9,7 @@ import type { SodiumInput } from '@/domain/sodiumInput';
 import { createUserFood } from '@/domain/userFood';
 import { useCreateAddEntryWrite } from '@/hooks/queries/entries';
 import { useFormWrite } from '@/hooks/queries/submission';
+import { useInitialEntryTime } from '@/hooks/ui/useInitialEntryTime';
 
 import {
   entryTimeFieldSchema,
@@ -45,7 +46,7 @@ export function useQuickAddForm(date: CalendarDate | undefined) {
   const initialValues: QuickAddValues = {
     ...EMPTY_FOOD_FORM,
     savesFood: false,
-    entryTime: { date },
+    entryTime: useInitialEntryTime(date),
   };
   const { form, hasChanges, handleSubmit } = useSchemaForm(quickAddSchema, initialValues);
 

@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useEffect } from 'react';
 import {
   useController,
   useForm,
@@ -9,6 +10,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import * as v from 'valibot';
+
+import { registerUnsavedInput } from '@/stores/unsavedInputStore';
 
 export type Form<Values extends FieldValues> = Pick<
   UseFormReturn<Values>,
@@ -33,6 +36,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     reValidateMode: 'onSubmit',
   });
   const { isDirty } = useFormState({ control });
+  useEffect(() => (isDirty ? registerUnsavedInput() : undefined), [isDirty]);
   const form = { control, clearErrors, resetField, setFocus } as Form<Values>;
   return { form, hasChanges: isDirty, handleSubmit, reset };
 }

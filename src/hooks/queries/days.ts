@@ -7,11 +7,12 @@ import { readDay } from '@/services/diaryQueries/readDay';
 import { useScreenQuery } from './screenQuery';
 
 export function useDay(date: CalendarDate) {
-  const hour = getHour(useClock().timeOfDay);
+  const { today, timeOfDay } = useClock();
+const hour = getHour(timeOfDay);
   return useScreenQuery(
-    ['day', date, hour],
+    ['day', date, today, hour],
     ['entries', 'userFoods', 'targets', 'settings'],
-    (repository) => readDay(repository, date, hour),
+    (repository) => readDay(repository, date, today, hour),
   );
 }
 

@@ -1,6 +1,12 @@
+import { useClock } from '@/contexts/clock';
 import { useServices } from '@/contexts/services';
 import { formatEntryCount, formatMg } from '@/domain/amountText';
-import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import {
+  addCalendarDays,
+  LAST_DATE,
+  toCalendarDate,
+  type CalendarDate,
+} from '@/domain/calendarDate';
 import { formatShortDate } from '@/domain/dateText';
 import { createChange, type DiaryChange } from '@/domain/diaryChange';
 import { createEntry, type Entry, type EntryDraft } from '@/domain/entry';
@@ -19,6 +25,14 @@ export function useEntryCount() {
 export function useLoggedDateRange() {
   return useScreenQuery(['loggedDateRange'], ['entries'], (repository) =>
     repository.getLoggedDateRange(),
+  );
+}
+
+/** Lists the entries dated after today, which travel west or a wrong clock leaves. */
+export function useLaterEntries() {
+  const range = { startDate: addCalendarDays(useClock().today, 1), endDate: LAST_DATE };
+  return useScreenQuery(['laterEntries', range], ['entries'], (repository) =>
+    repository.listEntries(range),
   );
 }
 

@@ -1,3 +1,5 @@
+import { useClock } from '@/contexts/clock';
+import { getLatestTravelDate } from '@/domain/calendarDate';
 import { rankRecentFoods } from '@/domain/recentFoods';
 import type { UserFood } from '@/domain/userFood';
 import { readServingChoices } from '@/services/diaryQueries/readServingChoices';
@@ -13,13 +15,14 @@ export interface SearchContext {
 
 /** Reads the user's inputs to search: their foods, and how often they log each food. */
 export function useSearchContext() {
+  const { today } = useClock();
   return useScreenQuery(
-    ['searchContext'],
+    ['searchContext', today],
     ['entries', 'userFoods'],
     async (repository): Promise<SearchContext> => {
       const [userFoods, entries] = await Promise.all([
         repository.listUserFoods(),
-        repository.listRecentEntries(SEARCH_ENTRY_LIMIT),
+        repository.listRecentEntries(getLatestTravelDate(today), SEARCH_ENTRY_LIMIT),
       ]);
       return {
         userFoods,

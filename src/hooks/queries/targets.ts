@@ -3,6 +3,7 @@ import { useLayoutEffect } from 'react';
 
 import { useClock } from '@/contexts/clock';
 import { useServices } from '@/contexts/services';
+import { formatDate } from '@/domain/dateText';
 import { getTargetForDate, type Target } from '@/domain/target';
 import { formatTarget } from '@/domain/targetText';
 import type { DiaryWrite } from '@/services/diaryWrite';
@@ -35,10 +36,31 @@ export function createSaveTargetWrite(target: Target): DiaryWrite {
   return {
     action: 'save',
     subject: 'Daily target',
-    execute: (repository) => repository.setTarget(target),
-    resources: ['targets'],
-    recordKeys: ['target'],
+    async execute(repository) {
+      // Clearing can leave no record, and the banner must not return then.
+      if (target.mode === 'none')
+        await repository.updateSettings({ isTargetBannerDismissed: true });
+      await repository.setTarget(target);
+    },
+    resources: ['targets', 'settings'],
+    recordKeys: [getTargetKey(target)],
     onSuccess: () =>
       showToast(target.mode === 'none' ? 'Target cleared' : `Saved: ${formatTarget(target)}`),
   };
+}
+
+export function createDeleteTargetWrite(target: Target): DiaryWrite {
+  const subject = `${formatTarget(target)}, from ${formatDate(target.effectiveFrom, 'monthDayYear')}`;
+  return {
+    action: 'delete',
+    subject,
+    execute: (repository) => repository.deleteTarget(target.effectiveFrom),
+    resources: ['targets'],
+    recordKeys: [getTargetKey(target)],
+    onSuccess: () => showToast(`Removed: ${subject}`),
+  };
+}
+
+export function getTargetKey({ effectiveFrom }: Target): string {
+  return `target:${effectiveFrom}`;
 }

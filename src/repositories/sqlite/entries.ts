@@ -1,6 +1,6 @@
 import type { SqlDatabase } from '@/db/sqlDatabase';
 import { buildSelectSql, type Table } from '@/db/table';
-import type { DateRange } from '@/domain/calendarDate';
+import type { CalendarDate, DateRange } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entry';
 
 export const ENTRIES_TABLE: Table<Entry> = {
@@ -37,10 +37,11 @@ export function selectEntriesInInsertionOrder(database: SqlDatabase) {
   return database.getAllAsync<Entry>(`${SELECT_ENTRIES} ORDER BY sequence`, []);
 }
 
-export function selectRecentEntries(database: SqlDatabase, limit: number) {
+export function selectRecentEntries(database: SqlDatabase, endDate: CalendarDate, limit: number) {
   return database.getAllAsync<Entry>(
-    `${SELECT_ENTRIES} ORDER BY logged_instant DESC, id DESC LIMIT ?`,
-    [limit],
+    // The plus sign keeps SQLite on the index that has the order.
+    `${SELECT_ENTRIES} WHERE +date <= ? ORDER BY logged_instant DESC, id DESC LIMIT ?`,
+    [endDate, limit],
   );
 }
 
@@ -53,9 +54,4 @@ export function selectLastEntryForFoods(database: SqlDatabase, foodRefs: string[
     )`,
     [JSON.stringify(foodRefs)],
   );
-}
-
-export async function selectEntryIds(database: SqlDatabase): Promise<string[]> {
-  const rows = await database.getAllAsync<{ id: string }>('SELECT id FROM entries', []);
-  return rows.map((row) => row.id);
 }

@@ -1,21 +1,16 @@
-import type { SqlDatabase, SqlValue } from '@/db/sqlDatabase';
+import type { SqlDatabase } from '@/db/sqlDatabase';
 import type { CalendarDate, DateRange } from '@/domain/calendarDate';
 import type { DayTotal } from '@/domain/daySummary';
 import type { SodiumSource } from '@/domain/sodiumSources';
 
 const TOTAL_COLUMNS = 'sum(sodium_mg) AS totalMg, count(*) AS entryCount';
 
-export function countEntries(database: SqlDatabase) {
-  return countRows(database, 'entries', []);
-}
-
-export function countLoggedDaysAfter(
-  database: SqlDatabase,
-  date: CalendarDate | null,
-  limit: number,
-) {
-  const loggedDates = '(SELECT DISTINCT date FROM entries WHERE date > ? LIMIT ?)';
-  return countRows(database, loggedDates, [date ?? '', limit]);
+export async function countEntries(database: SqlDatabase): Promise<number> {
+  const row = await database.getFirstAsync<{ rowCount: number }>(
+    'SELECT count(*) AS rowCount FROM entries',
+    [],
+  );
+  return row!.rowCount;
 }
 
 /** SQLite reads one end of an index for a lone min or max, but scans it for both together. */
@@ -54,16 +49,10 @@ export function selectSodiumSources(database: SqlDatabase, { startDate, endDate 
     FROM (
       SELECT max(sequence) AS last_sequence, ${TOTAL_COLUMNS} FROM entries
       WHERE date BETWEEN ? AND ?
-      GROUP BY food_ref, CASE WHEN food_ref IS NULL THEN name_snapshot END
+      GROUP BY name_snapshot
     )
     JOIN entries ON sequence = last_sequence
     ORDER BY totalMg DESC, last_sequence DESC`,
     [startDate, endDate],
   );
-}
-
-async function countRows(database: SqlDatabase, fromSql: string, parameters: SqlValue[]) {
-  const sql = `SELECT count(*) AS rowCount FROM ${fromSql}`;
-  const row = await database.getFirstAsync<{ rowCount: number }>(sql, parameters);
-  return row?.rowCount ?? 0;
 }

@@ -12,7 +12,7 @@ export function createBackupFile(snapshot: DiarySnapshot, now: Date): TextFile {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     createdAt: formatLoggedAt(now),
-    // A phone that restores this file must not prompt for a backup of the entries that are in it.
+    // A phone that restores this file names it as its last backup.
     settings: { ...snapshot.settings, lastBackupDate: today },
     targets: snapshot.targets,
     userFoods: snapshot.userFoods,

@@ -1,4 +1,3 @@
-import { BACKUP_PROMPT_DAY_COUNT, getBackupPromptStartDate } from '@/domain/backupPrompt';
 import { getWeekRange, type CalendarDate } from '@/domain/calendarDate';
 import { summarizeDay, summarizeDays, type DaySummary } from '@/domain/daySummary';
 import type { Entry } from '@/domain/entry';
@@ -16,6 +15,7 @@ export interface Day {
   isBackupDue: boolean;
 }
 
+const BACKUP_PROMPT_CHANGE_COUNT = 30;
 const RECENT_ENTRY_LIMIT = 100;
 const RECENT_FOOD_LIMIT = 12;
 
@@ -23,16 +23,17 @@ const RECENT_FOOD_LIMIT = 12;
 export async function readDay(
   repository: DiaryRepository,
   date: CalendarDate,
+  today: CalendarDate,
   currentHour?: number,
 ): Promise<Day> {
   const settings = await repository.getSettings();
   const weekRange = getWeekRange(date, settings.weekStart);
-  const [targets, entries, weekTotals, recentFoods, unsavedDayCount] = await Promise.all([
+  const [targets, entries, weekTotals, recentFoods, unsavedChanges] = await Promise.all([
     repository.listTargets(),
     repository.listEntries({ startDate: date, endDate: date }),
     repository.listDayTotals(weekRange),
-    readRecentFoods(repository, RECENT_ENTRY_LIMIT, currentHour),
-    repository.countLoggedDaysAfter(getBackupPromptStartDate(settings), BACKUP_PROMPT_DAY_COUNT),
+    readRecentFoods(repository, today, RECENT_ENTRY_LIMIT, currentHour),
+    repository.getUnsavedChanges(),
   ]);
   const dayTotal = weekTotals.find((total) => total.date === date);
   return {
@@ -40,6 +41,6 @@ export async function readDay(
     week: summarizeDays(weekRange, weekTotals, targets),
     entries,
     recentFoods: recentFoods.slice(0, RECENT_FOOD_LIMIT),
-    isBackupDue: unsavedDayCount >= BACKUP_PROMPT_DAY_COUNT,
+    isBackupDue: unsavedChanges.count >= BACKUP_PROMPT_CHANGE_COUNT,
   };
 }

@@ -2,7 +2,8 @@ import { formatInteger } from '@/domain/amountText';
 import { countDaysBetween, DAYS_PER_WEEK } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
 import type { DayState, DaySummary } from '@/domain/daySummary';
-import type { TargetSpan } from '@/domain/target';
+import { ACTIVE_TARGET_MODES, type ActiveTargetMode, type TargetSpan } from '@/domain/target';
+import { TARGET_MODE_LABELS } from '@/domain/targetText';
 import { calculateChartAxis } from '@/services/chartAxis';
 
 import { DAY_STATE_LABELS } from './dayStateLabels';
@@ -36,19 +37,27 @@ export function renderChart({ range, days, targetSpans }: ReportData): Html {
     getX: (dayIndex) => PLOT.left + dayIndex * dayWidth,
     getY: (valueMg) => PLOT.bottom - (valueMg / maximum) * (PLOT.bottom - PLOT.top),
   };
-  const targetPath = buildTargetPath(targetSpans, range.startDate, scale);
+  const modes = ACTIVE_TARGET_MODES.filter((mode) =>
+    targetSpans.some((span) => span.mode === mode),
+  );
+  const targetLines = modes.map((mode) => {
+    const path = buildTargetPath(
+      targetSpans.filter((span) => span.mode === mode),
+      range.startDate,
+      scale,
+    );
+    return html`<path class="halo" d="${path}" /><path class="target ${mode}" d="${path}" />`;
+  });
   const isOneWeek = days.length <= DAYS_PER_WEEK;
   const height = HEIGHT + (isOneWeek ? TOTAL_LABEL_HEIGHT : 0);
   return html`<section class="chart">
     <div class="heading">
       <h2>Sodium per day <span class="muted">(mg)</span></h2>
-      ${renderLegend(days, targetSpans.length > 0)}
+      ${renderLegend(days, modes)}
     </div>
     <svg viewBox="0 0 ${WIDTH} ${height}" role="img" aria-label="Bar chart of daily totals">
       ${ticks.map((tick) => renderGridLine(tick, scale))}
-      ${days.map((day, index) => renderDay(day, index, scale))}
-      <path class="halo" d="${targetPath}" />
-      <path class="target" d="${targetPath}" />
+      ${days.map((day, index) => renderDay(day, index, scale))} ${targetLines}
       ${isOneWeek ? renderDailyLabels(days, scale) : renderWeeklyLabels(days, scale)}
     </svg>
   </section>`;
@@ -120,12 +129,17 @@ function buildTargetPath(spans: TargetSpan[], firstDate: string, { getX, getY }:
   return segments.join('');
 }
 
-function renderLegend(days: DaySummary[], hasTarget: boolean): Html {
+function renderLegend(days: DaySummary[], modes: ActiveTargetMode[]): Html {
   const renderItem = (mark: Html, label: string) =>
     html`<span><svg viewBox="0 0 16 12">${mark}</svg>${label}</span>`;
   const stateItems = DAY_STATES.filter((state) => days.some((day) => day.state === state)).map(
     (state) => renderItem(renderMark(state, 10, 11.5, 10, 10), DAY_STATE_LABELS[state]),
   );
-  const targetItem = hasTarget && renderItem(html`<path class="target" d="M0 7h16" />`, 'target');
-  return html`<p class="legend">${stateItems}${targetItem}</p>`;
+  const targetItems = modes.map((mode) =>
+    renderItem(
+      html`<path class="target ${mode}" d="M0 7h16" />`,
+      TARGET_MODE_LABELS[mode].toLowerCase(),
+    ),
+  );
+  return html`<p class="legend">${stateItems}${targetItems}</p>`;
 }

@@ -2,7 +2,13 @@ import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import * as limits from '@/domain/limits';
 
 import { addEntries, addUserFood } from '../../support/diaryWrites';
-import { buildBundledEntry, buildEntry, buildTarget, buildUserFood } from '../../support/factories';
+import {
+  buildBundledEntry,
+  buildEntry,
+  buildSnapshot,
+  buildTarget,
+  buildUserFood,
+} from '../../support/factories';
 import { REPOSITORY_FACTORIES } from '../repositoryFactories';
 
 // The in-memory repository validates with the backup schemas, so this suite also shows that a
@@ -57,7 +63,8 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { effectiveFrom: '2026-02-29' },
     { effectiveFrom: '2026-5-6' },
   ])('refuses a target with %j', async (fields) => {
-    await expect(createRepository().setTarget(buildTarget(fields))).rejects.toThrow();
+    const snapshot = buildSnapshot({ targets: [buildTarget(fields)] });
+    await expect(createRepository().mergeSnapshot(snapshot)).rejects.toThrow();
   });
 
   test.each([

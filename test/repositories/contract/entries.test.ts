@@ -61,7 +61,7 @@ describe.each(REPOSITORY_FACTORIES)('entries in the %s repository', (_, createRe
   test('lists recent entries newest first, up to the limit', async () => {
     const entries = ['03', '01', '02'].map((day) => buildEntry({ date: `2026-05-${day}` }));
     await addEntries(repository, entries);
-    expect(await repository.listRecentEntries(2)).toEqual([entries[0], entries[2]]);
+    expect(await repository.listRecentEntries('2030-01-01', 2)).toEqual([entries[0], entries[2]]);
   });
 
   test('finds the last inserted entry of several foods, even if it is backdated', async () => {

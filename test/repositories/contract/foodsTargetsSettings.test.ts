@@ -71,7 +71,13 @@ describe.each(REPOSITORY_FACTORIES)('the %s repository', (_, createRepository) =
       },
     );
 
-    test('keeps the current record if its replacement is refused', async () => {
+    test('leaves no record when a first target is cleared on its own day', async () => {
+await repository.setTarget(earlierTarget);
+await repository.setTarget({ ...earlierTarget, mode: 'none', valueMg: null });
+expect(await repository.listTargets()).toEqual([]);
+});
+
+test('keeps the current record if its replacement is refused', async () => {
       await repository.setTarget(earlierTarget);
       await expect(repository.setTarget({ ...earlierTarget, valueMg: 99 })).rejects.toThrow();
       expect(await repository.listTargets()).toEqual([earlierTarget]);

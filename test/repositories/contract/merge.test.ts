@@ -1,4 +1,5 @@
-import { addEntries, deleteEntry } from '../../support/diaryWrites';
+import { buildUserFoodEntry } from '../../support/diaryFixtures';
+import { addEntries, addUserFood, deleteEntry } from '../../support/diaryWrites';
 import { buildEntry, buildSnapshot, buildTarget, buildUserFood } from '../../support/factories';
 import { REPOSITORY_FACTORIES } from '../repositoryFactories';
 
@@ -13,7 +14,8 @@ const EMPTY_SUMMARY = {
   entryCount: 0,
   entryDateRange: null,
   userFoodCount: 0,
-  targetCount: 0,
+  addedTargets: [],
+  conflicts: { targets: [], entries: [], userFoods: [] },
   settingCount: 0,
 };
 
@@ -34,7 +36,8 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
       entryCount: 1,
       entryDateRange: { startDate: '2025-01-02', endDate: '2025-01-02' },
       userFoodCount: 1,
-      targetCount: 1,
+      addedTargets: SNAPSHOT.targets,
+      conflicts: EMPTY_SUMMARY.conflicts,
       settingCount: 2,
     });
   });
@@ -53,7 +56,7 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
     const deviceSnapshot = buildSnapshot({
       entries: SNAPSHOT.entries.map(({ id }) => buildEntry({ id, baseMg: 1 })),
       userFoods: [{ ...SNAPSHOT.userFoods[0], name: 'Renamed' }],
-      targets: [buildTarget({ mode: 'none' })],
+      targets: [buildTarget({ valueMg: 1500 })],
       settings: { weekStart: 'mon', isTargetBannerDismissed: false },
     });
     await repository.mergeSnapshot(deviceSnapshot);
@@ -66,6 +69,37 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
     await repository.setTarget(deviceTarget);
     await repository.mergeSnapshot(SNAPSHOT);
     expect(await repository.listTargets()).toEqual([...SNAPSHOT.targets, deviceTarget]);
+  });
+
+  test("takes the file's record on every conflict, on request", async () => {
+    await repository.mergeSnapshot({
+      ...SNAPSHOT,
+      entries: SNAPSHOT.entries.map(({ id }) => buildEntry({ id, baseMg: 1 })),
+      userFoods: [{ ...SNAPSHOT.userFoods[0], name: 'Renamed' }],
+      targets: [buildTarget({ valueMg: 1500 })],
+    });
+    await repository.mergeSnapshot(SNAPSHOT, { winner: 'file' });
+    expect(await repository.readSnapshot()).toEqual(SNAPSHOT);
+  });
+
+  test('merges a re-created food, and points the restored entries at it', async () => {
+    const [deviceFood, fileFood] = [buildUserFood({ name: 'soup  x' }), buildUserFood()];
+    await addUserFood(repository, deviceFood);
+    await repository.mergeSnapshot(
+      buildSnapshot({ userFoods: [fileFood], entries: [buildUserFoodEntry(fileFood)] }),
+    );
+    expect(await repository.readSnapshot()).toMatchObject({
+      userFoods: [deviceFood],
+      entries: [{ foodRef: deviceFood.id }],
+    });
+  });
+
+  test('does not let a record that cleared nothing cancel a restored target', async () => {
+    await repository.mergeSnapshot(
+      buildSnapshot({ targets: [buildTarget({ effectiveFrom: '2026-01-01', mode: 'none' })] }),
+    );
+    await repository.mergeSnapshot(SNAPSHOT);
+    expect(await repository.listTargets()).toEqual(SNAPSHOT.targets);
   });
 
   test('brings back an entry that was deleted', async () => {
@@ -84,7 +118,7 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
   test.each([0, 2])('ends its progress at 1 with %i entries', async (entryCount) => {
     const onProgress = jest.fn();
     const entries = SNAPSHOT.entries.slice(0, entryCount);
-    await repository.mergeSnapshot({ ...SNAPSHOT, entries }, onProgress);
+    await repository.mergeSnapshot({ ...SNAPSHOT, entries }, { onProgress });
     expect(onProgress).toHaveBeenLastCalledWith(1);
   });
 });

@@ -32,7 +32,7 @@ test('reports the date on which the file was created, in any time zone', async (
   expect(await readBackupFile(createPickedFile(text))).toMatchObject({ createdDate: '2026-05-06' });
 });
 
-test('tells a restored phone that its entries are in a backup', async () => {
+test('gives a restored phone the date of the file as its last backup', async () => {
   const newPhone = createSqlJsRepository();
   const file = await createBackupOf(buildSnapshot({ settings: { lastBackupDate: '2026-01-01' } }));
   await restoreBackup(newPhone, file);
@@ -44,7 +44,7 @@ test('a new phone gets the same diary, and a second restore adds nothing', async
   const file = await createBackupOf(VERSION_1_DIARY);
   await restoreBackup(newPhone, file);
   const summary = await restoreBackup(newPhone, file);
-  expect(summary).toMatchObject({ entryCount: 0, userFoodCount: 0, targetCount: 0 });
+  expect(summary).toMatchObject({ entryCount: 0, userFoodCount: 0, addedTargets: [] });
   expect(await newPhone.readSnapshot()).toEqual(VERSION_1_DIARY);
 });
 

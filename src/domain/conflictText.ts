@@ -1,0 +1,68 @@
+import { formatMg, formatMultiplier } from './amountText';
+import { formatDate, formatTimeOfDay } from './dateText';
+import type { Conflict, MergeSummary } from './diaryMerge';
+import type { Entry } from './entry';
+import { getEntryTime } from './entryTime';
+import { formatTarget } from './targetText';
+import type { UserFood } from './userFood';
+
+export interface ConflictDescription extends Conflict<string> {
+  title: string;
+}
+
+export function describeConflicts(
+  { targets, entries, userFoods }: MergeSummary['conflicts'],
+  uses24HourClock: boolean,
+): ConflictDescription[] {
+  const listEntryParts = (entry: Entry) => [
+    entry.nameSnapshot,
+    formatMg(entry.sodiumMg),
+    entry.servingTextSnapshot &&
+      `${entry.servingTextSnapshot} × ${formatMultiplier(entry.multiplier)}`,
+    formatDate(entry.date, 'monthDayYear'),
+    formatTimeOfDay(getEntryTime(entry.loggedAt).time, uses24HourClock),
+  ];
+  const listFoodParts = (food: UserFood) => [
+    food.name,
+    formatMg(food.sodiumMgPerServing),
+    food.servingText,
+    food.category ?? 'No category',
+  ];
+
+  return [
+    ...targets.map((conflict) =>
+      describeConflict(
+        `Target from ${formatDate(conflict.file.effectiveFrom, 'monthDayYear')}`,
+        conflict,
+        (target) => [formatTarget(target)],
+      ),
+    ),
+    ...entries.map((conflict) =>
+      describeConflict(
+        `${conflict.device.nameSnapshot}, ${formatDate(conflict.device.date, 'monthDayYear')}`,
+        conflict,
+        listEntryParts,
+      ),
+    ),
+    ...userFoods.map((conflict) =>
+      describeConflict(`${conflict.device.name}, in My Foods`, conflict, listFoodParts),
+    ),
+  ];
+}
+
+/** Shows only the parts that differ. */
+function describeConflict<Value>(
+  title: string,
+  { device, file }: Conflict<Value>,
+  listParts: (value: Value) => (string | null)[],
+): ConflictDescription {
+  const formatSide = (value: Value, otherValue: Value) => {
+    const otherParts = listParts(otherValue);
+    return (
+      listParts(value)
+        .filter((part, index) => part && part !== otherParts[index])
+        .join(', ') || 'other details'
+    );
+  };
+  return { title, device: formatSide(device, file), file: formatSide(file, device) };
+}

@@ -1,0 +1,169 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import type { DateRange } from './calendarDate';
+import type { DiaryChange } from './diaryChange';
+import type { DiarySnapshot } from './diarySnapshot';
+import type { Entry } from './entry';
+import type { Settings } from './settings';
+import { isSameTarget, type Target } from './target';
+import { normalizeName } from './textInput';
+import type { UserFood } from './userFood';
+
+/** Whose version of a record is kept where the diary and a backup file differ. */
+export type ConflictWinner = 'device' | 'file';
+
+export interface Conflict<Value> {
+  device: Value;
+  file: Value;
+}
+
+export interface MergeSummary {
+  /** The counts are of the records that the diary does not have. */
+  entryCount: number;
+  /** The dates of those entries; null if `entryCount` is 0. */
+  entryDateRange: DateRange | null;
+  userFoodCount: number;
+  settingCount: number;
+  addedTargets: Target[];
+  conflicts: {
+    targets: Conflict<Target>[];
+    entries: Conflict<Entry>[];
+    userFoods: Conflict<UserFood>[];
+  };
+}
+
+export interface MergePlan {
+  summary: MergeSummary;
+  change: DiaryChange;
+  /** The whole target history after the merge. */
+  targets: Target[];
+  settings: Partial<Settings>;
+}
+
+/** Adds what `device` lacks. No entry or food is deleted, and only `winner` 'file' overwrites one. */
+export function planMerge(
+  device: DiarySnapshot,
+  file: DiarySnapshot,
+  winner: ConflictWinner,
+): MergePlan {
+  const deviceFoodIds = matchRecreatedFoods(device.userFoods, file.userFoods);
+  const foods = compareRecords(
+    device.userFoods,
+    file.userFoods.map((food) => ({ ...food, id: deviceFoodIds.get(food.id) ?? food.id })),
+    (left, right) =>
+      isDeepEqual({ ...left, createdAt: right.createdAt, updatedAt: right.updatedAt }, right),
+  );
+  const entries = compareRecords(
+    device.entries,
+    file.entries.map((entry) => {
+      const foodRef = entry.foodRef && deviceFoodIds.get(entry.foodRef);
+      return foodRef ? { ...entry, foodRef } : entry;
+    }),
+    isDeepEqual,
+  );
+  const targets = mergeTargets(device.targets, file.targets, winner);
+  const settings = Object.fromEntries(
+    Object.entries(file.settings).filter(([name]) => !(name in device.settings)),
+  );
+
+  const listOverwritten = <Value>(conflicts: Conflict<Value>[], side: ConflictWinner) =>
+    winner === 'file' ? conflicts.map((conflict) => conflict[side]) : [];
+  const dates = entries.added.map(({ date }) => date).sort();
+  return {
+    settings,
+    targets: targets.merged,
+    change: {
+      before: {
+        entries: listOverwritten(entries.conflicts, 'device'),
+        userFoods: listOverwritten(foods.conflicts, 'device'),
+      },
+      after: {
+        entries: [...listOverwritten(entries.conflicts, 'file'), ...entries.added],
+        userFoods: [...listOverwritten(foods.conflicts, 'file'), ...foods.added],
+      },
+    },
+    summary: {
+      entryCount: entries.added.length,
+      entryDateRange: dates.length > 0 ? { startDate: dates[0]!, endDate: dates.at(-1)! } : null,
+      userFoodCount: foods.added.length,
+      // Every file has a lastBackupDate, and it is no choice of the user's.
+      settingCount: Object.keys(settings).filter((name) => name !== 'lastBackupDate').length,
+      addedTargets: targets.added,
+      conflicts: {
+        targets: targets.conflicts,
+        entries: entries.conflicts,
+        userFoods: foods.conflicts,
+      },
+    },
+  };
+}
+
+export function countConflicts({ conflicts }: MergeSummary): number {
+  return Object.values(conflicts).flat().length;
+}
+
+function compareRecords<Value extends { id: string }>(
+  deviceRecords: Value[],
+  fileRecords: Value[],
+  isSame: (left: Value, right: Value) => boolean,
+) {
+  const deviceRecordById = new Map(deviceRecords.map((record) => [record.id, record]));
+  return {
+    added: fileRecords.filter(({ id }) => !deviceRecordById.has(id)),
+    conflicts: fileRecords.flatMap((file) => {
+      const device = deviceRecordById.get(file.id);
+      return device && !isSame(device, file) ? [{ device, file }] : [];
+    }),
+  };
+}
+
+/** Maps the id of a file's food to that of the device's food with the same name and serving. */
+function matchRecreatedFoods(deviceFoods: UserFood[], fileFoods: UserFood[]): Map<string, string> {
+  const getKey = ({ name, servingText }: UserFood) =>
+    `${normalizeName(name)} ${normalizeName(servingText)}`;
+  const [deviceIds, fileIds] = [deviceFoods, fileFoods].map(
+    (foods) => new Set(foods.map(({ id }) => id)),
+  );
+  const unmatchedIdByKey = new Map(
+    deviceFoods.filter(({ id }) => !fileIds!.has(id)).map((food) => [getKey(food), food.id]),
+  );
+
+  const deviceIdByFileId = new Map<string, string>();
+  for (const food of fileFoods.filter(({ id }) => !deviceIds!.has(id))) {
+    const deviceId = unmatchedIdByKey.get(getKey(food));
+    if (deviceId !== undefined) deviceIdByFileId.set(food.id, deviceId);
+    unmatchedIdByKey.delete(getKey(food));
+  }
+  return deviceIdByFileId;
+}
+
+/**
+ * The device's history decides every day from its first target on, so a file's record is an addition
+ * only if it is earlier. A `none` record before the first target clears nothing and decides nothing.
+ */
+function mergeTargets(deviceTargets: Target[], fileTargets: Target[], winner: ConflictWinner) {
+  const firstDate = deviceTargets.find(({ mode }) => mode !== 'none')?.effectiveFrom;
+  const isDecided = ({ effectiveFrom }: Target) =>
+    firstDate !== undefined && effectiveFrom >= firstDate;
+  const earlierTargets = fileTargets.filter((target) => !isDecided(target));
+  const added = earlierTargets.filter(
+    (target) => !deviceTargets.some((other) => isDeepEqual(other, target)),
+  );
+  const conflicts = fileTargets.filter(isDecided).flatMap((file) => {
+    const device = deviceTargets.findLast(
+      ({ effectiveFrom }) => effectiveFrom <= file.effectiveFrom,
+    )!;
+    return isSameTarget(device, file) ? [] : [{ device, file }];
+  });
+
+  const targets = [
+    ...(added.length > 0 ? [...earlierTargets, ...deviceTargets.filter(isDecided)] : deviceTargets),
+    ...(winner === 'file' ? fileTargets : []),
+  ];
+  const merged = [...new Map(targets.map((target) => [target.effectiveFrom, target])).values()];
+  return {
+    added,
+    conflicts,
+    merged: merged.sort((left, right) => left.effectiveFrom.localeCompare(right.effectiveFrom)),
+  };
+}
