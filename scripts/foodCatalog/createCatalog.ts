@@ -13,7 +13,7 @@ import { listServings } from './servings';
 import { listSynonyms } from './synonyms';
 import { assignUniqueNames } from './uniqueNames';
 import type { UnsaltedPair } from './unsaltedPairs';
-import type { UsdaRecord } from './usdaRecord';
+import type { UsdaRecord, UsdaRecordWithSodium } from './usdaRecord';
 import { validateUnsaltedPairs } from './validateUnsaltedPairs';
 
 const DATA_VERSION = 'FNDDS 2021-2023 (October 2024), SR Legacy (April 2018)';
@@ -23,7 +23,10 @@ export function createCatalog(
   unsaltedPairs: UnsaltedPair[],
 ): BundledFoodCatalog {
   const usableRecords = records.filter(
-    (record) => !isInfantFood(record) && listServings(record).length > 0,
+    (record): record is UsdaRecordWithSodium =>
+      record.sodiumMgPer100Grams !== undefined &&
+      !isInfantFood(record) &&
+      listServings(record).length > 0,
   );
   const unsaltedFdcIdBySalted = new Map(unsaltedPairs);
   const unsaltedFdcIds = new Set(unsaltedFdcIdBySalted.values());
@@ -44,6 +47,7 @@ export function createCatalog(
       fdcId: record.fdcId,
       name,
       category: getFoodCategory(record),
+      sodiumMgPer100g: record.sodiumMgPer100Grams,
       ...defaultServing,
       reportCount: record.reportCount || undefined,
       ingredientReportCount: ingredientReportCount || undefined,

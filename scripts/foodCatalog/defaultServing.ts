@@ -8,7 +8,7 @@ import type { UsdaRecord } from './usdaRecord';
 
 /** How readily a person picks each kind of unit. The first pattern that matches applies. */
 const UNIT_SCORES: [pattern: RegExp, score: number][] = [
-  [/(cubic|surface|linear) inch|^(skin|topping) /i, -9],
+  [/(cubic|surface|linear) inch/i, -9],
   [/^1 (roast|quart|liter|recipe)\b|^[\d/.]+ lb|from 1 lb/, -9],
   [/^1 (?!piece|slice).*\bpizza \(|^1 (pie|cake)\b.*across/, -6],
   [/^1 fl oz|as prepared|^1 oz,? (raw|dry)|crust not eaten|100 calorie|school|child/, -3],
@@ -17,7 +17,7 @@ const UNIT_SCORES: [pattern: RegExp, score: number][] = [
   [/\b(medium|regular)\b|^1 (fruit|piece|serving) \(/, 3],
   [/extra.large|snack.size|king size|sharing|package|container|pouch|sleeve|^1 [A-Z]/, 0],
   [/\b(small|large|thin|thick|bag|packet|box|half|leaf|ring|sprig)\b/, 0.75],
-  [/^(1 (cup|tablespoon|tbsp|teaspoon|tsp|can|glass|slice)|3 oz)\b/, 2.5],
+  [/^(1 (cup|tbsp|tsp|can|glass|slice)|3 oz)\b/, 2.5],
 ];
 const OTHER_UNIT_SCORE = 2;
 const TYPICAL_AMOUNT_SCORE = 1;
@@ -47,8 +47,7 @@ function scoreFit({ servingText }: Serving, record: UsdaRecord): number {
   const unit = /^1 (?:medium |regular |frozen )?(\w+) \(/.exec(servingText)?.[1] ?? '';
   const isOwnUnit = listInflections(firstWord).includes(unit);
   const isSpoonOfCookedFood =
-    /^1 (tbsp|tablespoon)/.test(servingText) &&
-    /\b(cooked|boiled|prepared)\b/.test(record.description);
+    servingText.startsWith('1 tbsp') && /\b(cooked|boiled|prepared)\b/.test(record.description);
   const isCupOfMeat =
     servingText.startsWith('1 cup') && ['Meat', 'Seafood'].includes(getFoodCategory(record));
   const isWholeUnitOfMashedFood =

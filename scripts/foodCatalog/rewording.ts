@@ -38,6 +38,9 @@ const NAME_JARGON: Replacement[] = [
 
 const PORTION_JARGON: Replacement[] = [
   [/^Quantity not specified/, TYPICAL_AMOUNT_LABEL],
+  [/^Juice of (1 [^(]*[^( ])/, '$1, juiced'],
+  [/^Skin from (1 \w+)$/, '$1 skin'],
+  [/^Topping (?:from 1|per) (.*)/, '1 $1, topping only'],
   [/^0\.08 (?!oz)/, '1/12 '],
   [/^0\.12 (?!oz)/, '1/8 '],
   [/^0\.16 (?!oz)/, '1/6 '],
@@ -64,7 +67,16 @@ const PORTION_JARGON: Replacement[] = [
   [/,? with refuse,?/, ''],
   [/\bFO\b/g, 'fl oz'],
   [/\bdia\b\.?/g, 'across'],
-  [/\btbsp\b/gi, 'tbsp'],
+];
+
+/** Of the survey's synonyms for one size, the first is kept. Distinct sizes keep both names. */
+const PORTION_ABBREVIATIONS: Replacement[] = [
+  [/\bmedium( or |\/)regular(\/sandwich size)?/, 'medium'],
+  [/\bthin\/very thin/, 'thin'],
+  [/\bminiature(\/(bite|fun) size)+|\bminiature\b/, 'mini'],
+  [/\b(piece|wedge)\/slice/, '$1'],
+  [/\b(tablespoons?|tbsp)\b/gi, 'tbsp'],
+  [/\bteaspoons?\b/gi, 'tsp'],
 ];
 
 function applyReplacements(text: string, ...lists: Replacement[][]): string {
@@ -84,5 +96,12 @@ export function rewordNameInFull(description: string): string {
 }
 
 export function rewordPortion(description: string): string {
-  return applyReplacements(description, SPACING, PORTION_JARGON, UNSPECIFIED_REMOVED, SPACING);
+  return applyReplacements(
+    description,
+    SPACING,
+    PORTION_JARGON,
+    PORTION_ABBREVIATIONS,
+    UNSPECIFIED_REMOVED,
+    SPACING,
+  );
 }

@@ -1,6 +1,6 @@
 import { groupBy } from './groupBy';
 import { rewordName, rewordNameInFull } from './rewording';
-import type { UsdaRecord } from './usdaRecord';
+import type { UsdaRecordWithSodium } from './usdaRecord';
 
 const MATERIAL_DIFFERENCE_MG = 40;
 const MATERIAL_DIFFERENCE_RATIO = 1.25;
@@ -9,8 +9,8 @@ const SR_LEGACY_SUFFIX = ' (2018 data)';
 const UNSALTED_SUFFIX = ', no salt added';
 const SALT_MENTION = /salt/i;
 
-function differsMaterially(first: UsdaRecord, second: UsdaRecord): boolean {
-  const amounts = [first.sodiumMgPer100Grams ?? 0, second.sodiumMgPer100Grams ?? 0];
+function differsMaterially(first: UsdaRecordWithSodium, second: UsdaRecordWithSodium): boolean {
+  const amounts = [first.sodiumMgPer100Grams, second.sodiumMgPer100Grams];
   const [lowerMg, higherMg] = [Math.min(...amounts), Math.max(...amounts)];
   return (
     higherMg - lowerMg >= MATERIAL_DIFFERENCE_MG && higherMg >= lowerMg * MATERIAL_DIFFERENCE_RATIO
@@ -22,19 +22,19 @@ function differsMaterially(first: UsdaRecord, second: UsdaRecord): boolean {
  * earlier record, with much the same sodium, gets none. `records` must list Survey first.
  */
 export function assignUniqueNames(
-  records: UsdaRecord[],
+  records: UsdaRecordWithSodium[],
   unsaltedFdcIds: ReadonlySet<number>,
-): Map<UsdaRecord, string> {
+): Map<UsdaRecordWithSodium, string> {
   const surveyRecordsByShortName = groupBy(
     records.filter((record) => record.dataset === 'survey'),
     (record) => rewordName(record.description),
   );
-  const recordByLowerCaseName = new Map<string, UsdaRecord>();
-  const names = new Map<UsdaRecord, string>();
+  const recordByLowerCaseName = new Map<string, UsdaRecordWithSodium>();
+  const names = new Map<UsdaRecordWithSodium, string>();
 
   for (const record of records) {
     let name = rewordName(record.description);
-    if ((surveyRecordsByShortName.get(name)?.length ?? 0) > 1) {
+    if (surveyRecordsByShortName.get(name)?.length > 1) {
       name = rewordNameInFull(record.description);
     }
     if (unsaltedFdcIds.has(record.fdcId) && !SALT_MENTION.test(name)) name += UNSALTED_SUFFIX;

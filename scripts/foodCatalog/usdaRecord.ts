@@ -20,3 +20,5 @@ export interface UsdaRecord {
   recipe: string[];
   reportCount: number;
 }
+
+export type UsdaRecordWithSodium = UsdaRecord & { sodiumMgPer100Grams: number };

@@ -8,15 +8,6 @@ const SALTED_OR_UNCOOKED_NAME = /\b(with (added )?salt|added solution|canned|raw
 const PREPARATION_WORDS =
   /\b(added|and|baked|boiled|broiled|cooked|eaten|fat|fresh|frozen|grilled|lean|only|regular|roasted|salt|skin|water|with|without)\b/g;
 
-/** Uses the heaviest serving, whose value has the least rounding error. */
-function calculateMgPer100Grams(food: BundledFood): number {
-  const serving = food.alternateServings.reduce(
-    (heaviest, other) => (other.servingGrams > heaviest.servingGrams ? other : heaviest),
-    food,
-  );
-  return (serving.sodiumMgPerServing / serving.servingGrams) * 100;
-}
-
 /** Returns the start of each word that names the food, so that "oats" equals "oatmeal". */
 function listFoodWords({ name }: BundledFood): string[] {
   const words =
@@ -39,8 +30,8 @@ function findPairProblem(salted?: BundledFood, unsalted?: BundledFood): string |
   if (!listFoodWords(salted).some((word) => listFoodWords(unsalted).includes(word))) {
     return `"${salted.name}" and "${unsalted.name}" name different foods`;
   }
-  const maxMg = Math.min(calculateMgPer100Grams(salted), MAX_UNSALTED_MG_PER_100_GRAMS);
-  if (calculateMgPer100Grams(unsalted) >= maxMg) {
+  const maxMg = Math.min(salted.sodiumMgPer100g, MAX_UNSALTED_MG_PER_100_GRAMS);
+  if (unsalted.sodiumMgPer100g >= maxMg) {
     return `the unsalted record must have under ${Math.round(maxMg)} mg per 100 g`;
   }
   return null;

@@ -58,6 +58,20 @@ describe('servings', () => {
     expect(listNamesWhere((food) => listServings(food).some(isInvalid))).toEqual([]);
   });
 
+  test('round once from sodiumMgPer100g', () => {
+    const hasMismatch = (food) =>
+      listServings(food).some(
+        ({ servingGrams, sodiumMgPerServing }) =>
+          sodiumMgPerServing !== Math.round((food.sodiumMgPer100g * servingGrams) / 100),
+      );
+    expect(listNamesWhere(hasMismatch)).toEqual([]);
+  });
+
+  test('have a text that starts with the quantity and ends with the weight', () => {
+    const texts = foods.flatMap(listServings).map(({ servingText }) => servingText);
+    expect(texts.filter((text) => !/^(\d|Typical amount).*\d g\)$/.test(text))).toEqual([]);
+  });
+
   test('have distinct texts within a food', () => {
     const hasRepeatedText = (food) => {
       const texts = listServings(food).map(({ servingText }) => servingText);
@@ -75,7 +89,7 @@ describe('servings', () => {
   });
 
   test.each([
-    [2707598, 'Bread, white', '1 medium or regular slice (28 g)', 126],
+    [2707598, 'Bread, white', '1 medium slice (28 g)', 126],
     [173468, 'Salt, table', '1 dash (0.4 g)', 155],
     [2708408, 'Rice, white, cooked, no added fat', '1 cup, cooked (158 g)', 387],
     [
@@ -97,7 +111,7 @@ describe('servings', () => {
     ['Egg omelet or scrambled egg, made with butter', '1 egg (55 g)'],
     ['Cookie, chocolate chip', '1 medium cookie (30 g)'],
     ['Pizza, cheese, from restaurant or fast food, medium crust', '1 piece (119 g)'],
-    ['Peanut butter', '1 tablespoon (16 g)'],
+    ['Peanut butter', '1 tbsp (16 g)'],
     ['Chicken nuggets, from fast food', 'Typical amount (80 g)'],
     ['Orange juice, 100%', 'Typical amount (8 fl oz, 248 g)'],
     ['Energy drink, sugar free (Monster)', '1 can or bottle (16 fl oz, 480 g)'],

@@ -38,6 +38,7 @@ test('writes a food with the values of its own record', () => {
     fdcId: 2001,
     name: 'Bread, white',
     category: 'Bakery',
+    sodiumMgPer100g: 450,
     servingText: '1 slice (28 g)',
     servingGrams: 28,
     sodiumMgPerServing: 126,
