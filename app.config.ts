@@ -19,7 +19,7 @@ const config: ExpoConfig = {
   name: 'Sodiary',
   slug: 'sodiary',
   scheme: 'sodiary',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true, typedRoutes: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: false,
     // backgroundColor takes one colour for both schemes, which would flash in dark mode. Unset,
     // the root view follows the system scheme until the app sets its token through expo-system-ui.
@@ -45,7 +45,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     backgroundColor: LIGHT_COLORS.background,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',

@@ -25,7 +25,7 @@ const FAULT_INJECTORS: Record<StorageFault, (methodName: string) => Promise<void
     throw new Error('Injected fault: the database cannot be opened');
   },
   async newer() {
-    throw new NewerDatabaseError(2, 1);
+    throw new NewerDatabaseError(3, 2);
   },
 };
 

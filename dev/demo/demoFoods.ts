@@ -1,12 +1,8 @@
-import {
-  createBundledFoodDraft,
-  createUserFoodDraft,
-  type EntryDraft,
-  type Multiplier,
-} from '@/domain/entry';
+import { createServingDraft } from '@/domain/amounts/amountInput';
+import type { EntryDraft, Multiplier } from '@/domain/entry';
 import type { FoodCategory } from '@/domain/foodCategory';
 import type { UserFood } from '@/domain/userFood';
-import { findBundledFood, loadFoodCatalog } from '@/services/foodSearch';
+import { findBundledFood, listFoodForms, loadFoodCatalog } from '@/services/foodSearch';
 
 const FDC_IDS = {
   almonds: 2707489,
@@ -79,10 +75,12 @@ export const DEMO_USER_FOODS = Object.values(USER_FOODS);
 
 export function createPortionDraft(portion: Portion): EntryDraft {
   const [key, multiplier] = typeof portion === 'string' ? ([portion, 1] as const) : portion;
-  if (isUserFoodKey(key)) return createUserFoodDraft(USER_FOODS[key], multiplier);
-  const food = findBundledFood(loadFoodCatalog(), FDC_IDS[key]);
-  if (!food) throw new Error(`The catalog has no food with fdcId ${FDC_IDS[key]} (${key})`);
-  return createBundledFoodDraft(food, food, multiplier);
+  const food = isUserFoodKey(key)
+    ? USER_FOODS[key]
+    : findBundledFood(loadFoodCatalog(), FDC_IDS[key]);
+  if (!food) throw new Error(`The catalog has no food for key=${key}`);
+  const [form] = listFoodForms(food);
+  return createServingDraft(form, form.servings[0], multiplier);
 }
 
 function isUserFoodKey(key: FoodKey): key is keyof typeof USER_FOODS {

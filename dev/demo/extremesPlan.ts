@@ -1,4 +1,6 @@
-import { createBundledFoodDraft, createQuickAddDraft, type EntryDraft } from '@/domain/entry';
+import { createServingDraft } from '@/domain/amounts/amountInput';
+import { toLoggableBundledFood } from '@/domain/amounts/loggableFood';
+import { createQuickAddDraft, type EntryDraft } from '@/domain/entry';
 import { loadFoodCatalog } from '@/services/foodSearch';
 
 import type { DemoPlan } from './buildDemoDiary';
@@ -37,9 +39,9 @@ export function createExtremesPlan(): DemoPlan {
 
 /** Returns the catalog's longest name and its longest serving text. */
 function createLongestDrafts(): EntryDraft[] {
-  const drafts = loadFoodCatalog().foods.flatMap((food) =>
-    [food, ...food.alternateServings].map((serving) => createBundledFoodDraft(food, serving, 0.5)),
-  );
+  const drafts = loadFoodCatalog()
+    .foods.map(toLoggableBundledFood)
+    .flatMap((food) => food.servings.map((serving) => createServingDraft(food, serving, 0.5)));
   return (['nameSnapshot', 'servingTextSnapshot'] as const).map((field) =>
     drafts.reduce((longest, draft) =>
       draft[field]!.length > longest[field]!.length ? draft : longest,

@@ -6,7 +6,8 @@ import {
 import { estimateReportCount } from '@/services/foodSearch/rankingSignals';
 
 import { getFoodCategory, isInfantFood } from './categories';
-import { selectDefaultServing } from './defaultServing';
+import { getDefaultQuantity } from './defaultQuantity';
+import { selectDefaultServing, sortServings } from './defaultServing';
 import { createWeightEstimator } from './expectedWeight';
 import { summarizeRecipes } from './recipes';
 import { listServings } from './servings';
@@ -35,8 +36,9 @@ export function createCatalog(
   const estimateGrams = createWeightEstimator(usableRecords, unsaltedPairs);
 
   const foods = [...names].map(([record, name]): BundledFood => {
+    const expectedGrams = estimateGrams(record);
     const servings = listServings(record);
-    const defaultServing = selectDefaultServing(servings, record, estimateGrams(record));
+    const defaultServing = selectDefaultServing(servings, record, expectedGrams);
     const synonyms = listSynonyms(record.additionalDescriptions, name);
     const ingredientReportCount =
       record.dataset === 'srLegacy' && reportCountByIngredientCode.get(record.ingredientCode);
@@ -49,11 +51,16 @@ export function createCatalog(
       category: getFoodCategory(record),
       sodiumMgPer100g: record.sodiumMgPer100Grams,
       ...defaultServing,
+      defaultQuantity: getDefaultQuantity(record, expectedGrams),
       reportCount: record.reportCount || undefined,
       ingredientReportCount: ingredientReportCount || undefined,
       hasAddedSalt: saltedFdcIds.has(record.fdcId) || undefined,
       unsaltedFdcId: unsaltedFdcIdBySalted.get(record.fdcId),
-      alternateServings: servings.filter((serving) => serving !== defaultServing),
+      alternateServings: sortServings(
+        servings.filter((serving) => serving !== defaultServing),
+        record,
+        expectedGrams,
+      ),
       synonyms: synonyms.length > 0 ? synonyms : undefined,
     };
   });

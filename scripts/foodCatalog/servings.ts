@@ -9,6 +9,9 @@ const TYPICAL_PORTION_PREFIX = 'Quantity not specified';
 /** Guideline amounts are for survey coders ("per fl oz of beverage"); "0 cup" is a data error. */
 const UNUSABLE_DESCRIPTION = /guideline amount|^0 /i;
 
+/** Above this value, a cup, can, package or link of an ingredient counts as several servings. */
+export const HIGH_SODIUM_MG = 1500;
+
 function isTypicalPortion(portion: UsdaPortion): boolean {
   return portion.description.startsWith(TYPICAL_PORTION_PREFIX);
 }

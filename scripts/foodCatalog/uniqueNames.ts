@@ -34,7 +34,7 @@ export function assignUniqueNames(
 
   for (const record of records) {
     let name = rewordName(record.description);
-    if (surveyRecordsByShortName.get(name)?.length > 1) {
+    if ((surveyRecordsByShortName.get(name)?.length ?? 0) > 1) {
       name = rewordNameInFull(record.description);
     }
     if (unsaltedFdcIds.has(record.fdcId) && !SALT_MENTION.test(name)) name += UNSALTED_SUFFIX;

@@ -60,6 +60,19 @@ export const SCENES: Record<string, Scene> = {
   },
   picker: { url: '/search?demo=under', prepare: openWhiteBread },
   'picker-salt-choice': { url: '/serving-picker?foodId=b-2708408&demo=under' },
+  'picker-other-amount': {
+    url: '/serving-picker?foodId=b-173468&demo=under',
+    prepare: runSteps(pressButton('Other amount'), pressRadio('¼'), pressRadio('tsp (6 g)')),
+  },
+  'picker-other-amount-invalid': {
+    url: '/serving-picker?foodId=b-2707598',
+    prepare: runSteps(
+      pressButton('Other amount'),
+      fillField('Amount', '1,500'),
+      pressButton('More units'),
+      pressButton('Add'),
+    ),
+  },
   'picker-long-name': { url: '/search?demo=extremes', prepare: pressButton(/^.{150,} mg$/) },
   'picker-user-food': { url: '/search?demo=at-least', prepare: pressButton(/^Salt tablet/) },
   'picker-date-dialog': { url: '/serving-picker?foodId=b-2707598', prepare: pressButton(/^Date:/) },
@@ -81,11 +94,30 @@ export const SCENES: Record<string, Scene> = {
       pressSwitch('Also save as my food'),
     ),
   },
+  'quick-add-label': {
+    url: '/?demo=under',
+    prepare: runSteps(
+      openQuickAdd,
+      pressRadio('g salt'),
+      fillField('Salt in grams', '0.6'),
+      pressRadio('100 g or ml'),
+      fillField('I had', '205'),
+    ),
+  },
   'quick-add-save-error': {
     url: '/?storage=failing',
     prepare: runSteps(openQuickAdd, fillField('Sodium in mg', '480'), saveForm),
   },
   'entry-edit': { url: '/?demo=under', prepare: openFirstEntry },
+  'entry-edit-other-amount': {
+    url: '/?demo=under',
+    prepare: runSteps(
+      openFirstEntry,
+      pressButton('Other amount'),
+      fillField('Amount', '150'),
+      pressRadio('g'),
+    ),
+  },
   'entry-edit-quick-add': {
     url: '/',
     prepare: runSteps(openQuickAdd, fillField('Sodium in mg', '480'), saveForm, openFirstEntry),

@@ -2,15 +2,17 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
-import { BundledFoodPicker } from '@/components/entry/BundledFoodPicker';
-import { UserFoodPicker } from '@/components/entry/UserFoodPicker';
-import { useServingChoices } from '@/hooks/queries/foods';
+import { ServingSheet } from '@/components/entry/ServingSheet';
+import { getInitialAmountInput } from '@/domain/amounts/amountInput';
+import { usePickedFood } from '@/hooks/queries/foods';
+import { useSettings } from '@/hooks/queries/settings';
 import { useDateParam } from '@/hooks/ui/useDateParam';
 
 export default function ServingPickerRoute() {
   const { foodId = '' } = useLocalSearchParams<{ foodId?: string }>();
-  const { date, isValid } = useDateParam();
-  const query = useServingChoices(foodId);
+  const { date, time, isValid } = useDateParam();
+  const { cooksWithoutSalt } = useSettings();
+  const query = usePickedFood(foodId);
 
   if (!isValid) return <NotFoundScreen subject="day" />;
   if (query.errorCount > 0)
@@ -18,6 +20,12 @@ export default function ServingPickerRoute() {
   // The route is transparent, so the screen that opened it stays in view.
   if (query.data === undefined) return null;
   if (!query.data) return <NotFoundScreen subject="food" />;
-  if (query.data.source === 'user') return <UserFoodPicker food={query.data.food} date={date} />;
-  return <BundledFoodPicker choices={query.data} date={date} />;
+  const { forms, lastEntry } = query.data;
+  return (
+    <ServingSheet
+      forms={forms}
+      initialAmount={getInitialAmountInput(forms, lastEntry, cooksWithoutSalt)}
+      initialTime={{ date, time }}
+    />
+  );
 }

@@ -5,20 +5,40 @@ const ROWS_PER_INSERT = 250;
 
 export interface Table<Row> {
   name: string;
-  /** The column that stores each field of `Row`. */
-  columnByField: Record<keyof Row, string>;
+  /** The column that stores each field of `Row`.  */
+  columnByField: Record<Field<Row>, string>;
+  /** A row omits these when NULL, and holds them parsed if their column's name ends in `_json`. */
+  optionalFields?: Field<Row>[];
 }
 
-type SqlRow<Row> = Record<keyof Row, SqlValue>;
+/** The keys of every member of a union. */
+type Field<Row> = Row extends unknown ? keyof Row & string : never;
 
-/** Returns a SELECT statement whose rows have the field names of `Row`. */
-export function buildSelectSql<Row>({ name, columnByField }: Table<Row>): string {
-  const columns = Object.entries(columnByField).map(([field, column]) => `${column} AS ${field}`);
-  return `SELECT ${columns.join(', ')} FROM ${name}`;
+/** `clauses` follows the table's name. `extraColumns` adds fields to each row. */
+export async function selectRows<Row, Extra = unknown>(
+  database: SqlDatabase,
+  table: Table<Row>,
+  clauses: string,
+  parameters: SqlValue[],
+  extraColumns: string[] = [],
+): Promise<(Row & Extra)[]> {
+  const columns = Object.entries(table.columnByField).map(
+    ([field, column]) => `${column} AS ${field}`,
+  );
+  const sql = `SELECT ${[...columns, ...extraColumns].join(', ')} FROM ${table.name} ${clauses}`;
+  const rows = await database.getAllAsync<Record<string, unknown>>(sql, parameters);
+  for (const field of table.optionalFields ?? []) {
+    for (const row of rows) {
+      if (row[field] === null) delete row[field];
+      else if (isJsonColumn(table.columnByField[field]))
+        row[field] = JSON.parse(String(row[field]));
+    }
+  }
+  return rows as (Row & Extra)[];
 }
 
 /** Inserts `rows` in order. `onInserted` receives the number of rows inserted so far. */
-export async function insertRows<Row extends SqlRow<Row>>(
+export async function insertRows<Row>(
   database: SqlDatabase,
   table: Table<Row>,
   rows: Row[],
@@ -36,7 +56,7 @@ export async function insertRows<Row extends SqlRow<Row>>(
 }
 
 /** Inserts `row`, or replaces the row that has its primary key. */
-export async function replaceRow<Row extends SqlRow<Row>>(
+export async function replaceRow<Row>(
   database: SqlDatabase,
   table: Table<Row>,
   row: Row,
@@ -49,11 +69,13 @@ export async function replaceRow<Row extends SqlRow<Row>>(
 }
 
 /** Deletes, updates and inserts rows by id, so that `nextRows` take the place of `previousRows`. */
-export async function replaceRows<Row extends SqlRow<Row> & { id: string }>(
+export async function replaceRows<Row extends { id: string }>(
   database: SqlDatabase,
   table: Table<Row>,
   previousRows: Row[],
-  nextRows: Row[], onInserted?: (rowCount: number) => void): Promise<void> {
+  nextRows: Row[],
+  onInserted?: (rowCount: number) => void,
+): Promise<void> {
   const previousIds = new Set(previousRows.map((row) => row.id));
   const nextIds = new Set(nextRows.map((row) => row.id));
   for (const id of previousIds) {
@@ -65,11 +87,13 @@ export async function replaceRows<Row extends SqlRow<Row> & { id: string }>(
   await insertRows(
     database,
     table,
-    nextRows.filter((row) => !previousIds.has(row.id)), onInserted);
+    nextRows.filter((row) => !previousIds.has(row.id)),
+    onInserted,
+  );
 }
 
 /** Rejects if no row has `row.id`. */
-async function updateRow<Row extends SqlRow<Row> & { id: string }>(
+async function updateRow<Row extends { id: string }>(
   database: SqlDatabase,
   table: Table<Row>,
   row: Row,
@@ -90,6 +114,15 @@ function buildRowSql<Row>({ columnByField }: Table<Row>) {
   };
 }
 
-function listValues<Row extends SqlRow<Row>>({ columnByField }: Table<Row>, row: Row): SqlValue[] {
-  return Object.keys(columnByField).map((field) => row[field as keyof Row]);
+function isJsonColumn(column: string): boolean {
+  return column.endsWith('_json');
+}
+
+function listValues<Row>({ columnByField, optionalFields = [] }: Table<Row>, row: Row): SqlValue[] {
+  return (Object.keys(columnByField) as Field<Row>[]).map((field) => {
+    const value = (row as Record<string, SqlValue | undefined>)[field] ?? null;
+    return value !== null && optionalFields.includes(field) && isJsonColumn(columnByField[field])
+      ? JSON.stringify(value)
+      : value;
+  });
 }

@@ -1,15 +1,19 @@
-import type { Multiplier } from './entry';
-
 /** Groups thousands with commas in every locale, because the app's text is English. */
 export function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** Returns a weight or a volume with the decimals that its size warrants: "0.05", "28.3", "1,920". */
+export function formatSize(size: number): string {
+  if (size >= 100) return formatInteger(Math.round(size));
+  return String(Number(size >= 1 ? size.toFixed(1) : size.toPrecision(2)));
 }
 
 export function formatMg(sodiumMg: number): string {
   return `${formatInteger(sodiumMg)} mg`;
 }
 
-export function formatMultiplier(multiplier: Multiplier): string {
+export function formatMultiplier(multiplier: number): string {
   return multiplier === 0.5 ? '½' : String(multiplier);
 }
 

@@ -14,7 +14,10 @@ export interface BundledFood extends Serving {
   category: FoodCategory;
   /** USDA's value, unrounded. */
   sodiumMgPer100g: number;
+  /** Most useful first; odd ones, such as a cubic inch or a pound, last. */
   alternateServings: Serving[];
+  /** The part of the default serving to open on, where USDA publishes only an oversized one. */
+  defaultQuantity?: number;
   /** The USDA record of the same food cooked without salt. */
   unsaltedFdcId?: number;
   /** Set when USDA's recipe lists table salt, directly or in a nested recipe. */

@@ -1,7 +1,8 @@
-import { formatMg, formatMultiplier } from './amountText';
+import { toLoggableUserFood } from './amounts/loggableFood';
+import { formatMg } from './amountText';
 import { formatDate, formatTimeOfDay } from './dateText';
 import type { Conflict, MergeSummary } from './diaryMerge';
-import type { Entry } from './entry';
+import { formatServing, type Entry } from './entry';
 import { getEntryTime } from './entryTime';
 import { formatTarget } from './targetText';
 import type { UserFood } from './userFood';
@@ -17,15 +18,14 @@ export function describeConflicts(
   const listEntryParts = (entry: Entry) => [
     entry.nameSnapshot,
     formatMg(entry.sodiumMg),
-    entry.servingTextSnapshot &&
-      `${entry.servingTextSnapshot} × ${formatMultiplier(entry.multiplier)}`,
+    formatServing(entry),
     formatDate(entry.date, 'monthDayYear'),
     formatTimeOfDay(getEntryTime(entry.loggedAt).time, uses24HourClock),
   ];
   const listFoodParts = (food: UserFood) => [
     food.name,
     formatMg(food.sodiumMgPerServing),
-    food.servingText,
+    toLoggableUserFood(food).servings[0].text,
     food.category ?? 'No category',
   ];
 

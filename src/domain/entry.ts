@@ -1,7 +1,7 @@
-import type { BundledFood, Serving } from './bundledFood';
+import type { Amount } from './amounts/amount';
+import { formatMultiplier } from './amountText';
 import type { CalendarDate } from './calendarDate';
 import type { FoodCategory } from './foodCategory';
-import type { UserFood } from './userFood';
 
 export const MULTIPLIERS = [0.5, 1, 2] as const;
 export const DEFAULT_QUICK_ADD_NAME = 'Quick add';
@@ -14,12 +14,16 @@ interface FoodSnapshot {
   servingTextSnapshot: string | null;
   categorySnapshot: FoodCategory | null;
   baseMg: number;
+  /** Set for an amount other than ½, 1 or 2 servings. The serving text and `baseMg` then describe all of it. */
+  amount?: Amount;
 }
 
 export interface FoodEntryDraft extends FoodSnapshot {
   source: 'bundled' | 'user';
   /** The food's id. The food may no longer exist. */
   foodRef: string;
+  /** The record that was opened, where `foodRef` is its other salt form. */
+  servingFoodRef?: string;
   multiplier: Multiplier;
 }
 
@@ -58,32 +62,19 @@ export function createEntry(id: string, draft: EntryDraft, loggedAt: string): En
   };
 }
 
-export function createBundledFoodDraft(
-  food: BundledFood,
-  serving: Serving,
-  multiplier: Multiplier,
-): FoodEntryDraft {
-  return {
-    source: 'bundled',
-    foodRef: food.id,
-    nameSnapshot: food.name,
-    servingTextSnapshot: serving.servingText,
-    categorySnapshot: food.category,
-    baseMg: serving.sodiumMgPerServing,
-    multiplier,
-  };
+/** Returns the id under which the food of `draft` is searched and remembered. */
+export function getOpenedFoodId(draft: EntryDraft): string | null {
+  return (draft.source !== 'quick' && draft.servingFoodRef) || draft.foodRef;
 }
 
-export function createUserFoodDraft(food: UserFood, multiplier: Multiplier): FoodEntryDraft {
-  return {
-    source: 'user',
-    foodRef: food.id,
-    nameSnapshot: food.name,
-    servingTextSnapshot: food.servingText,
-    categorySnapshot: food.category,
-    baseMg: food.sodiumMgPerServing,
-    multiplier,
-  };
+/** Returns the serving with its multiplier. An amount of its own has no multiplier to show. */
+export function formatServing({
+  servingTextSnapshot,
+  multiplier,
+  amount,
+}: EntryDraft): string | null {
+  if (servingTextSnapshot === null || amount) return servingTextSnapshot;
+  return `${servingTextSnapshot} × ${formatMultiplier(multiplier)}`;
 }
 
 export function createQuickAddDraft(name: string, sodiumMg: number): QuickAddDraft {

@@ -53,11 +53,12 @@ export function createLoggedAt(selection: Partial<EntryTime>, now: Date): string
 }
 
 /**
- * Returns `loggedAt` moved to `entryTime`, with the device's UTC offset at that time. An entry from
+ * Returns `loggedAt` moved by `changes`, with the device's UTC offset at that time. An entry from
  * another zone keeps its offset within its date, so that it stays in order with that day's others.
  */
-export function moveLoggedAt(loggedAt: string, entryTime: EntryTime): string {
+export function moveLoggedAt(loggedAt: string, changes: Partial<EntryTime>): string {
   const previousTime = getEntryTime(loggedAt);
+  const entryTime = { ...previousTime, ...changes };
   const instant = parseISO(loggedAt);
   const isInDeviceZone = isDeepEqual(previousTime, toEntryTime(instant));
   if (

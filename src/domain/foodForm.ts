@@ -1,47 +1,65 @@
-import type { BundledFood, Serving } from './bundledFood';
+import { PER_100_SERVING_TEXT, type LabelBasis } from './amounts/labelAmount';
+import { appendSize, parseUnitText } from './amounts/unitText';
+import type { FoodEntryDraft } from './entry';
 import type { FoodCategory } from './foodCategory';
 import { MAX_NAME_LENGTH, MAX_SERVING_TEXT_LENGTH } from './limits';
-import type { SodiumInput } from './sodiumInput';
+import { formatQuantity } from './quantityInput';
+import { toSodiumInput, type SodiumInput, type SodiumUnit } from './sodiumInput';
 import { truncateText } from './textInput';
 import type { UserFoodFields } from './userFood';
 
 export interface FoodFormValues {
   name: string;
   category: FoodCategory | null;
+  basis: Exclude<LabelBasis, 'total'>;
   servingText: string;
+  weightText: string;
   sodium: SodiumInput;
 }
 
-export const EMPTY_FOOD_FORM: FoodFormValues = {
-  name: '',
-  category: null,
-  servingText: '',
-  sodium: { unit: 'mgSodium', text: '' },
-};
+const SALT_CLAIM_PATTERN = /,? [^,]*\b(salt|salted|unsalted|sodium)\b[^,]*/gi;
 
-export function toFoodFormValues(fields: UserFoodFields): FoodFormValues {
+export function toFoodFormValues(
+  fields: Partial<UserFoodFields>,
+  sodiumUnit: SodiumUnit,
+): FoodFormValues {
+  const { name = '', category = null, servingText = '', servingGrams, sodiumMgPerServing } = fields;
+  const isPer100 = servingText === PER_100_SERVING_TEXT;
   return {
-    name: fields.name,
-    category: fields.category,
-    servingText: fields.servingText,
-    sodium: { unit: 'mgSodium', text: String(fields.sodiumMgPerServing) },
+    name,
+    category,
+    basis: isPer100 ? 'per100' : 'serving',
+    servingText: isPer100 ? '' : servingText,
+    weightText: servingGrams === undefined ? '' : formatQuantity(servingGrams),
+    sodium: toSodiumInput(sodiumUnit, sodiumMgPerServing),
   };
 }
 
-/** Shortens USDA's texts to the limits of a user food. */
-export function copyBundledFood(food: BundledFood, serving: Serving): UserFoodFields {
+/** Copies one serving of `draft`, with its texts shortened to the limits of a user food. */
+export function copyDraftToFood(draft: FoodEntryDraft): UserFoodFields {
   return {
-    name: truncateText(food.name, MAX_NAME_LENGTH),
-    category: food.category,
-    servingText: shortenServingText(serving.servingText),
-    sodiumMgPerServing: serving.sodiumMgPerServing,
+    name: shortenName(draft.nameSnapshot),
+    category: draft.categorySnapshot,
+    servingText: shortenServingText(draft.servingTextSnapshot ?? ''),
+    sodiumMgPerServing: draft.baseMg,
   };
 }
 
-/** Drops the notes in parentheses but keeps the weight: "1 piece (1/6 of pan, 206 g)" → "1 piece (206 g)". */
+/** Keeps the name's last claim about salt, without which the value would look wrong. */
+function shortenName(name: string): string {
+  if (name.length <= MAX_NAME_LENGTH) return name;
+  const claim =
+    name.match(SALT_CLAIM_PATTERN)?.findLast(({ length }) => length <= MAX_NAME_LENGTH / 2) ?? '';
+  return truncateText(name.replace(claim, ''), MAX_NAME_LENGTH - claim.length) + claim;
+}
+
+/** Drops the note but keeps the weight: "1 piece (1/6 of pan, 206 g)" → "1 piece (206 g)". */
 function shortenServingText(servingText: string): string {
   if (servingText.length <= MAX_SERVING_TEXT_LENGTH) return servingText;
-  const weightSuffix = ` (${servingText.replace(/^.*[ (]([\d.,]+ g)\)$/, '$1')})`;
-  const description = servingText.replace(/ \(.*$/, '');
-  return truncateText(description, MAX_SERVING_TEXT_LENGTH - weightSuffix.length) + weightSuffix;
+  const { size, sizeUnit } = parseUnitText(servingText);
+  const sizeSuffix = appendSize('', size, sizeUnit);
+  return (
+    truncateText(servingText.replace(/ \(.*$/, ''), MAX_SERVING_TEXT_LENGTH - sizeSuffix.length) +
+    sizeSuffix
+  );
 }

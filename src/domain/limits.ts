@@ -3,3 +3,4 @@ export const MIN_TARGET_MG = 100;
 export const MAX_TARGET_MG = 20_000;
 export const MAX_NAME_LENGTH = 80;
 export const MAX_SERVING_TEXT_LENGTH = 40;
+export const MAX_QUANTITY = 100_000;

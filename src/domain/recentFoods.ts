@@ -1,4 +1,5 @@
-import { createUserFoodDraft, DEFAULT_QUICK_ADD_NAME, type Entry, type EntryDraft } from './entry';
+import { createUserFoodRepeat } from './amounts/amountInput';
+import { DEFAULT_QUICK_ADD_NAME, getOpenedFoodId, type Entry, type EntryDraft } from './entry';
 import { getEntryTime, getHour } from './entryTime';
 import { normalizeName } from './textInput';
 import type { UserFood } from './userFood';
@@ -8,6 +9,11 @@ export interface RecentFood {
   key: string;
   /** The entry that logging the food again creates. */
   draft: EntryDraft;
+}
+
+/** How a food was last logged, and how often lately. */
+export interface FoodUsage {
+  lastEntry: Entry;
   logCount: number;
 }
 
@@ -29,19 +35,18 @@ export function rankRecentFoods(
   currentHour?: number,
 ): RecentFood[] {
   const userFoodById = new Map(userFoods.map((food) => [food.id, food]));
-  const groups = new Map<string, { lastEntry: Entry; logCount: number; score: number }>();
+  const groups = new Map<string, { lastEntry: Entry; score: number }>();
   entries.forEach((entry, index) => {
-    const key = entry.foodRef ?? `label:${normalizeName(entry.nameSnapshot)}`;
-    const group = groups.get(key) ?? { lastEntry: entry, logCount: 0, score: 0 };
-    group.logCount += 1;
+    const key = getOpenedFoodId(entry) ?? `label:${normalizeName(entry.nameSnapshot)}`;
+    const group = groups.get(key) ?? { lastEntry: entry, score: 0 };
     group.score += 0.5 ** (index / HALF_LIFE_ENTRY_COUNT) * getMealWeight(entry, currentHour);
     groups.set(key, group);
   });
   return [...groups]
     .sort(([, left], [, right]) => right.score - left.score)
-    .flatMap(([key, { lastEntry, logCount }]) => {
+    .flatMap(([key, { lastEntry }]) => {
       const draft = createRepeatDraft(lastEntry, userFoodById);
-      return draft ? [{ key, draft, logCount }] : [];
+      return draft ? [{ key, draft }] : [];
     });
 }
 
@@ -58,5 +63,5 @@ function createRepeatDraft(entry: Entry, userFoodById: Map<string, UserFood>): E
   if (entry.source === 'bundled') return entry;
   if (entry.foodRef === null) return entry.nameSnapshot === DEFAULT_QUICK_ADD_NAME ? null : entry;
   const userFood = userFoodById.get(entry.foodRef);
-  return userFood ? createUserFoodDraft(userFood, entry.multiplier) : null;
+  return userFood ? createUserFoodRepeat(userFood, entry) : null;
 }

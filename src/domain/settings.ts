@@ -1,7 +1,11 @@
 import type { CalendarDate, WeekStart } from './calendarDate';
+import type { SodiumUnit } from './sodiumInput';
 
 export interface Settings {
   weekStart: WeekStart;
+  /** The unit that amount fields open on. */
+  sodiumUnit: SodiumUnit;
+  cooksWithoutSalt: boolean;
   isTargetBannerDismissed: boolean;
   /** The date on which a backup file was last kept. */
   lastBackupDate: CalendarDate | null;
@@ -10,6 +14,8 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS: Settings = {
   weekStart: 'mon',
+  sodiumUnit: 'mgSodium',
+  cooksWithoutSalt: false,
   isTargetBannerDismissed: false,
   lastBackupDate: null,
   backupPromptDismissedDate: null,

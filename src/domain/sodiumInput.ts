@@ -1,34 +1,38 @@
 import { formatInteger } from './amountText';
 import { MAX_SERVING_MG, MAX_TARGET_MG, MIN_TARGET_MG } from './limits';
+import { normalizeNumberText, THOUSANDS_OR_DECIMAL } from './numberText';
 
-export type SodiumUnit = 'mgSodium' | 'gramsSalt';
+export const SODIUM_UNITS = ['mgSodium', 'gramsSalt'] as const;
+
+export type SodiumUnit = (typeof SODIUM_UNITS)[number];
 
 /** The state of an amount field. */
 export interface SodiumInput {
   unit: SodiumUnit;
   text: string;
+  /** The exact value that `text` shows, until the user types. Grams are rounded for display. */
+  storedMg?: number;
 }
 
 export type SodiumParseResult =
   { isValid: true; sodiumMg: number } | { isValid: false; message: string };
 
 const SODIUM_MG_PER_SALT_GRAM = 400;
-const MAX_SALT_GRAMS = MAX_SERVING_MG / SODIUM_MG_PER_SALT_GRAM;
 
 const PLAIN_INTEGER = /^\d+$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([, ]\d{3})+$/;
 const DECIMAL_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
-const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 export function parseSodiumMg(text: string): SodiumParseResult {
   return parseMgInRange(text, 0, MAX_SERVING_MG);
 }
 
-export function parseTargetMg(text: string): SodiumParseResult {
-  return parseMgInRange(text, MIN_TARGET_MG, MAX_TARGET_MG);
+export function parseSaltGrams(text: string): SodiumParseResult {
+  return parseSaltInRange(text, 0, MAX_SERVING_MG);
 }
 
-export function parseSaltGrams(text: string): SodiumParseResult {
+function parseSaltInRange(text: string, minimumMg: number, maximumMg: number): SodiumParseResult {
+  const [minimumGrams, maximumGrams] = [toSaltGrams(minimumMg), toSaltGrams(maximumMg)];
   const numberText = removeUnit(text, /g$/i);
   if (THOUSANDS_OR_DECIMAL.test(numberText)) {
     return {
@@ -37,19 +41,54 @@ export function parseSaltGrams(text: string): SodiumParseResult {
     };
   }
   const saltGrams = Number(numberText.replace(',', '.'));
-  if (!DECIMAL_NUMBER.test(numberText) || saltGrams > MAX_SALT_GRAMS) {
-    return { isValid: false, message: `Enter grams of salt from 0 to ${MAX_SALT_GRAMS}` };
+  if (!DECIMAL_NUMBER.test(numberText) || saltGrams < minimumGrams || saltGrams > maximumGrams) {
+    return {
+      isValid: false,
+      message: `Enter grams of salt from ${minimumGrams} to ${maximumGrams}`,
+    };
   }
   return { isValid: true, sodiumMg: Math.round(saltGrams * SODIUM_MG_PER_SALT_GRAM) };
 }
 
-export function parseSodiumInput({ unit, text }: SodiumInput): SodiumParseResult {
-  return unit === 'mgSodium' ? parseSodiumMg(text) : parseSaltGrams(text);
+export function parseSodiumInput(input: SodiumInput): SodiumParseResult {
+  return parseInputInRange(input, 0, MAX_SERVING_MG);
+}
+
+export function parseTargetInput(input: SodiumInput): SodiumParseResult {
+  return parseInputInRange(input, MIN_TARGET_MG, MAX_TARGET_MG);
+}
+
+/** Returns the field for a stored value, or an empty field. */
+export function toSodiumInput(unit: SodiumUnit, storedMg?: number): SodiumInput {
+  if (storedMg === undefined) return { unit, text: '' };
+  return {
+    unit,
+    storedMg,
+    text: unit === 'mgSodium' ? formatInteger(storedMg) : String(toSaltGrams(storedMg)),
+  };
+}
+
+/** A stored value is converted. Typed text is kept, because the unit was the mistake. */
+export function switchSodiumUnit({ text, storedMg }: SodiumInput, unit: SodiumUnit): SodiumInput {
+  return storedMg === undefined ? { unit, text } : toSodiumInput(unit, storedMg);
 }
 
 /** Returns the salt equivalent of `sodiumMg`, to two decimals: "5.75 g". */
 export function formatSaltEquivalent(sodiumMg: number): string {
-  return `${Math.round((sodiumMg * 100) / SODIUM_MG_PER_SALT_GRAM) / 100} g`;
+  return `${toSaltGrams(sodiumMg)} g`;
+}
+
+function toSaltGrams(sodiumMg: number): number {
+  return Math.round((sodiumMg * 100) / SODIUM_MG_PER_SALT_GRAM) / 100;
+}
+
+function parseInputInRange(
+  { unit, text, storedMg }: SodiumInput,
+  minimumMg: number,
+  maximumMg: number,
+): SodiumParseResult {
+  if (storedMg !== undefined) return { isValid: true, sodiumMg: storedMg };
+  return (unit === 'mgSodium' ? parseMgInRange : parseSaltInRange)(text, minimumMg, maximumMg);
 }
 
 function parseMgInRange(text: string, minimumMg: number, maximumMg: number): SodiumParseResult {
@@ -65,5 +104,5 @@ function parseMgInRange(text: string, minimumMg: number, maximumMg: number): Sod
 }
 
 function removeUnit(text: string, unitPattern: RegExp): string {
-  return text.trim().replace(unitPattern, '').replace(/\s+/g, ' ').trim();
+  return normalizeNumberText(text).replace(unitPattern, '').trim();
 }

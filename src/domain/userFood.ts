@@ -5,6 +5,7 @@ export interface UserFood {
   name: string;
   category: FoodCategory | null;
   servingText: string;
+  servingGrams?: number;
   sodiumMgPerServing: number;
   createdAt: string;
   updatedAt: string;
@@ -16,10 +17,6 @@ export function createUserFood(id: string, fields: UserFoodFields, now: Date): U
   return { ...fields, id, createdAt: now.toISOString(), updatedAt: now.toISOString() };
 }
 
-export function reviseUserFood(
-  food: UserFood,
-  changes: Partial<UserFoodFields>,
-  now: Date,
-): UserFood {
-  return { ...food, ...changes, updatedAt: now.toISOString() };
+export function reviseUserFood(food: UserFood, fields: UserFoodFields, now: Date): UserFood {
+  return { ...fields, id: food.id, createdAt: food.createdAt, updatedAt: now.toISOString() };
 }

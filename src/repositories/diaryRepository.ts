@@ -5,6 +5,7 @@ import type { DiaryChange } from '@/domain/diaryChange';
 import type { ConflictWinner, MergeSummary } from '@/domain/diaryMerge';
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
 import type { Entry } from '@/domain/entry';
+import type { FoodUsage } from '@/domain/recentFoods';
 import type { Settings } from '@/domain/settings';
 import type { SodiumSource } from '@/domain/sodiumSources';
 import type { Target } from '@/domain/target';
@@ -32,8 +33,8 @@ export interface DiaryRepository {
   listEntries(range?: DateRange): Promise<Entry[]>;
   /** Newest first. Entries dated after `endDate` are left out. */
   listRecentEntries(endDate: CalendarDate, limit: number): Promise<Entry[]>;
-  /** Returns the most recently inserted entry whose `foodRef` is in `foodRefs`. */
-  findLastEntryForFoods(foodRefs: string[]): Promise<Entry | null>;
+  /** Groups the last `entryLimit` inserted entries by `getOpenedFoodId`, latest first. */
+  listFoodUsage(entryLimit: number, foodId?: string): Promise<FoodUsage[]>;
   countEntries(): Promise<number>;
   /** Rejects if an inserted record exists already, or an updated one does not. */
   applyChange(change: DiaryChange): Promise<void>;

@@ -5,12 +5,7 @@ import { planMerge } from '@/domain/diaryMerge';
 import { applyTarget, type Target } from '@/domain/target';
 
 import type { DiaryRepository } from './diaryRepository';
-import {
-  selectEntries,
-  selectEntry,
-  selectLastEntryForFoods,
-  selectRecentEntries,
-} from './sqlite/entries';
+import { selectEntries, selectEntry, selectFoodUsage, selectRecentEntries } from './sqlite/entries';
 import {
   countEntries,
   selectDayTotals,
@@ -26,7 +21,7 @@ import {
   recordUnsavedChanges,
   selectUnsavedChanges,
 } from './sqlite/unsavedChanges';
-import { selectUserFood, selectUserFoods } from './sqlite/userFoods';
+import { selectUserFoods } from './sqlite/userFoods';
 
 export function createSqliteDiaryRepository(
   openDatabase: () => Promise<SqlDatabase>,
@@ -43,7 +38,7 @@ export function createSqliteDiaryRepository(
     getEntry: (id) => read((db) => selectEntry(db, id)),
     listEntries: (range) => read((db) => selectEntries(db, range)),
     listRecentEntries: (endDate, limit) => read((db) => selectRecentEntries(db, endDate, limit)),
-    findLastEntryForFoods: (foodRefs) => read((db) => selectLastEntryForFoods(db, foodRefs)),
+    listFoodUsage: (entryLimit, foodId) => read((db) => selectFoodUsage(db, entryLimit, foodId)),
     countEntries: () => read(countEntries),
     applyChange: (change) =>
       write(async (db) => {
@@ -58,7 +53,7 @@ export function createSqliteDiaryRepository(
 
     listSodiumSources: (range) => read((db) => selectSodiumSources(db, range)),
 
-    getUserFood: (id) => read((db) => selectUserFood(db, id)),
+    getUserFood: (id) => read(async (db) => (await selectUserFoods(db, [id]))[0] ?? null),
     listUserFoods: (ids) => read((db) => selectUserFoods(db, ids)),
 
     listTargets: () => read(selectTargets),

@@ -160,7 +160,7 @@ test('10. the CSV has a header and a row for each entry, with the fdc_id of a bu
     '2026-05-01,12:00,Quick add,,1,100,quick,',
     '2026-05-02,12:00,Quick add,,1,200,quick,',
     '2026-05-03,12:00,Quick add,,1,300,quick,',
-    '2026-05-06,12:00,"Bread, white",1 medium or regular slice (28 g),2,252,bundled,2707598',
+    '2026-05-06,12:00,"Bread, white",1 medium slice (28 g),2,252,bundled,2707598',
   ]);
 });
 

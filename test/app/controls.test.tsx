@@ -57,6 +57,11 @@ test.each([
   { name: 'Day Detail', url: `/day/${YESTERDAY}` },
   { name: 'Search', url: '/search', prepare: () => enterText('Search foods', 'brocolli') },
   { name: 'the Serving Picker', url: '/serving-picker?foodId=b-2708408' },
+  {
+    name: 'Other amount',
+    url: '/serving-picker?foodId=b-2708408',
+    prepare: () => pressButton('Other amount'),
+  },
   { name: 'Quick Add', url: '/quick-add', prepare: () => toggleSwitch('Also save as my food') },
   { name: 'Entry Edit of a food', url: '/entry/bread' },
   { name: 'Entry Edit with a picker', url: '/entry/tea', prepare: () => pressButton(/^Date: /) },

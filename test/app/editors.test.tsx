@@ -47,7 +47,7 @@ describe('Entry Edit', () => {
 
   test("changes a quick add's mg and time, and does not offer a multiplier", async () => {
     await openEntry(buildEntry());
-    expect(screen.queryByRole('radio', { name: /serving/ })).toBeNull();
+    expect(screen.queryByRole('radio', { name: /^2 servings/ })).toBeNull();
 
     await enterText('Sodium in mg', '250');
     await pickDateTime('Time', `${TODAY}T07:05`);

@@ -81,7 +81,7 @@ describe('the report', () => {
     await pressButton('Share PDF');
 
     const pages = app.files.sharePdf.mock.calls.map(([{ html }]) => html);
-    expect(pages.map((html) => html.includes('regular slice'))).toEqual([false, true]);
+    expect(pages.map((html) => html.includes('medium slice'))).toEqual([false, true]);
   });
 
   test('is disabled with a hint when the period has no entries', async () => {

@@ -64,7 +64,8 @@ test.each([
 });
 
 test('Retry in the Serving Picker does not clear the search text', async () => {
-  const app = await renderWithFault(/^findLastEntryForFoods/, { url: '/search' });
+  const app = await renderApp({ url: '/search' });
+  app.faults.fail(/^listFoodUsage/);
   await openSearchResult('white bread', /^Bread, white, 1 /);
   app.faults.clear();
 
@@ -137,7 +138,7 @@ test.each([
   ['/nowhere', 'Page not found'],
   ['/entry/deleted', 'Entry not found'],
   ['/food/deleted', 'Food not found'],
-  ['/food/new?fdcId=1', 'Food not found'],
+
   ['/serving-picker?foodId=b-1', 'Food not found'],
   ['/serving-picker', 'Food not found'],
   ['/day/2026-02-30', 'Day not found'],

@@ -54,14 +54,14 @@ test('a second refusal with the same error is announced again', async () => {
   expect(listAnnouncements()).toEqual(Array(2).fill('Enter a whole number from 0 to 20,000'));
 });
 
-test('switching the unit clears the value and explains sodium chloride', async () => {
+test('switching the unit keeps the typed text and explains sodium chloride', async () => {
   await renderApp({ url: '/quick-add' });
   await enterText('Sodium in mg', '40');
 
   await selectOption('g salt');
 
-  expect(getField('Salt in grams')).toHaveDisplayValue('');
-  expect(screen.getByText(/Sodium chloride is salt.*amount eaten/)).toBeOnTheScreen();
+  expect(getField('Salt in grams')).toHaveDisplayValue('40');
+  expect(screen.getByText(/^Equal to 16,000 mg sodium. Sodium chloride is salt/)).toBeOnTheScreen();
 });
 
 test('a salt value that could be a value in mg is refused with that reason', async () => {

@@ -121,6 +121,53 @@ describe('servings', () => {
   ])('of %s default to %s', (name, expectedText) => {
     expect(findByName(name).servingText).toBe(expectedText);
   });
+
+  test.each([
+    ['a finger food', 'Egg roll, with shrimp', '1 egg roll (64 g)'],
+    ['a finger food', 'Sushi roll, California', '1 piece (30 g)'],
+    ['ramen', 'Soup, ramen noodles, water added', '1 individual container (440 g)'],
+    ['a condiment', 'Sauce, tomato chili sauce, bottled, with salt', '1 packet (6 g)'],
+    ['a fat', 'Shortening, vegetable, household, composite', '1 tbsp (13 g)'],
+    ['a salty ingredient', 'Fish, anchovy', '1 anchovy (4 g)'],
+    ['a concentrate', 'Soup, cream of chicken, canned, condensed', '1/2 cup (4 fl oz, 126 g)'],
+    ['a dry mix', 'Soup, onion, dry, mix', '1 serving (1 tbsp, 7.5 g)'],
+    ['a food of no brand', 'Cookie, oatmeal, with raisins', '1 medium (30 g)'],
+
+    ['salt-preserved fish', 'Fish, cod, Atlantic, dried and salted', '1 oz (28 g)'],
+
+    ['a restaurant dish', 'Restaurant, Chinese, sesame chicken', '1 order (547 g)'],
+  ])('of %s, such as %s, default to %s', (_, name, expectedText) => {
+    expect(findByName(name).servingText).toBe(expectedText);
+  });
+
+  test.each(['Kielbasa, fully cooked, pan-fried', 'Jellyfish, dried, salted'])(
+    'open on a quarter of the only, oversized portion of %s',
+    (name) => {
+      expect(loadFoodCatalog().foods.find((food) => food.name === name)).toMatchObject({
+        defaultQuantity: 0.25,
+        alternateServings: [],
+      });
+    },
+  );
+
+  test('list other sizes of the default unit first', () => {
+    const { alternateServings } = findByName('Bread, white');
+    expect(alternateServings.slice(0, 2).map(({ servingText }) => servingText)).toEqual([
+      '1 small or thin slice (24 g)',
+      '1 large or thick slice (43 g)',
+    ]);
+  });
+
+  test('list no inch, yield, loaf or pound before a slice or a spoon', () => {
+    const oddUnit = /(cubic|surface) inch|as prepared|^1 (loaf|lb)\b/;
+    const isMisordered = ({ alternateServings }) => {
+      const texts = alternateServings.map(({ servingText }) => servingText);
+      const oddIndex = texts.findIndex((text) => oddUnit.test(text));
+      const laterTexts = oddIndex < 0 ? [] : texts.slice(oddIndex);
+      return laterTexts.some((text) => /^1 (slice|tbsp|tsp) \([\d.]+ g\)$/.test(text));
+    };
+    expect(listNamesWhere(isMisordered)).toEqual([]);
+  });
 });
 
 describe('foods cooked with salt', () => {

@@ -33,3 +33,23 @@ test('restores a version 1 backup with all of its records', async () => {
   await repository.mergeSnapshot(result.snapshot);
   expect(await repository.readSnapshot()).toEqual(VERSION_1_DIARY);
 });
+
+describe('a version 1 food entry without a food', () => {
+  test('opens from a database', async () => {
+    const database = await openSqlJsDatabase(readFixture('sodiary.db'));
+    await database.execAsync("UPDATE entries SET food_ref = NULL WHERE source = 'user'");
+
+    const { entries } = await createSqlJsRepository(database.exportBytes()).readSnapshot();
+
+    expect(entries[1]).toEqual({ ...VERSION_1_DIARY.entries[1], foodRef: 'unknown' });
+  });
+
+  test('opens from a backup', async () => {
+    const backup = JSON.parse(readFixture('backup.json').toString());
+    backup.entries[1].foodRef = null;
+
+    const { snapshot } = await readBackupFile(createPickedFile(JSON.stringify(backup)));
+
+    expect(snapshot.entries[1]).toEqual({ ...VERSION_1_DIARY.entries[1], foodRef: 'unknown' });
+  });
+});

@@ -1,33 +1,44 @@
 import * as v from 'valibot';
 
-import { copyBundledFood, toFoodFormValues } from '@/domain/foodForm';
-import { listServings } from '@/domain/servings';
+import { createServingDraft } from '@/domain/amounts/amountInput';
+import { copyDraftToFood, toFoodFormValues } from '@/domain/foodForm';
 import { parseLabel } from '@/domain/textInput';
 import { foodFormSchema } from '@/hooks/forms/useFoodForm';
-import { loadFoodCatalog } from '@/services/foodSearch';
+import { listFoodForms, loadFoodCatalog } from '@/services/foodSearch';
 
 import { buildUserFood } from '../support/factories';
 
 const parseChanges = (changes) =>
-  v.safeParse(foodFormSchema, { ...toFoodFormValues(buildUserFood()), ...changes });
+  v.safeParse(foodFormSchema, { ...toFoodFormValues(buildUserFood(), 'mgSodium'), ...changes });
 
-test('every serving of every bundled food gives a copy that the form accepts', () => {
-  const copies = loadFoodCatalog().foods.flatMap((food) =>
-    listServings(food, null).map((serving) => copyBundledFood(food, serving)),
-  );
+describe('a copy of a bundled food', () => {
+  const drafts = loadFoodCatalog()
+    .foods.flatMap(listFoodForms)
+    .flatMap((food) => food.servings.map((serving) => createServingDraft(food, serving, 1)));
 
-  expect(copies.length).toBeGreaterThan(12_000);
-  expect(copies.filter((copy) => !v.is(foodFormSchema, toFoodFormValues(copy)))).toEqual([]);
-});
+  test('is accepted by the form, for every serving', () => {
+    expect(drafts.length).toBeGreaterThan(12_000);
+    expect(
+      drafts
+        .map(copyDraftToFood)
+        .filter((copy) => !v.is(foodFormSchema, toFoodFormValues(copy, 'mgSodium'))),
+    ).toEqual([]);
+  });
 
-test('every shortened serving still starts with its quantity and ends with its weight', () => {
-  const servingTexts = loadFoodCatalog().foods.flatMap((food) =>
-    listServings(food, null)
-      .filter(({ servingText }) => servingText.length > 40)
-      .map((serving) => copyBundledFood(food, serving).servingText),
-  );
+  test('keeps the quantity and the weight of a shortened serving', () => {
+    const texts = drafts
+      .filter((draft) => draft.servingTextSnapshot.length > 40)
+      .map((draft) => copyDraftToFood(draft).servingText);
+    expect(texts.filter((text) => !/^[^…]{3}.*\d g\)$/.test(text))).toEqual([]);
+  });
 
-  expect(servingTexts.filter((text) => !/^[^…]{3}.*\d g\)$/.test(text))).toEqual([]);
+  test('keeps the salt claim of a shortened name', () => {
+    const CLAIM_PATTERN = /no salt added|without salt|unsalted|low sodium|(reduced|less) sodium/;
+    const names = drafts
+      .filter((draft) => CLAIM_PATTERN.test(draft.nameSnapshot))
+      .map((draft) => copyDraftToFood(draft).name);
+    expect(names.filter((name) => !CLAIM_PATTERN.test(name))).toEqual([]);
+  });
 });
 
 test('a name is trimmed and its line breaks become spaces', () => {

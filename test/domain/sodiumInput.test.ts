@@ -3,8 +3,11 @@ import * as fc from 'fast-check';
 import {
   formatSaltEquivalent,
   parseSaltGrams,
+  parseSodiumInput,
   parseSodiumMg,
-  parseTargetMg,
+  parseTargetInput,
+  switchSodiumUnit,
+  toSodiumInput,
 } from '@/domain/sodiumInput';
 
 import { assertProperty } from '../support/propertyTesting';
@@ -87,5 +90,21 @@ test.each([
   ['20,000', true],
   ['20,001', false],
 ])('a target of %s mg has validity %s', (text, isValid) => {
-  expect(parseTargetMg(text).isValid).toBe(isValid);
+  expect(parseTargetInput({ unit: 'mgSodium', text }).isValid).toBe(isValid);
+});
+
+test.each(['١٢٠٠', '۱۲۰۰', '๑๒๐๐', '１，２００'])('"%s" is 1,200 mg', (text) => {
+  expect(parseSodiumMg(text).sodiumMg).toBe(1200);
+});
+
+test('Arabic digits and their decimal separator are read as grams of salt', () => {
+  expect(parseSaltGrams('١٫٢').sodiumMg).toBe(480);
+});
+
+test('a stored value survives a switch of unit exactly', () => {
+  assertProperty({ storedMg: fc.nat(20_000) }, ({ storedMg }) => {
+    expect(
+      parseSodiumInput(switchSodiumUnit(toSodiumInput('mgSodium', storedMg), 'gramsSalt')).sodiumMg,
+    ).toBe(storedMg);
+  });
 });

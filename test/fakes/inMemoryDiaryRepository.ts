@@ -16,6 +16,7 @@ import {
 
 import {
   calculateDayTotals,
+  calculateFoodUsage,
   calculateSodiumSources,
   getDateRange,
   sortEntries,
@@ -78,9 +79,12 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
           .reverse()
           .slice(0, limit),
       ),
-    findLastEntryForFoods: async (foodRefs) =>
+    listFoodUsage: async (entryLimit, foodId) =>
       copyValue(
-        diary.entries.findLast(({ foodRef }) => foodRef && foodRefs.includes(foodRef)) ?? null,
+        calculateFoodUsage(
+          diary.entries.slice(Math.max(diary.entries.length - entryLimit, 0)),
+          foodId,
+        ),
       ),
     countEntries: async () => diary.entries.length,
     applyChange: async (change) =>

@@ -1,6 +1,6 @@
 import type { DateRange } from '@/domain/calendarDate';
 import type { DayTotal } from '@/domain/daySummary';
-import type { Entry } from '@/domain/entry';
+import { getOpenedFoodId, type Entry } from '@/domain/entry';
 import type { SodiumSource } from '@/domain/sodiumSources';
 import type { UserFood } from '@/domain/userFood';
 
@@ -29,8 +29,8 @@ export function calculateDayTotals(entries: Entry[]): DayTotal[] {
 }
 
 export function calculateSodiumSources(entries: Entry[]): SodiumSource[] {
-  
-  return groupEntries(entries, (entry) => entry.nameSnapshot).map(({ lastEntry, ...totals }) => ({
+  return groupEntries(entries, (entry) => entry.nameSnapshot)
+    .map(({ lastEntry, ...totals }) => ({
       name: lastEntry.nameSnapshot,
       category: lastEntry.categorySnapshot,
       source: lastEntry.source,
@@ -54,4 +54,14 @@ function groupEntries(entries: Entry[], getKey: (entry: Entry) => string) {
 /** SQLite orders text by its UTF-8 bytes. */
 function compareBytes(left: string, right: string): number {
   return Buffer.compare(Buffer.from(left), Buffer.from(right));
+}
+
+export function calculateFoodUsage(entries: Entry[], foodId?: string) {
+  const foodEntries = entries.filter(
+    (entry) => entry.foodRef !== null && (!foodId || getOpenedFoodId(entry) === foodId),
+  );
+  return groupEntries(foodEntries, getOpenedFoodId).map(({ lastEntry, entryCount }) => ({
+    lastEntry,
+    logCount: entryCount,
+  }));
 }

@@ -38,6 +38,10 @@ const entryDraft = fc.record({
   categorySnapshot: category,
   baseMg: sodiumMg,
   multiplier: fc.constantFrom(0.5, 1, 1, 2),
+  amount: fc.oneof(
+    { weight: 5, arbitrary: fc.constant(undefined) },
+    fc.constant({ quantity: 0.25, unit: { text: '1 g', sodiumMg: 4.5, size: 1 } }),
+  ),
 });
 const entry = fc
   .tuple(
@@ -45,7 +49,7 @@ const entry = fc
     entryDraft.filter(({ source, foodRef }) => source === 'quick' || foodRef !== null),
     loggedAt,
   )
-  .map((values) => createEntry(...values));
+  .map((values) => JSON.parse(JSON.stringify(createEntry(...values))));
 
 const userFood = fc
   .record({ id: foodId, name, category, sodiumMgPerServing: sodiumMg })
@@ -85,21 +89,24 @@ const PARAMETERS_BY_METHOD = {
   getEntry: [entryId],
   listEntries: [fc.option(range, { nil: undefined })],
   listRecentEntries: [date, limit],
-  findLastEntryForFoods: [fc.array(foodId, { maxLength: 3 })],
+  listFoodUsage: [limit, fc.option(foodId, { nil: undefined })],
   countEntries: [],
   applyChange: [change],
   getLoggedDateRange: [],
   listDayTotals: [range],
   listLatestDayTotals: [date, limit],
-  
+
   listSodiumSources: [range],
   getUserFood: [foodId],
   listUserFoods: [fc.option(fc.array(foodId), { nil: undefined })],
   listTargets: [],
-  setTarget: [target], deleteTarget: [date],
+  setTarget: [target],
+  deleteTarget: [date],
   getSettings: [],
   updateSettings: [settings],
-  getUnsavedChanges: [], clearUnsavedChanges: [fc.nat(40), settings], readSnapshot: [],
+  getUnsavedChanges: [],
+  clearUnsavedChanges: [fc.nat(40), settings],
+  readSnapshot: [],
   previewMerge: [snapshot],
   mergeSnapshot: [snapshot, fc.record({ winner: fc.constantFrom('device', 'file') })],
 };

@@ -1,5 +1,6 @@
+import { createServingDraft } from '@/domain/amounts/amountInput';
+import { toLoggableUserFood } from '@/domain/amounts/loggableFood';
 import { addCalendarDays } from '@/domain/calendarDate';
-import { createUserFoodDraft } from '@/domain/entry';
 
 import { buildEntry } from './factories';
 
@@ -16,5 +17,6 @@ export function buildConsecutiveDays(endDate, dayCount, sodiumMg = 1000) {
 }
 
 export function buildUserFoodEntry(food, overrides = {}) {
-  return buildEntry({ ...createUserFoodDraft(food, 1), ...overrides });
+  const form = toLoggableUserFood(food);
+  return buildEntry({ ...createServingDraft(form, form.servings[0], 1), ...overrides });
 }

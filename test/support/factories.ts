@@ -38,7 +38,7 @@ export function buildBundledEntry(overrides: Partial<Entry> = {}): Entry {
     source: 'bundled',
     foodRef: 'b-2707598',
     nameSnapshot: 'Bread, white',
-    servingTextSnapshot: '1 medium or regular slice (28 g)',
+    servingTextSnapshot: '1 medium slice (28 g)',
     categorySnapshot: 'Bakery',
     ...(overrides.sodiumMg === undefined && { baseMg: 126 }),
     ...overrides,

@@ -2,12 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
-import { EntryForm } from '@/components/entry/EntryForm';
+import { FoodEntryForm } from '@/components/entry/FoodEntryForm';
+import { QuickAddEntryForm } from '@/components/entry/QuickAddEntryForm';
 import { useEditedEntry } from '@/hooks/queries/entries';
 
 export default function EntryEditRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, errorCount } = useEditedEntry(id);
   if (data === undefined) return <QueryFallbackScreen title="Edit entry" errorCount={errorCount} />;
-  return data ? <EntryForm {...data} /> : <NotFoundScreen subject="entry" />;
+  if (data === null) return <NotFoundScreen subject="entry" />;
+  return 'forms' in data ? <FoodEntryForm {...data} /> : <QuickAddEntryForm {...data} />;
 }

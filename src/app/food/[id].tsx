@@ -3,7 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
 import { FoodForm } from '@/components/food/FoodForm';
-import { toFoodFormValues } from '@/domain/foodForm';
 import { useEditedUserFood } from '@/hooks/queries/userFoods';
 
 export default function EditFoodRoute() {
@@ -11,5 +10,5 @@ export default function EditFoodRoute() {
   const { data: food, errorCount } = useEditedUserFood(id);
   if (food === undefined) return <QueryFallbackScreen title="Edit food" errorCount={errorCount} />;
   if (!food) return <NotFoundScreen subject="food" />;
-  return <FoodForm existingFood={food} initialValues={toFoodFormValues(food)} />;
+  return <FoodForm existingFood={food} initialFields={food} />;
 }

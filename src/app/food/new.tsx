@@ -2,43 +2,41 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { FoodForm } from '@/components/food/FoodForm';
-import { copyBundledFood, EMPTY_FOOD_FORM, toFoodFormValues } from '@/domain/foodForm';
-import { listServings } from '@/domain/servings';
-import type { UserFood } from '@/domain/userFood';
+import { FOOD_CATEGORIES } from '@/domain/foodCategory';
+import { parseSodiumMg } from '@/domain/sodiumInput';
+import type { UserFood, UserFoodFields } from '@/domain/userFood';
 import { getServingPickerHref } from '@/hooks/ui/navigation';
 import { useDateParam } from '@/hooks/ui/useDateParam';
-import { findBundledFood, loadFoodCatalog } from '@/services/foodSearch';
 
-type NewFoodParams = {
-  /** Prefills the name. */
-  name?: string;
-  /** Prefills every field from this bundled food, at `servingText`. */
-  fdcId?: string;
-  servingText?: string;
-  /** Opens the Serving Picker for the new food once it is saved. */
-  next?: 'log';
-};
+/** The parameters prefill the form. With `next`, the Serving Picker opens on the saved food. */
+type NewFoodParams = Partial<Record<keyof UserFoodFields, string>> & { next?: 'log' };
 
 export default function NewFoodRoute() {
   const params = useLocalSearchParams<NewFoodParams>();
-  const { date, isValid } = useDateParam();
-  const initialValues = getInitialValues(params);
+  const { date, time, isValid } = useDateParam();
   if (!isValid) return <NotFoundScreen subject="day" />;
-  if (!initialValues) return <NotFoundScreen subject="food" />;
 
-  const openPicker = (food: UserFood) => router.replace(getServingPickerHref(food.id, date));
+  const openPicker = (food: UserFood) =>
+    router.replace(getServingPickerHref(food.id, { date, time }));
   return (
     <FoodForm
-      initialValues={initialValues}
+      initialFields={parseInitialFields(params)}
       onSaved={params.next === 'log' ? openPicker : undefined}
     />
   );
 }
 
-function getInitialValues({ name = '', fdcId, servingText }: NewFoodParams) {
-  if (fdcId === undefined) return { ...EMPTY_FOOD_FORM, name };
-  const food = findBundledFood(loadFoodCatalog(), Number(fdcId));
-  if (!food) return null;
-  const [serving] = listServings(food, servingText ?? null);
-  return toFoodFormValues(copyBundledFood(food, serving));
+function parseInitialFields({
+  name,
+  servingText,
+  category,
+  sodiumMgPerServing = '',
+}: NewFoodParams): Partial<UserFoodFields> {
+  const sodium = parseSodiumMg(sodiumMgPerServing);
+  return {
+    name,
+    servingText,
+    category: FOOD_CATEGORIES.find((candidate) => candidate === category),
+    sodiumMgPerServing: sodium.isValid ? sodium.sodiumMg : undefined,
+  };
 }

@@ -6,9 +6,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { getDeleteActionProps, SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { useClock } from '@/contexts/clock';
-import { formatMg, formatMultiplier } from '@/domain/amountText';
+import { formatMg } from '@/domain/amountText';
 import { formatTimeOfDay } from '@/domain/dateText';
-import type { Entry } from '@/domain/entry';
+import { formatServing, type Entry } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
 import { useControlWrite, useIsWritePending } from '@/hooks/queries/controlWrite';
 import { createDeleteEntryWrite } from '@/hooks/queries/entries';
@@ -49,8 +49,7 @@ export function EntryRow({
 
 function formatSubtitle(entry: Entry, uses24HourClock: boolean): string {
   const time = formatTimeOfDay(getEntryTime(entry.loggedAt).time, uses24HourClock);
-  if (entry.servingTextSnapshot === null) return time;
-  // No-break spaces keep the multiplier and the time on one line when a long serving wraps.
-  const suffix = `× ${formatMultiplier(entry.multiplier)} · ${time}`.replaceAll(' ', '\u00A0');
-  return `${entry.servingTextSnapshot} ${suffix}`;
+  // No-break spaces keep the multiplier and the time each on one line when a long serving wraps.
+  const serving = formatServing(entry)?.replace(/× (?=\S$)/, '×\u00A0');
+  return [serving, time.replace(' ', '\u00A0')].filter(Boolean).join(' · ');
 }

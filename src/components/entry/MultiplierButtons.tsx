@@ -14,7 +14,7 @@ const SPOKEN_MULTIPLIERS: Record<Multiplier, string> = {
   2: '2 servings',
 };
 
-interface MultiplierButtonsProps {
+export interface MultiplierButtonsProps {
   baseMg: number;
   onPress(multiplier: Multiplier): void;
   /** Makes the buttons a choice. Omit it where a tap adds the entry. */

@@ -1,18 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { useWatch } from 'react-hook-form';
 
 import { ServingTextField } from '@/components/food/ServingTextField';
-import { SodiumField, SodiumUnitControl } from '@/components/food/SodiumField';
+import { SodiumUnitControl } from '@/components/food/SodiumField';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { LabelledRow } from '@/components/ui/LabelledRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { useQuickAddForm, type QuickAddValues } from '@/hooks/forms/useQuickAddForm';
 import { useFormField, type Form } from '@/hooks/forms/useSchemaForm';
 
 import { DateTimeField } from './DateTimeRow';
+import { LabelFields } from './LabelFields';
 
 export function QuickAddSheet({ date }: { date: CalendarDate | undefined }) {
   const { form, hasChanges, submission, submitForm } = useQuickAddForm(date);
@@ -22,12 +23,12 @@ export function QuickAddSheet({ date }: { date: CalendarDate | undefined }) {
       submission={submission}
       hasUnsavedChanges={hasChanges}
       header={
-        <View style={styles.titleRow}>
+        <LabelledRow>
           <Text role="heading" variant="title">
             Quick add
           </Text>
-          <SodiumUnitControl form={form} name="sodium" />
-        </View>
+          <SodiumUnitControl form={form} name="label.sodium" />
+        </LabelledRow>
       }
       footer={<SubmitButton label="Save" submission={submission} onPress={submitForm} />}
     >
@@ -41,11 +42,12 @@ function QuickAddFields({ form }: { form: Form<QuickAddValues> }) {
     form,
     'savesFood',
   );
+  const basis = useWatch({ control: form.control, name: 'label.basis' });
   const nameLabel = savesFood ? 'Name' : 'Label (optional)';
 
   return (
     <>
-      <SodiumField form={form} name="sodium" autoFocus />
+      <LabelFields form={form} autoFocus />
       <FormTextField
         form={form}
         name="name"
@@ -53,7 +55,7 @@ function QuickAddFields({ form }: { form: Form<QuickAddValues> }) {
         isLabelHidden={!savesFood}
         placeholder={savesFood ? 'Such as “Chili”' : nameLabel}
       />
-      {savesFood && <ServingTextField form={form} name="servingText" />}
+      {savesFood && basis !== 'per100' && <ServingTextField form={form} name="servingText" />}
       <DateTimeField form={form} name="entryTime" />
       <SwitchRow
         label="Also save as my food"
@@ -67,13 +69,3 @@ function QuickAddFields({ form }: { form: Form<QuickAddValues> }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-});

@@ -1,57 +1,112 @@
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
+import { FoodHeading } from '@/components/food/FoodHeading';
+import { Button } from '@/components/ui/Button';
+import { InlineReadError } from '@/components/ui/QueryFallback';
 import { Sheet } from '@/components/ui/Sheet';
-import { WriteError } from '@/components/ui/SubmitButton';
+import { SubmitButton, WriteError } from '@/components/ui/SubmitButton';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
 import { useClock } from '@/contexts/clock';
-import type { CalendarDate } from '@/domain/calendarDate';
-import type { FoodEntryDraft } from '@/domain/entry';
+import {
+  createServingDraft,
+  getSelection,
+  parseAmountInput,
+  type AmountInput,
+} from '@/domain/amounts/amountInput';
+import type { FoodForms } from '@/domain/amounts/loggableFood';
+import { formatMg } from '@/domain/amountText';
+import type { EntryDraft } from '@/domain/entry';
+import type { EntryTime } from '@/domain/entryTime';
+import { copyDraftToFood } from '@/domain/foodForm';
+import { useAmountForm } from '@/hooks/forms/useAmountForm';
 import { useCreateAddEntryWrite } from '@/hooks/queries/entries';
 import { useFormWrite } from '@/hooks/queries/submission';
+import { getNewFoodHref } from '@/hooks/ui/navigation';
 import { useInitialEntryTime } from '@/hooks/ui/useInitialEntryTime';
+import { useResultCaption } from '@/hooks/ui/useResultCaption';
 
-import { AddAmountPanel } from './AddAmountPanel';
-import { DateTimeRow } from './DateTimeRow';
+import { AmountFields } from './AmountFields';
+import { DateTimeField } from './DateTimeRow';
 
 interface ServingSheetProps {
-  /** The chosen food and serving. The tapped button replaces its multiplier. */
-  draft: FoodEntryDraft;
-  initialDate: CalendarDate | undefined;
-  header: ReactNode;
-  /** The food's choice of servings. */
-  children?: ReactNode;
-  /** Receives the date chosen in the sheet. */
-  renderSecondaryAction?(date: CalendarDate | undefined): ReactNode;
+  forms: FoodForms;
+  initialAmount: AmountInput;
+  initialTime: Partial<EntryTime>;
 }
 
-export function ServingSheet({
-  draft,
-  initialDate,
-  header,
-  children,
-  renderSecondaryAction,
-}: ServingSheetProps) {
+export function ServingSheet({ forms, initialAmount, initialTime }: ServingSheetProps) {
   const { today } = useClock();
   const createAddEntryWrite = useCreateAddEntryWrite();
   const submission = useFormWrite();
-  const [entryTime, setEntryTime] = useState(useInitialEntryTime(initialDate));
+  const initialValues = {
+    amount: initialAmount,
+    entryTime: useInitialEntryTime(initialTime.date, initialTime.time),
+  };
+  const { form, amountField, handleSubmit } = useAmountForm(forms, initialValues);
+  const entryTime = useWatch({ control: form.control, name: 'entryTime' });
+  const { getCaption, errorCount } = useResultCaption(entryTime.date ?? today, submission.isLocked);
+
+  const { food, unit } = getSelection(forms, amountField.value);
+  const { quantityText } = amountField.value;
+  const addEntry = (draft: EntryDraft) => submission.submit(createAddEntryWrite(draft, entryTime));
+  const openFoodCopy = () =>
+    router.replace(getNewFoodHref(copyDraftToFood(createServingDraft(food, unit, 1)), entryTime));
+
+  const result = parseAmountInput(forms, amountField.value);
+  const caption = result.isValid && getCaption(result.draft.baseMg);
+  const otherAmountFooter = (
+    <View style={styles.footer}>
+      <SubmitButton
+        label={result.isValid ? `Add ${formatMg(result.draft.baseMg)}` : 'Add'}
+        submission={submission}
+        onPress={handleSubmit(({ amount }) => addEntry(amount))}
+      />
+      <Text variant="secondary" color="textMuted" align="center" maxScale={1.3}>
+        {caption ? `${caption} after this` : ' '}
+      </Text>
+    </View>
+  );
 
   return (
     <Sheet
       submission={submission}
-      header={header}
-      footer={submission.status === 'error' && <WriteError submission={submission} action="save" />}
+      hasUnsavedChanges={Boolean(quantityText) && quantityText !== initialAmount.quantityText}
+      header={<FoodHeading food={food} />}
+      footer={
+        quantityText !== null
+          ? otherAmountFooter
+          : submission.status === 'error' && <WriteError submission={submission} action="save" />
+      }
     >
-      {children}
-      <DateTimeRow value={entryTime} onChange={setEntryTime} />
-      <AddAmountPanel
-        baseMg={draft.baseMg}
-        date={entryTime.date ?? today}
-        submission={submission}
-        onAdd={(multiplier) =>
-          submission.submit(createAddEntryWrite({ ...draft, multiplier }, entryTime))
+      <AmountFields
+        forms={forms}
+        field={amountField}
+        timeRow={<DateTimeField form={form} name="entryTime" />}
+        secondaryAction={
+          food.source === 'bundled' && (
+            <Button
+              label="Save as my food"
+              icon="bookmark-outline"
+              variant="plain"
+              onPress={openFoodCopy}
+            />
+          )
         }
+        getCaption={getCaption}
+        isDisabled={submission.isLocked}
+        pendingMultiplier={
+          submission.status === 'pending'
+            ? submission.variables?.change?.after.entries[0]?.multiplier
+            : undefined
+        }
+        onPress={(multiplier) => addEntry(createServingDraft(food, unit, multiplier))}
       />
-      {renderSecondaryAction?.(entryTime.date)}
+      <InlineReadError errorCount={errorCount} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: SPACING.xs } });

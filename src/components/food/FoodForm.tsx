@@ -1,15 +1,18 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { BASIS_OPTIONS } from '@/components/entry/LabelFields';
 import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldLabel } from '@/components/ui/FieldLabel';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { LabelledRow } from '@/components/ui/LabelledRow';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { SPACING } from '@/constants/spacing';
+import { PER_100_SERVING_TEXT } from '@/domain/amounts/labelAmount';
 import type { FoodCategory } from '@/domain/foodCategory';
 import type { FoodFormValues } from '@/domain/foodForm';
-import type { UserFood } from '@/domain/userFood';
+import type { UserFood, UserFoodFields } from '@/domain/userFood';
 import { useFoodForm } from '@/hooks/forms/useFoodForm';
 import { useFormField } from '@/hooks/forms/useSchemaForm';
 import { createDeleteFoodWrite } from '@/hooks/queries/userFoods';
@@ -19,16 +22,20 @@ import { DeleteFoodDialog } from './DeleteFoodDialog';
 import { ServingTextField } from './ServingTextField';
 import { SodiumField, SodiumUnitControl } from './SodiumField';
 
+const FOOD_BASIS_OPTIONS = BASIS_OPTIONS.filter((option) => option.value !== 'total');
+
 interface FoodFormProps {
-  initialValues: FoodFormValues;
+  initialFields: Partial<UserFoodFields>;
   existingFood?: UserFood;
   /** Leaves the screen after a save. The default goes back. */
   onSaved?(food: UserFood): void;
 }
 
-export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps) {
-  const { form, hasChanges, submission, submitForm } = useFoodForm(initialValues, existingFood);
+export function FoodForm({ initialFields, existingFood, onSaved }: FoodFormProps) {
+  const { form, hasChanges, submission, submitForm } = useFoodForm(initialFields, existingFood);
   const category = useFormField<FoodFormValues, FoodCategory | null>(form, 'category');
+  const basis = useFormField<FoodFormValues, FoodFormValues['basis']>(form, 'basis');
+  const isPerServing = basis.value === 'serving';
   const savedFood = submission.variables?.change?.after.userFoods[0];
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
@@ -47,29 +54,49 @@ export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps
           label="Name"
           placeholder="Such as “Chili”"
 
-          autoFocus={initialValues.name === ''}
+          autoFocus={!initialFields.name}
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('servingText')}
+          onSubmitEditing={() => form.setFocus(isPerServing ? 'servingText' : 'sodium')}
         />
-        <ServingTextField
-          form={form}
-          name="servingText"
-          autoFocus={initialValues.name !== '' && initialValues.servingText === ''}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('sodium')}
-        />
-        <View style={styles.amountHeader}>
-          <FieldLabel text="Per serving" />
+        <LabelledRow>
+          <FieldLabel text="The figure is for" />
+          <SegmentedControl
+            label="The figure is for"
+            options={FOOD_BASIS_OPTIONS}
+            value={basis.value}
+            onChange={basis.setValue}
+          />
+        </LabelledRow>
+        {isPerServing && (
+          <ServingTextField
+            form={form}
+            name="servingText"
+            autoFocus={Boolean(initialFields.name) && !initialFields.servingText}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('sodium')}
+          />
+        )}
+        <LabelledRow>
+          <FieldLabel text={isPerServing ? 'Per serving' : `Per ${PER_100_SERVING_TEXT}`} />
           <SodiumUnitControl form={form} name="sodium" />
-        </View>
+        </LabelledRow>
         <SodiumField form={form} name="sodium" />
+        {isPerServing && (
+          <FormTextField
+            form={form}
+            name="weightText"
+            label="Serving weight (optional)"
+            inputMode="decimal"
+            unit="g"
+            hint="With a weight, you can log this food in g and oz."
+          />
+        )}
       </Card>
-      <FieldLabel text="Category (optional)" />
-      <View style={styles.categories}>
+      <ChipGroup label="Category (optional)">
         <CategoryChips noCategoryLabel="None" value={category.value} onChange={category.setValue} />
-      </View>
+      </ChipGroup>
       {existingFood && (
         <SubmitButton
           action="delete"
@@ -93,14 +120,3 @@ export function FoodForm({ initialValues, existingFood, onSaved }: FoodFormProps
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  amountHeader: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-  categories: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: -SPACING.sm },
-});

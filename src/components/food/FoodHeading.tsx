@@ -3,25 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/contexts/theme';
+import type { LoggableFood } from '@/domain/amounts/loggableFood';
 import { parseFdcId } from '@/domain/bundledFood';
-import type { FoodCategory } from '@/domain/foodCategory';
 
 import { FoodIcon } from './FoodIcon';
 
 /** A name longer than this is set smaller, so that the controls under it stay in view. */
 const LONG_NAME_LENGTH = 44;
 
-interface FoodHeadingProps {
-  foodId: string;
-  name: string;
-  category: FoodCategory | null;
-  servingText?: string | null;
-}
-
 /** A food's name and where its value comes from. */
-export function FoodHeading({ foodId, name, category, servingText }: FoodHeadingProps) {
+export function FoodHeading({ food: { id, name, category } }: { food: LoggableFood }) {
   const { showsIconTiles } = useTheme();
-  const fdcId = parseFdcId(foodId);
+  const fdcId = parseFdcId(id);
   return (
     <View style={styles.heading}>
       {showsIconTiles && <FoodIcon category={category} size={48} />}
@@ -33,7 +26,7 @@ export function FoodHeading({ foodId, name, category, servingText }: FoodHeading
         >
           {name}
         </Text>
-        {servingText && <Text>{servingText}</Text>}
+
         <Text variant="secondary" color="textMuted">
           {fdcId === null ? 'My food' : `USDA FoodData Central · ${fdcId}`}
         </Text>

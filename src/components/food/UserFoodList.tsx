@@ -18,6 +18,7 @@ import {
   useIsWritePending,
 } from '@/hooks/queries/controlWrite';
 import { createDeleteFoodWrite } from '@/hooks/queries/userFoods';
+import { getNewFoodHref } from '@/hooks/ui/navigation';
 import { filterUserFoods } from '@/services/foodSearch';
 
 import { DeleteFoodDialog } from './DeleteFoodDialog';
@@ -69,9 +70,7 @@ export function UserFoodList({ foods }: { foods: UserFood[] }) {
         ListEmptyComponent={
           <NoMatchRow
             name={text.trim()}
-            onPress={() =>
-              router.navigate({ pathname: '/food/new', params: { name: text.trim() } })
-            }
+            onPress={() => router.navigate(getNewFoodHref({ name: text.trim() }))}
           />
         }
       />

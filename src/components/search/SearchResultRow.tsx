@@ -7,14 +7,22 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import {
+  getInitialAmountInput,
+  getSelection,
+  parseAmountInput,
+} from '@/domain/amounts/amountInput';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { isBundledFood } from '@/domain/food';
+import type { Entry } from '@/domain/entry';
 import { getServingPickerHref } from '@/hooks/ui/navigation';
+import { listFoodForms } from '@/services/foodSearch';
 
 import type { SearchRow } from './searchRows';
 
 interface SearchResultRowProps extends SearchRow {
+  lastEntry: Entry | undefined;
+  prefersUnsalted: boolean;
   date: CalendarDate | undefined;
 }
 
@@ -23,15 +31,22 @@ export function SearchResultRow({
   matchedSynonym,
   sectionTitle,
   isLastInSection,
+  lastEntry,
+  prefersUnsalted,
   date,
 }: SearchResultRowProps) {
-  const hasUnsaltedForm = isBundledFood(food) && food.unsaltedFdcId !== undefined;
-  const subtitle = hasUnsaltedForm ? `${food.servingText} · includes salt` : food.servingText;
+  const forms = listFoodForms(food);
+  const input = getInitialAmountInput(forms, lastEntry, prefersUnsalted);
+  const result = parseAmountInput(forms, input);
+  if (!result.isValid) throw new Error(`The initial amount of foodId=${food.id} is not valid`);
+  const { nameSnapshot, servingTextSnapshot, baseMg } = result.draft;
+  const includesSalt = getSelection(forms, input).food.saltForm === 'salted';
+  const subtitle = `${servingTextSnapshot}${includesSalt ? ' · includes salt' : ''}`;
   const synonymText = matchedSynonym && `Also: ${matchedSynonym}`;
 
   function openPicker() {
     Keyboard.dismiss();
-    router.navigate(getServingPickerHref(food.id, date));
+    router.navigate(getServingPickerHref(food.id, { date }));
   }
 
   return (
@@ -39,10 +54,8 @@ export function SearchResultRow({
       {sectionTitle !== null && <SectionHeader title={sectionTitle} />}
       <RowGroupItem isFirst={sectionTitle !== null} isLast={isLastInSection}>
         <ListRow
-          label={[food.name, synonymText, subtitle, formatMg(food.sodiumMgPerServing)]
-            .filter(Boolean)
-            .join(', ')}
-          title={food.name}
+          label={[nameSnapshot, synonymText, subtitle, formatMg(baseMg)].filter(Boolean).join(', ')}
+          title={nameSnapshot}
           subtitle={subtitle}
           detail={
             synonymText && (
@@ -52,7 +65,7 @@ export function SearchResultRow({
             )
           }
           leading={<FoodIcon category={food.category} />}
-          trailing={<Amount sodiumMg={food.sodiumMgPerServing} />}
+          trailing={<Amount sodiumMg={baseMg} />}
           onPress={openPicker}
         />
       </RowGroupItem>

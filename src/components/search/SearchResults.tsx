@@ -6,9 +6,11 @@ import { IncrementalList } from '@/components/ui/IncrementalList';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
+import { getOpenedFoodId } from '@/domain/entry';
 import type { FoodCategory } from '@/domain/foodCategory';
 import type { SearchContext } from '@/hooks/queries/foods';
-import { getDateParams } from '@/hooks/ui/navigation';
+import { useSettings } from '@/hooks/queries/settings';
+import { getNewFoodHref } from '@/hooks/ui/navigation';
 import { loadFoodCatalog, queryFoodCatalog } from '@/services/foodSearch';
 
 import { SearchResultRow } from './SearchResultRow';
@@ -22,7 +24,13 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ text, category, context, date }: SearchResultsProps) {
-  const logCountByFoodId = new Map(context.logCounts);
+  const { cooksWithoutSalt } = useSettings();
+  const usageByFoodId = new Map(
+    context.usages.map((usage) => [getOpenedFoodId(usage.lastEntry)!, usage]),
+  );
+  const logCountByFoodId = new Map(
+    [...usageByFoodId].map(([foodId, { logCount }]) => [foodId, logCount]),
+  );
   const { userFoods } = context;
   const results = queryFoodCatalog(loadFoodCatalog(), {
     text,
@@ -35,15 +43,7 @@ export function SearchResults({ text, category, context, date }: SearchResultsPr
 
   const noMatchHeader = (
     <View style={styles.noMatch}>
-      <NoMatchRow
-        name={name}
-        onPress={() =>
-          router.navigate({
-            pathname: '/food/new',
-            params: { name, next: 'log', ...getDateParams(date) },
-          })
-        }
-      />
+      <NoMatchRow name={name} onPress={() => router.navigate(getNewFoodHref({ name }, { date }))} />
       {results.correctedText !== null && (
         <Text color="textMuted" style={styles.note}>
           Showing results for <Text weight="semibold">“{results.correctedText}”</Text>
@@ -65,7 +65,13 @@ export function SearchResults({ text, category, context, date }: SearchResultsPr
       {
         // With index keys, a keystroke updates the mounted rows instead of replacing them.
         rows.map((row, index) => (
-          <SearchResultRow key={index} {...row} date={date} />
+          <SearchResultRow
+            key={index}
+            {...row}
+            lastEntry={usageByFoodId.get(row.food.id)?.lastEntry}
+            prefersUnsalted={cooksWithoutSalt}
+            date={date}
+          />
         ))
       }
     </IncrementalList>

@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuIcon, MenuRow } from '@/components/ui/MenuRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
 import { useSetting } from '@/hooks/queries/settings';
 
 const WEEK_START_OPTIONS = [
@@ -13,6 +17,7 @@ const WEEK_START_OPTIONS = [
 ] as const;
 
 export function AppSection() {
+  const cooksWithoutSalt = useSetting('cooksWithoutSalt', 'We cook without salt');
   const weekStart = useSetting('weekStart', 'First day of the week');
   return (
     <>
@@ -31,6 +36,18 @@ export function AppSection() {
             />
           }
         />
+        <View style={styles.switchRow}>
+          <SwitchRow
+            label="We cook without salt"
+            icon="restaurant-outline"
+            isOn={cooksWithoutSalt.value}
+            isBusy={cooksWithoutSalt.isPending}
+            onChange={cooksWithoutSalt.setValue}
+          />
+          <Text variant="secondary" color="textMuted">
+            Rice, pasta and other plain staples then open on “No salt added”.
+          </Text>
+        </View>
         <MenuRow
           icon="information-circle-outline"
           title="About Sodiary"
@@ -40,3 +57,7 @@ export function AppSection() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  switchRow: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});

@@ -1,13 +1,16 @@
+import { useWatch } from 'react-hook-form';
+
+import { SodiumField, SodiumUnitControl } from '@/components/food/SodiumField';
 import { Card } from '@/components/ui/Card';
+import { FieldLabel } from '@/components/ui/FieldLabel';
 import { KeyValueRow } from '@/components/ui/KeyValueRow';
+import { LabelledRow } from '@/components/ui/LabelledRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { useClock } from '@/contexts/clock';
 import { formatShortDate } from '@/domain/dateText';
-import { formatSaltEquivalent, parseTargetMg } from '@/domain/sodiumInput';
 import { ACTIVE_TARGET_MODES, type TargetMode } from '@/domain/target';
 import { formatTarget, TARGET_MODE_LABELS } from '@/domain/targetText';
 import { useFormField } from '@/hooks/forms/useSchemaForm';
@@ -24,11 +27,7 @@ const EFFECT_NOTE = 'A change applies from today; past days keep their target.';
 export function TargetSection() {
   const { form, hasChanges, submission, submitForm } = useTargetForm();
   const mode = useFormField<TargetFormValues, TargetMode>(form, 'mode');
-  const amount = useFormField<TargetFormValues, string>(form, 'text');
-  const parsedAmount = parseTargetMg(amount.value);
-  const saltNote = parsedAmount.isValid
-    ? `Equal to ${formatSaltEquivalent(parsedAmount.sodiumMg)} of salt. `
-    : '';
+  const isEmpty = useWatch({ control: form.control, name: 'sodium.text' }) === '';
   return (
     <>
       <SectionHeader
@@ -49,20 +48,16 @@ export function TargetSection() {
             {`With no target, the ring shows the day’s total only. ${EFFECT_NOTE}`}
           </Text>
         ) : (
-          <TextField
-            label="Daily target in mg"
-            isLabelHidden
-            appearance="number"
-            inputMode="numeric"
-            placeholder="Amount"
-            autoFocus={hasChanges && amount.value === ''}
-            selectTextOnFocus
-            value={amount.value}
-            onChangeText={amount.setValue}
-            {...amount.inputProps}
-            hint={saltNote + EFFECT_NOTE}
-            unit="mg"
-          />
+          <>
+            <LabelledRow>
+              <FieldLabel text="Each day" />
+              <SodiumUnitControl form={form} name="sodium" />
+            </LabelledRow>
+            <SodiumField form={form} name="sodium" isTarget autoFocus={hasChanges && isEmpty} />
+            <Text variant="secondary" color="textMuted">
+              {EFFECT_NOTE}
+            </Text>
+          </>
         )}
         {(mode.value !== 'none' || hasChanges) && (
           <SubmitButton label="Save target" submission={submission} onPress={submitForm} />

@@ -14,11 +14,21 @@ interface ChipProps {
 
   /** Replaces the visible label. */
   children?: ReactNode;
-  maxWidth?: number;
+  maxWidth?: number | '100%';
   isBusy?: boolean;
+  /** For long labels, so that two fit on a line. */
+  isCompact?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, children, maxWidth, isBusy }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  children,
+  maxWidth = '100%',
+  isBusy,
+  isCompact,
+}: ChipProps) {
   const styles = useStyles();
   return (
     <Pressable
@@ -28,10 +38,20 @@ export function Chip({ label, onPress, isSelected, children, maxWidth, isBusy }:
       disabled={isBusy}
       aria-busy={isBusy}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected, { maxWidth }]}
+      style={[
+        styles.chip,
+        isCompact && styles.compact,
+        isSelected && styles.selected,
+        { maxWidth },
+      ]}
     >
       {children ?? (
-        <Text weight="medium" color={isSelected ? 'accent' : 'text'} style={styles.label}>
+        <Text
+          variant={isCompact ? 'secondary' : 'body'}
+          weight="medium"
+          color={isSelected ? 'accent' : 'text'}
+          style={styles.label}
+        >
           {label}
         </Text>
       )}
@@ -52,6 +72,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
+  compact: { paddingHorizontal: SPACING.md },
   selected: { backgroundColor: colors.accentTint, borderColor: colors.accent },
   label: { flexShrink: 1 },
 }));

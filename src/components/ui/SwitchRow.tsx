@@ -5,27 +5,31 @@ import { useTheme } from '@/contexts/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 interface SwitchRowProps {
   label: string;
   icon: IconName;
   isOn: boolean;
+  isBusy?: boolean;
   onChange(isOn: boolean): void;
 }
 
 /** The whole row is the control, so that it is easy to hit and is read as one element. */
-export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps) {
+export function SwitchRow({ label, icon, isOn, isBusy, onChange }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <Pressable
       role="switch"
       label={label}
       aria-checked={isOn}
+      aria-busy={isBusy}
+      disabled={isBusy}
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <Icon name={icon} />
+      {isBusy ? <Spinner /> : <Icon name={icon} />}
       <Text style={styles.label}>{label}</Text>
       <View aria-hidden style={styles.indicator}>
         <Switch

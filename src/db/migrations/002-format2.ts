@@ -6,4 +6,14 @@ export const FORMAT_2 = [
   ) STRICT`,
   // Format 1 did not record whether a file was kept, so no day counts as saved.
   'INSERT INTO unsaved_changes (key) SELECT DISTINCT date FROM entries',
+  `ALTER TABLE entries ADD COLUMN amount_json TEXT CHECK (amount_json IS NULL OR (
+    json_extract(amount_json, '$.quantity') > 0
+    AND json_extract(amount_json, '$.unit.sodiumMg') >= 0
+    AND multiplier = 1
+  ) IS 1)`,
+  "ALTER TABLE entries ADD COLUMN serving_food_ref TEXT CHECK (serving_food_ref <> '')",
+  'ALTER TABLE user_foods ADD COLUMN serving_grams REAL CHECK (serving_grams > 0)',
+  // Format 1 accepted a food entry without a food from an edited backup file.
+  "UPDATE entries SET food_ref = 'unknown' WHERE food_ref IS NULL AND source <> 'quick'",
+  'DROP INDEX entries_by_food',
 ];

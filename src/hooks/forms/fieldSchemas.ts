@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+import { parseAmountInput, type AmountInput } from '@/domain/amounts/amountInput';
+import type { FoodForms } from '@/domain/amounts/loggableFood';
+import { parseQuantity } from '@/domain/quantityInput';
 import { parseSodiumInput } from '@/domain/sodiumInput';
 import { parseLabel, parseName, parseServingText } from '@/domain/textInput';
 
@@ -25,7 +28,24 @@ const selectText = ({ text }: { text: string }) => text;
 export const selectSodiumMg = ({ sodiumMg }: { sodiumMg: number }) => sodiumMg;
 
 export const nameFieldSchema = createFieldSchema(parseName, selectText);
-export const labelFieldSchema = createFieldSchema(parseLabel, selectText);
+export const optionalNameFieldSchema = createFieldSchema(parseLabel, selectText);
 export const servingTextFieldSchema = createFieldSchema(parseServingText, selectText);
 export const sodiumFieldSchema = createFieldSchema(parseSodiumInput, selectSodiumMg);
+export const quantityFieldSchema = createFieldSchema(parseQuantity, ({ quantity }) => quantity);
+
+export function createAmountFieldSchema(forms: FoodForms) {
+  return createFieldSchema(
+    (input: AmountInput) => parseAmountInput(forms, input),
+    ({ draft }) => draft,
+  );
+}
+
 export const entryTimeFieldSchema = v.partial(v.object({ date: v.string(), time: v.string() }));
+
+/** For a field that the form currently hides. */
+export function createConstantSchema<Output>(output: Output) {
+  return v.pipe(
+    v.unknown(),
+    v.transform(() => output),
+  );
+}

@@ -41,6 +41,8 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   return { form, hasChanges: isDirty, handleSubmit, reset };
 }
 
+export type FormField<Value> = ReturnType<typeof useFormField<FieldValues, Value>>;
+
 /** A field's error stays until its value changes. */
 export function useFormField<Values extends FieldValues, Value>(
   form: Form<Values>,
@@ -49,6 +51,7 @@ export function useFormField<Values extends FieldValues, Value>(
   const { field, fieldState, formState } = useController({ control: form.control, name });
   return {
     value: field.value as Value,
+    isDirty: fieldState.isDirty,
     setValue(value: Value) {
       field.onChange(value);
       if (fieldState.invalid) form.clearErrors(name);

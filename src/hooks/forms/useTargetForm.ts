@@ -1,11 +1,17 @@
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 
 import { useServices } from '@/contexts/services';
-import { formatInteger } from '@/domain/amountText';
 import { toCalendarDate } from '@/domain/calendarDate';
-import { parseTargetMg } from '@/domain/sodiumInput';
+import {
+  parseTargetInput,
+  toSodiumInput,
+  type SodiumInput,
+  type SodiumUnit,
+} from '@/domain/sodiumInput';
 import { ACTIVE_TARGET_MODES, NO_TARGET, type TargetMode, type TargetValue } from '@/domain/target';
+import { useSettings } from '@/hooks/queries/settings';
 import { useFormWrite } from '@/hooks/queries/submission';
 import { createSaveTargetWrite } from '@/hooks/queries/targets';
 import { useTargetStore } from '@/stores/targetStore';
@@ -15,33 +21,37 @@ import { useSchemaForm } from './useSchemaForm';
 
 export interface TargetFormValues {
   mode: TargetMode;
-  text: string;
+  sodium: SodiumInput;
 }
 
 const targetSchema = v.variant('mode', [
   v.object({ mode: v.literal('none') }),
   v.object({
     mode: v.picklist(ACTIVE_TARGET_MODES),
-    text: createFieldSchema(parseTargetMg, selectSodiumMg),
+    sodium: createFieldSchema(parseTargetInput, selectSodiumMg),
   }),
 ]);
 
-function toTargetFormValues(target: TargetValue): TargetFormValues {
-  return { mode: target.mode, text: target.mode === 'none' ? '' : formatInteger(target.valueMg) };
+function toTargetFormValues({ mode, valueMg }: TargetValue, unit: SodiumUnit): TargetFormValues {
+  return { mode, sodium: toSodiumInput(unit, valueMg ?? undefined) };
 }
 
 /** An edit lasts until the target in force changes, by this form's save or by a restore. */
 export function useTargetForm() {
   const { clock } = useServices();
   const submission = useFormWrite({ isFinal: false });
+  const { sodiumUnit } = useSettings();
+  // A change of initial values resets the form, so they follow the unit only after a save.
+  const [initialUnit, setInitialUnit] = useState(sodiumUnit);
   const currentTarget = useTargetStore((state) => state.currentTarget);
   const { form, hasChanges, handleSubmit, reset } = useSchemaForm(
     targetSchema,
-    toTargetFormValues(currentTarget ?? NO_TARGET),
+    toTargetFormValues(currentTarget ?? NO_TARGET, initialUnit),
   );
 
   const submitForm = handleSubmit((values) => {
-    const target = values.mode === 'none' ? NO_TARGET : { mode: values.mode, valueMg: values.text };
+    const target =
+      values.mode === 'none' ? NO_TARGET : { mode: values.mode, valueMg: values.sodium };
     const write = createSaveTargetWrite({
       ...target,
       effectiveFrom: toCalendarDate(clock.getCurrentTime()),
@@ -50,7 +60,8 @@ export function useTargetForm() {
       ...write,
       onSuccess() {
         write.onSuccess?.();
-        reset(toTargetFormValues(target));
+        setInitialUnit(sodiumUnit);
+        reset(toTargetFormValues(target, sodiumUnit));
         Keyboard.dismiss();
       },
     });

@@ -1,5 +1,7 @@
 import { useClock } from '@/contexts/clock';
 import { useServices } from '@/contexts/services';
+import { listEntryForms } from '@/domain/amounts/entryForms';
+import type { FoodForms } from '@/domain/amounts/loggableFood';
 import { formatEntryCount, formatMg } from '@/domain/amountText';
 import {
   addCalendarDays,
@@ -9,9 +11,16 @@ import {
 } from '@/domain/calendarDate';
 import { formatShortDate } from '@/domain/dateText';
 import { createChange, type DiaryChange } from '@/domain/diaryChange';
-import { createEntry, type Entry, type EntryDraft } from '@/domain/entry';
+import {
+  createEntry,
+  type Entry,
+  type EntryDraft,
+  type FoodEntryDraft,
+  type QuickAddDraft,
+} from '@/domain/entry';
 import { createLoggedAt, type EntryTime } from '@/domain/entryTime';
 import type { UserFood } from '@/domain/userFood';
+import { readFoodForms } from '@/services/diaryQueries/readFoodForms';
 import { createChangeWrite, type DiaryWrite } from '@/services/diaryWrite';
 import { showToast, useToastStore } from '@/stores/toastStore';
 import { offerUndo, selectUndoableChange, useUndoStore } from '@/stores/undoStore';
@@ -36,20 +45,32 @@ export function useLaterEntries() {
   );
 }
 
-export interface EditedEntry {
-  entry: Entry;
-  /** The user food that was saved together with a quick add. */
+export interface EditedQuickAdd {
+  entry: Entry & QuickAddDraft;
+  /** The user food that was saved together with the entry. */
   savedFood: UserFood | null;
 }
 
+export interface EditedFoodEntry {
+  entry: Entry & FoodEntryDraft;
+  forms: FoodForms;
+}
+
 export function useEditedEntry(id: string) {
-  return useFormQuery(['entry', id], async (repository): Promise<EditedEntry | null> => {
-    const entry = await repository.getEntry(id);
-    const savedFoodId = entry?.source === 'quick' ? entry.foodRef : null;
-    return (
-      entry && { entry, savedFood: savedFoodId ? await repository.getUserFood(savedFoodId) : null }
-    );
-  });
+  return useFormQuery(
+    ['entry', id],
+    async (repository): Promise<EditedQuickAdd | EditedFoodEntry | null> => {
+      const entry = await repository.getEntry(id);
+      if (!entry) return null;
+      if (entry.source === 'quick')
+        return {
+          entry,
+          savedFood: entry.foodRef ? await repository.getUserFood(entry.foodRef) : null,
+        };
+      const currentForms = await readFoodForms(repository, entry.servingFoodRef ?? entry.foodRef);
+      return { entry, forms: listEntryForms(entry, currentForms) };
+    },
+  );
 }
 
 /** Returns a function that builds the write for a new entry. `newFood` is saved with the entry. */

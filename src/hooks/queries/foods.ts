@@ -1,39 +1,42 @@
-import { useClock } from '@/contexts/clock';
-import { getLatestTravelDate } from '@/domain/calendarDate';
-import { rankRecentFoods } from '@/domain/recentFoods';
+import type { FoodForms } from '@/domain/amounts/loggableFood';
+import type { Entry } from '@/domain/entry';
+import type { FoodUsage } from '@/domain/recentFoods';
 import type { UserFood } from '@/domain/userFood';
-import { readServingChoices } from '@/services/diaryQueries/readServingChoices';
+import { FOOD_USAGE_ENTRY_LIMIT, readFoodForms } from '@/services/diaryQueries/readFoodForms';
 
 import { useFormQuery, useScreenQuery } from './screenQuery';
 
-const SEARCH_ENTRY_LIMIT = 300;
-
 export interface SearchContext {
   userFoods: UserFood[];
-  logCounts: [foodId: string, logCount: number][];
+  usages: FoodUsage[];
 }
 
-/** Reads the user's inputs to search: their foods, and how often they log each food. */
+/** Reads the user's inputs to search: their foods, and how they log each food. */
 export function useSearchContext() {
-  const { today } = useClock();
   return useScreenQuery(
-    ['searchContext', today],
+    ['searchContext'],
     ['entries', 'userFoods'],
     async (repository): Promise<SearchContext> => {
-      const [userFoods, entries] = await Promise.all([
+      const [userFoods, usages] = await Promise.all([
         repository.listUserFoods(),
-        repository.listRecentEntries(getLatestTravelDate(today), SEARCH_ENTRY_LIMIT),
+        repository.listFoodUsage(FOOD_USAGE_ENTRY_LIMIT),
       ]);
-      return {
-        userFoods,
-        logCounts: rankRecentFoods(entries, userFoods).map(({ key, logCount }) => [key, logCount]),
-      };
+      return { userFoods, usages };
     },
   );
 }
 
-export function useServingChoices(foodId: string) {
-  return useFormQuery(['servingChoices', foodId], (repository) =>
-    readServingChoices(repository, foodId),
-  );
+export interface PickedFood {
+  forms: FoodForms;
+  lastEntry: Entry | undefined;
+}
+
+export function usePickedFood(foodId: string) {
+  return useFormQuery(['pickedFood', foodId], async (repository): Promise<PickedFood | null> => {
+    const [forms, [usage]] = await Promise.all([
+      readFoodForms(repository, foodId),
+      repository.listFoodUsage(FOOD_USAGE_ENTRY_LIMIT, foodId),
+    ]);
+    return forms && { forms, lastEntry: usage?.lastEntry };
+  });
 }

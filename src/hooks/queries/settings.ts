@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useServices } from '@/contexts/services';
 import type { Settings } from '@/domain/settings';
+import type { SodiumUnit } from '@/domain/sodiumInput';
 
 import { useControlWrite, useIsWritePending } from './controlWrite';
 
@@ -34,4 +36,9 @@ export function useSetting<Name extends keyof Settings>(name: Name, subject: str
         recordKeys: [name],
       }),
   };
+}
+
+/** Returns the unit last used. It stays fixed, because a change of initial values resets a form. */
+export function useInitialSodiumUnit(): SodiumUnit {
+  return useState(useSettings().sodiumUnit)[0];
 }

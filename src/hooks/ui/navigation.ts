@@ -1,14 +1,33 @@
 import { router, type Href } from 'expo-router';
 
 import type { CalendarDate } from '@/domain/calendarDate';
+import type { EntryTime } from '@/domain/entryTime';
+import type { UserFoodFields } from '@/domain/userFood';
 
 /** `date` is the day being viewed. It is undefined on Today, whose date changes at midnight. */
 export function getDateParams(date: CalendarDate | undefined): { date?: CalendarDate } {
   return date === undefined ? {} : { date };
 }
 
-export function getServingPickerHref(foodId: string, date: CalendarDate | undefined): Href {
-  return { pathname: '/serving-picker', params: { foodId, ...getDateParams(date) } };
+export function getServingPickerHref(foodId: string, { date, time }: Partial<EntryTime>): Href {
+  return {
+    pathname: '/serving-picker',
+    params: { foodId, ...getDateParams(date), ...(time && { time }) },
+  };
+}
+
+/** Opens the Food Editor on `fields`. With `entryTime`, the Serving Picker follows the save. */
+export function getNewFoodHref(
+  fields: Partial<UserFoodFields>,
+  entryTime?: Partial<EntryTime>,
+): Href {
+  const params = { ...fields, ...entryTime, next: entryTime && 'log' };
+  return {
+    pathname: '/food/new',
+    params: Object.fromEntries(
+      Object.entries(params).filter(([, value]) => value != null),
+    ) as Record<string, string | number>,
+  };
 }
 
 export const SHEET_ROUTE_NAMES = ['serving-picker', 'quick-add'];

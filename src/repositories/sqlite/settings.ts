@@ -1,5 +1,5 @@
 import type { SqlDatabase } from '@/db/sqlDatabase';
-import { buildSelectSql, replaceRow, type Table } from '@/db/table';
+import { replaceRow, selectRows, type Table } from '@/db/table';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
 interface SettingRow {
@@ -14,7 +14,7 @@ const SETTINGS_TABLE: Table<SettingRow> = {
 
 /** A setting has a row only once it is written, so a restore can tell which ones are unchanged. */
 export async function selectWrittenSettings(database: SqlDatabase): Promise<Partial<Settings>> {
-  const rows = await database.getAllAsync<SettingRow>(buildSelectSql(SETTINGS_TABLE), []);
+  const rows = await selectRows(database, SETTINGS_TABLE, '', []);
   return Object.fromEntries(rows.map((row) => [row.name, JSON.parse(row.valueJson)]));
 }
 

@@ -1,5 +1,5 @@
 import type { SqlDatabase } from '@/db/sqlDatabase';
-import { buildSelectSql, type Table } from '@/db/table';
+import { selectRows, type Table } from '@/db/table';
 import type { UserFood } from '@/domain/userFood';
 
 export const USER_FOODS_TABLE: Table<UserFood> = {
@@ -9,22 +9,20 @@ export const USER_FOODS_TABLE: Table<UserFood> = {
     name: 'name',
     category: 'category',
     servingText: 'serving_text',
+    servingGrams: 'serving_grams',
     sodiumMgPerServing: 'sodium_mg_per_serving',
     createdAt: 'created_at',
     updatedAt: 'updated_at',
   },
+  optionalFields: ['servingGrams'],
 };
-
-const SELECT_USER_FOODS = buildSelectSql(USER_FOODS_TABLE);
-
-export function selectUserFood(database: SqlDatabase, id: string) {
-  return database.getFirstAsync<UserFood>(`${SELECT_USER_FOODS} WHERE id = ?`, [id]);
-}
 
 export function selectUserFoods(database: SqlDatabase, ids?: string[]) {
   const filter = ids ? 'WHERE id IN (SELECT value FROM json_each(?))' : '';
-  return database.getAllAsync<UserFood>(
-    `${SELECT_USER_FOODS} ${filter} ORDER BY name COLLATE NOCASE, id`,
+  return selectRows(
+    database,
+    USER_FOODS_TABLE,
+    `${filter} ORDER BY name COLLATE NOCASE, id`,
     ids ? [JSON.stringify(ids)] : [],
   );
 }

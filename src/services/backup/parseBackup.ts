@@ -28,6 +28,11 @@ const contentsSchema = v.object({
   entries: v.array(v.unknown()),
 });
 
+const entryWithoutFoodSchema = v.object({
+  source: v.picklist(['bundled', 'user']),
+  foodRef: v.null(),
+});
+
 const TARGET = { label: 'target', schema: targetSchema, uniqueField: 'effectiveFrom' } as const;
 const USER_FOOD = { label: 'food', schema: userFoodSchema, uniqueField: 'id' } as const;
 const ENTRY = { label: 'entry', schema: entrySchema, uniqueField: 'id' } as const;
@@ -47,13 +52,19 @@ export async function parseBackup(
   if (version > BACKUP_VERSION) throw new InvalidBackupError(BACKUP_MESSAGES.newerVersion);
 
   const contents = parseValue(contentsSchema, json, 'it');
+  const entries = version === 1 ? contents.entries.map(upgradeVersion1Entry) : contents.entries;
   const snapshot = {
     settings: contents.settings,
     targets: await parseRecords(contents.targets, TARGET),
     userFoods: await parseRecords(contents.userFoods, USER_FOOD),
-    entries: await parseRecords(contents.entries, ENTRY, onProgress),
+    entries: await parseRecords(entries, ENTRY, onProgress),
   };
   return { snapshot, createdDate: getEntryTime(contents.createdAt).date };
+}
+
+/** Version 1 accepted a food entry without a food. Every other record is valid in version 2 as it is. */
+function upgradeVersion1Entry(entry: unknown): unknown {
+  return v.is(entryWithoutFoodSchema, entry) ? { ...entry, foodRef: 'unknown' } : entry;
 }
 
 function parseJson(text: string): unknown {

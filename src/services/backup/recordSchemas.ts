@@ -11,6 +11,7 @@ import {
   MAX_TARGET_MG,
   MIN_TARGET_MG,
 } from '@/domain/limits';
+import { SODIUM_UNITS } from '@/domain/sodiumInput';
 import { ACTIVE_TARGET_MODES } from '@/domain/target';
 
 // These schemas mirror the database's constraints, so a file that passes them can be merged.
@@ -44,6 +45,16 @@ export const timestampSchema = v.pipe(
   v.check((timestamp) => isCalendarDate(getEntryTime(timestamp).date)),
 );
 
+const positiveSchema = v.pipe(v.number(), v.finite(), v.gtValue(0));
+const amountSchema = v.object({
+  quantity: positiveSchema,
+  unit: v.object({
+    text: createTextSchema(MAX_SNAPSHOT_LENGTH),
+    sodiumMg: v.pipe(v.number(), v.finite(), v.minValue(0)),
+    size: v.nullable(positiveSchema),
+  }),
+});
+
 const entryFields = {
   id: idSchema,
   date: v.string(),
@@ -53,6 +64,7 @@ const entryFields = {
   categorySnapshot: categorySchema,
   baseMg: servingMgSchema,
   sodiumMg: v.number(),
+  amount: v.optional(amountSchema),
 };
 
 export const entrySchema = v.pipe(
@@ -61,6 +73,7 @@ export const entrySchema = v.pipe(
       ...entryFields,
       source: v.picklist(['bundled', 'user']),
       foodRef: idSchema,
+      servingFoodRef: v.optional(idSchema),
       multiplier: v.picklist(MULTIPLIERS),
     }),
     v.object({
@@ -74,6 +87,10 @@ export const entrySchema = v.pipe(
     v.check((entry) => entry.date === getEntryTime(entry.loggedAt).date),
     ['date'],
   ),
+  v.forward(
+    v.check((entry) => !entry.amount || entry.multiplier === 1),
+    ['multiplier'],
+  ),
 
   v.forward(
     v.check((entry) => entry.sodiumMg === calculateEntrySodiumMg(entry.baseMg, entry.multiplier)),
@@ -86,6 +103,7 @@ export const userFoodSchema = v.object({
   name: createTextSchema(MAX_NAME_LENGTH),
   category: categorySchema,
   servingText: createTextSchema(MAX_SERVING_TEXT_LENGTH),
+  servingGrams: v.optional(positiveSchema),
   sodiumMgPerServing: servingMgSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -103,6 +121,8 @@ export const targetSchema = v.variant('mode', [
 export const settingsSchema = v.partial(
   v.object({
     weekStart: v.picklist(WEEK_STARTS),
+    sodiumUnit: v.picklist(SODIUM_UNITS),
+    cooksWithoutSalt: v.boolean(),
     isTargetBannerDismissed: v.boolean(),
     lastBackupDate: v.nullable(dateSchema),
     backupPromptDismissedDate: v.nullable(dateSchema),

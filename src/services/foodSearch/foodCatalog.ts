@@ -1,8 +1,14 @@
 import {
+  listBundledForms,
+  toLoggableUserFood,
+  type FoodForms,
+} from '@/domain/amounts/loggableFood';
+import {
   formatBundledFoodId,
   type BundledFood,
   type BundledFoodCatalog,
 } from '@/domain/bundledFood';
+import { isBundledFood, type Food } from '@/domain/food';
 
 import { createFoodCollection, findFoodById, type FoodCollection } from './foodCollection';
 import type { SearchIndex } from './searchIndex';
@@ -31,4 +37,15 @@ export function loadFoodCatalog(): FoodCatalog {
 
 export function findBundledFood(catalog: FoodCatalog, fdcId: number): BundledFood | undefined {
   return findFoodById(catalog, formatBundledFoodId(fdcId));
+}
+
+export function listFoodForms(food: Food): FoodForms {
+  if (!isBundledFood(food)) return [toLoggableUserFood(food)];
+  const catalog = loadFoodCatalog();
+  // Several foods can share an unsalted record. The first is the most commonly eaten.
+  const saltedIndex = catalog.saltedIndexesByFoodId.get(food.id)?.[0] ?? -1;
+  return listBundledForms(
+    food,
+    food.unsaltedFdcId ? findBundledFood(catalog, food.unsaltedFdcId) : catalog.foods[saltedIndex],
+  );
 }

@@ -1,4 +1,4 @@
-export { findBundledFood, loadFoodCatalog, type FoodCatalog } from './foodCatalog';
+export { findBundledFood, listFoodForms, loadFoodCatalog, type FoodCatalog } from './foodCatalog';
 export {
   queryFoodCatalog,
   type BundledMatch,

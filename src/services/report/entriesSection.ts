@@ -1,7 +1,7 @@
-import { formatMg, formatMultiplier } from '@/domain/amountText';
+import { formatMg } from '@/domain/amountText';
 import { formatDate, formatTimeOfDay } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
-import type { Entry } from '@/domain/entry';
+import { formatServing, type Entry } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
 
 import { DAY_STATE_LABELS } from './dayStateLabels';
@@ -47,12 +47,7 @@ function renderEntryRow(entry: Entry, uses24HourClock: boolean): Html {
   return html`<tr>
     <td class="muted">${formatTimeOfDay(getEntryTime(entry.loggedAt).time, uses24HourClock)}</td>
     <td>${entry.nameSnapshot}</td>
-    <td class="muted">${formatServing(entry)}</td>
+    <td class="muted">${formatServing(entry) ?? ''}</td>
     <td class="number">${formatMg(entry.sodiumMg)}</td>
   </tr>`;
-}
-
-function formatServing({ servingTextSnapshot, multiplier }: Entry): string {
-  if (multiplier === 1) return servingTextSnapshot ?? '';
-  return `${formatMultiplier(multiplier)} × ${servingTextSnapshot ?? 'serving'}`;
 }

@@ -8,6 +8,8 @@ export const LOADED_TEXT_BY_SCENE = {
   'day-detail': 'Entries',
   'search-results': 'USDA foods',
   'picker-salt-choice': /over by/,
+  'picker-other-amount': 'Add 581 mg',
+  'quick-add-label': '492 mg sodium',
   'quick-add-salt-and-food': 'Serving',
   'entry-edit': 'Delete entry',
   history: '12,345',

@@ -21,6 +21,9 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { baseMg: 1.5 },
     { baseMg: 100, sodiumMg: 101 },
     { multiplier: 3 },
+    { amount: { quantity: 0, unit: { text: '1 g', sodiumMg: 1, size: 1 } } },
+    { amount: { quantity: 1 } },
+    { servingFoodRef: '' },
     { source: 'quick', multiplier: 2 },
     { source: 'scanned' },
     { foodRef: '' },
@@ -48,6 +51,7 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { sodiumMgPerServing: -1 },
     { sodiumMgPerServing: limits.MAX_SERVING_MG + 1 },
     { category: 'Toys' },
+    { servingGrams: 0 },
     { createdAt: 'yesterday' },
     { updatedAt: '' },
   ])('refuses a user food with %j', async (fields) => {

@@ -72,12 +72,12 @@ describe.each(REPOSITORY_FACTORIES)('the %s repository', (_, createRepository) =
     );
 
     test('leaves no record when a first target is cleared on its own day', async () => {
-await repository.setTarget(earlierTarget);
-await repository.setTarget({ ...earlierTarget, mode: 'none', valueMg: null });
-expect(await repository.listTargets()).toEqual([]);
-});
+      await repository.setTarget(earlierTarget);
+      await repository.setTarget({ ...earlierTarget, mode: 'none', valueMg: null });
+      expect(await repository.listTargets()).toEqual([]);
+    });
 
-test('keeps the current record if its replacement is refused', async () => {
+    test('keeps the current record if its replacement is refused', async () => {
       await repository.setTarget(earlierTarget);
       await expect(repository.setTarget({ ...earlierTarget, valueMg: 99 })).rejects.toThrow();
       expect(await repository.listTargets()).toEqual([earlierTarget]);
@@ -93,6 +93,7 @@ test('keeps the current record if its replacement is refused', async () => {
       await repository.updateSettings({ weekStart: 'sun', lastBackupDate: '2026-05-01' });
       await repository.updateSettings({ isTargetBannerDismissed: true, weekStart: undefined });
       expect(await repository.getSettings()).toEqual({
+        ...DEFAULT_SETTINGS,
         weekStart: 'sun',
         isTargetBannerDismissed: true,
         lastBackupDate: '2026-05-01',

@@ -89,7 +89,7 @@ test.each([
   [true, '18:05'],
 ])('lists an entry with uses24HourClock %s at its own time, %s', async (uses24HourClock, time) => {
   expect(await getReportText(DIARY, { includesEntries: true, uses24HourClock })).toContain(
-    `${time} Bread, white 2 × 1 medium or regular slice (28 g) 1,600 mg`,
+    `${time} Bread, white 1 medium slice (28 g) × 2 1,600 mg`,
   );
 });
 

@@ -1,0 +1,20 @@
+import type { FoodForms } from '@/domain/amounts/loggableFood';
+import { parseFdcId } from '@/domain/bundledFood';
+import type { DiaryRepository } from '@/repositories/diaryRepository';
+import { findBundledFood, listFoodForms, loadFoodCatalog } from '@/services/foodSearch';
+
+/** The choices of about the last 100 days are remembered. */
+export const FOOD_USAGE_ENTRY_LIMIT = 1000;
+
+/** Resolves to null if no food has `foodId`. */
+export async function readFoodForms(
+  repository: DiaryRepository,
+  foodId: string,
+): Promise<FoodForms | null> {
+  const fdcId = parseFdcId(foodId);
+  const food =
+    fdcId === null
+      ? await repository.getUserFood(foodId)
+      : findBundledFood(loadFoodCatalog(), fdcId);
+  return food ? listFoodForms(food) : null;
+}
