@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { DiaryRepository } from '@/repositories/diaryRepository';
+import type { ProductRepository } from '@/repositories/productRepository';
 
 export interface TextFile {
   fileName: string;
@@ -48,9 +49,30 @@ export interface DateTimePickerProps {
   onDismiss(): void;
 }
 
+/** `refused` means that only the system's settings can grant access. */
+export type CameraAccess = 'undetermined' | 'granted' | 'refused' | 'unavailable';
+
+export interface BarcodeCameraProps {
+  isTorchOn: boolean;
+  /** Receives the digits of a barcode, on every frame that shows one. */
+  onScan(digits: string): void;
+  onError(error: unknown): void;
+}
+
+export interface ScannerService {
+  getAccess(): Promise<CameraAccess>;
+  /** Shows the system's question. */
+  requestAccess(): Promise<CameraAccess>;
+  openSettings(): Promise<void>;
+  /** Fills its parent. The camera is on only while this is mounted and the app is in the foreground. */
+  Camera: ComponentType<BarcodeCameraProps>;
+}
+
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface AppServices {
   repository: DiaryRepository;
+  products: ProductRepository;
+  scanner: ScannerService;
   clock: Clock;
   files: FileService;
   generateId(): string;
