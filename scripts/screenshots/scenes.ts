@@ -10,6 +10,7 @@ import {
   scrollBy,
   searchFoods,
   swipeFirstEntry,
+  waitForText,
   type Step,
 } from './steps';
 
@@ -57,6 +58,31 @@ export const SCENES: Record<string, Scene> = {
   'search-after-save': {
     url: '/search?demo=under',
     prepare: runSteps(openWhiteBread, pressButton(/^2 servings/)),
+  },
+  'search-packaged': {
+    url: '/search?demo=under',
+    prepare: searchFoods('campbells chicken noodle'),
+  },
+  'search-packaged-error': { url: '/search?products=failing', prepare: searchFoods('bread') },
+  'search-barcode': { url: '/search', prepare: searchFoods('051000012517') },
+  'scan-asking': { url: '/scan' },
+  'scan-refused': { url: '/scan?camera=refused' },
+  'scan-no-camera': { url: '/scan?camera=unavailable' },
+  scan: { url: '/scan?camera=granted' },
+  'scan-misread': {
+    url: '/scan?camera=granted',
+    prepare: fillField('Barcode in view', '051000012518'),
+  },
+  'scan-not-found': {
+    url: '/scan?camera=granted',
+    prepare: fillField('Barcode in view', '4006381333931'),
+  },
+  'picker-product': {
+    url: '/scan?camera=granted&demo=under',
+    prepare: runSteps(
+      fillField('Barcode in view', '051000012517'),
+      waitForText('My label differs'),
+    ),
   },
   picker: { url: '/search?demo=under', prepare: openWhiteBread },
   'picker-salt-choice': { url: '/serving-picker?foodId=b-2708408&demo=under' },

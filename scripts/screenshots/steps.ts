@@ -64,3 +64,7 @@ export async function swipeFirstEntry(page: Page): Promise<void> {
   await page.mouse.move(box.x + 20, y, { steps: 12 });
   await page.mouse.up();
 }
+
+export function waitForText(text: string): Step {
+  return (page) => page.getByText(text).first().waitFor();
+}

@@ -4,12 +4,13 @@ import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
 import { ServingSheet } from '@/components/entry/ServingSheet';
 import { getInitialAmountInput } from '@/domain/amounts/amountInput';
+import type { Gtin } from '@/domain/barcode';
 import { usePickedFood } from '@/hooks/queries/foods';
 import { useSettings } from '@/hooks/queries/settings';
 import { useDateParam } from '@/hooks/ui/useDateParam';
 
 export default function ServingPickerRoute() {
-  const { foodId = '' } = useLocalSearchParams<{ foodId?: string }>();
+  const { foodId = '', barcode } = useLocalSearchParams<{ foodId?: string; barcode?: Gtin }>();
   const { date, time, isValid } = useDateParam();
   const { cooksWithoutSalt } = useSettings();
   const query = usePickedFood(foodId);
@@ -26,6 +27,7 @@ export default function ServingPickerRoute() {
       forms={forms}
       initialAmount={getInitialAmountInput(forms, lastEntry, cooksWithoutSalt)}
       initialTime={{ date, time }}
+      barcode={barcode}
     />
   );
 }

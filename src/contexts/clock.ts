@@ -11,8 +11,8 @@ export interface ClockState {
   today: CalendarDate;
   timeOfDay: TimeOfDay;
   uses24HourClock: boolean;
-/** True once the phone has left the zone that the JavaScript engine uses. */
-hasTimeZoneChanged: boolean;
+  /** True once the phone has left the zone that the JavaScript engine uses. */
+  hasTimeZoneChanged: boolean;
 }
 
 const MS_PER_MINUTE = 60_000;
@@ -49,6 +49,7 @@ function readClock(clock: Clock): ClockState {
   return {
     today: toCalendarDate(now),
     timeOfDay: toTimeOfDay(now),
-    uses24HourClock: clock.uses24HourClock(), hasTimeZoneChanged: clock.hasTimeZoneChanged(),
+    uses24HourClock: clock.uses24HourClock(),
+    hasTimeZoneChanged: clock.hasTimeZoneChanged(),
   };
 }

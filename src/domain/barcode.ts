@@ -20,6 +20,15 @@ export function listGtins(digits: string): Gtin[] {
     .filter(hasValidCheckDigit);
 }
 
+/** Returns the number as a package prints it: 12 digits, or more if it has more. */
+export function formatGtin(gtin: Gtin): string {
+  return gtin.replace(/^0{1,2}/, '');
+}
+
+export function isGtin(text: string): boolean {
+  return /^\d{14}$/.test(text);
+}
+
 export function hasValidCheckDigit(gtin: Gtin): boolean {
   const weightedSum = [...gtin].reduce(
     (sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 3 : 1),

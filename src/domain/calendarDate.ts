@@ -31,9 +31,9 @@ const FIRST_DATE = '1000-01-01';
 export const LAST_DATE = '9999-12-31';
 
 export function toCalendarDate(date: Date): CalendarDate {
-if (date.getFullYear() < 1000) return FIRST_DATE;
-if (date.getFullYear() > 9999) return LAST_DATE;
-return lightFormat(date, 'yyyy-MM-dd');
+  if (date.getFullYear() < 1000) return FIRST_DATE;
+  if (date.getFullYear() > 9999) return LAST_DATE;
+  return lightFormat(date, 'yyyy-MM-dd');
 }
 
 /** Returns local midnight. `new Date(date)` would return UTC midnight, the previous day in the west. */
@@ -51,7 +51,7 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 
 /** After travel west, a record can be dated up to this date. A later one implies a wrong clock. */
 export function getLatestTravelDate(today: CalendarDate): CalendarDate {
-return addCalendarDays(today, MAX_TRAVEL_DAY_COUNT);
+  return addCalendarDays(today, MAX_TRAVEL_DAY_COUNT);
 }
 
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {

@@ -1,5 +1,6 @@
 import { toLoggableUserFood } from './amounts/loggableFood';
 import { formatMg } from './amountText';
+import { formatGtin } from './barcode';
 import { formatDate, formatTimeOfDay } from './dateText';
 import type { Conflict, MergeSummary } from './diaryMerge';
 import { formatServing, type Entry } from './entry';
@@ -27,6 +28,7 @@ export function describeConflicts(
     formatMg(food.sodiumMgPerServing),
     toLoggableUserFood(food).servings[0].text,
     food.category ?? 'No category',
+    food.barcode ? `barcode ${formatGtin(food.barcode)}` : 'no barcode',
   ];
 
   return [

@@ -26,8 +26,11 @@ export function invertChange({ before, after }: DiaryChange): DiaryChange {
 
 /** Names what a backup file made before `change` lacks: each changed day and each changed food. */
 export function listUnsavedKeys({ before, after }: DiaryChange): string[] {
-const keys = [before, after].flatMap(({ entries, userFoods }) => [...entries.map(({ date }) => date), ...userFoods.map(({ id }) => id)]);
-return [...new Set(keys)];
+  const keys = [before, after].flatMap(({ entries, userFoods }) => [
+    ...entries.map(({ date }) => date),
+    ...userFoods.map(({ id }) => id),
+  ]);
+  return [...new Set(keys)];
 }
 
 export function listChangedIds({ before, after }: DiaryChange): string[] {

@@ -1,5 +1,6 @@
 import { PER_100_SERVING_TEXT, type LabelBasis } from './amounts/labelAmount';
 import { appendSize, parseUnitText } from './amounts/unitText';
+import type { Gtin } from './barcode';
 import type { FoodEntryDraft } from './entry';
 import type { FoodCategory } from './foodCategory';
 import { MAX_NAME_LENGTH, MAX_SERVING_TEXT_LENGTH } from './limits';
@@ -15,6 +16,7 @@ export interface FoodFormValues {
   servingText: string;
   weightText: string;
   sodium: SodiumInput;
+  barcode: Gtin | null;
 }
 
 const SALT_CLAIM_PATTERN = /,? [^,]*\b(salt|salted|unsalted|sodium)\b[^,]*/gi;
@@ -28,6 +30,7 @@ export function toFoodFormValues(
   return {
     name,
     category,
+    barcode: fields.barcode ?? null,
     basis: isPer100 ? 'per100' : 'serving',
     servingText: isPer100 ? '' : servingText,
     weightText: servingGrams === undefined ? '' : formatQuantity(servingGrams),

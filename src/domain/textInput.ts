@@ -18,7 +18,7 @@ export function parseLabel(text: string): TextParseResult {
 
 /** Returns a key that is equal for names that differ only in case, spacing or Unicode form. */
 export function normalizeName(name: string): string {
-return name.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
+  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
 }
 
 /** Cuts `text` at a word boundary so that, with its ellipsis, it has at most `maxLength` characters. */

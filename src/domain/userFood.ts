@@ -1,3 +1,4 @@
+import type { Gtin } from './barcode';
 import type { FoodCategory } from './foodCategory';
 
 export interface UserFood {
@@ -6,6 +7,8 @@ export interface UserFood {
   category: FoodCategory | null;
   servingText: string;
   servingGrams?: number;
+  /** A scan of this barcode gives this food, and not USDA's product. */
+  barcode?: Gtin;
   sodiumMgPerServing: number;
   createdAt: string;
   updatedAt: string;

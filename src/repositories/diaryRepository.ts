@@ -1,4 +1,5 @@
 import { NewerDatabaseError } from '@/db/errors';
+import type { Gtin } from '@/domain/barcode';
 import type { CalendarDate, DateRange } from '@/domain/calendarDate';
 import type { DayTotal } from '@/domain/daySummary';
 import type { DiaryChange } from '@/domain/diaryChange';
@@ -53,6 +54,8 @@ export interface DiaryRepository {
   listSodiumSources(range: DateRange): Promise<SodiumSource[]>;
 
   getUserFood(id: string): Promise<UserFood | null>;
+  /** Of several foods with that barcode, returns the one that was changed last. */
+  findUserFoodByBarcode(gtin: Gtin): Promise<UserFood | null>;
   /** Ascending by name, ignoring ASCII case, then by id. Without `ids`, returns every food. */
   listUserFoods(ids?: string[]): Promise<UserFood[]>;
 

@@ -21,7 +21,7 @@ import {
   recordUnsavedChanges,
   selectUnsavedChanges,
 } from './sqlite/unsavedChanges';
-import { selectUserFoods } from './sqlite/userFoods';
+import { selectUserFoodByBarcode, selectUserFoods } from './sqlite/userFoods';
 
 export function createSqliteDiaryRepository(
   openDatabase: () => Promise<SqlDatabase>,
@@ -54,6 +54,7 @@ export function createSqliteDiaryRepository(
     listSodiumSources: (range) => read((db) => selectSodiumSources(db, range)),
 
     getUserFood: (id) => read(async (db) => (await selectUserFoods(db, [id]))[0] ?? null),
+    findUserFoodByBarcode: (gtin) => read((db) => selectUserFoodByBarcode(db, gtin)),
     listUserFoods: (ids) => read((db) => selectUserFoods(db, ids)),
 
     listTargets: () => read(selectTargets),

@@ -62,6 +62,7 @@ test.each([
     url: '/serving-picker?foodId=b-2708408',
     prepare: () => pressButton('Other amount'),
   },
+  { name: 'Scan', url: '/scan' },
   { name: 'Quick Add', url: '/quick-add', prepare: () => toggleSwitch('Also save as my food') },
   { name: 'Entry Edit of a food', url: '/entry/bread' },
   { name: 'Entry Edit with a picker', url: '/entry/tea', prepare: () => pressButton(/^Date: /) },

@@ -179,7 +179,7 @@ test('a keystroke renders the results, and not the header, the categories or the
 
   const renderedTexts = mockRecordRender.mock.calls.map(([text]) => text);
   const otherTexts = ['Add food', 'Quick add', 'All', 'Bakery', 'Today 0 mg', 'Done', 'History'];
-  expect(renderedTexts).toContain('USDA foods');
+  expect(renderedTexts).toContain('Everyday foods');
   expect(otherTexts.filter((text) => renderedTexts.includes(text))).toEqual([]);
 });
 

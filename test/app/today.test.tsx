@@ -260,8 +260,11 @@ describe('Day Detail', () => {
     await pressButton('Add food');
     // The second tap arrives while Search is closing, when queries no longer find its button.
     const { onClick } = getButton('Done').props;
-await act(() => { onClick({ nativeEvent: {} }); onClick({ nativeEvent: {} }); });
-await act(() => onClick({ nativeEvent: {} }));
+    await act(() => {
+      onClick({ nativeEvent: {} });
+      onClick({ nativeEvent: {} });
+    });
+    await act(() => onClick({ nativeEvent: {} }));
 
     expect(getHeading('May 5')).toBeOnTheScreen();
   });

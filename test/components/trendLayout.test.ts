@@ -78,10 +78,12 @@ describe('the layout', () => {
   });
 
   test('gives every target step a width, also inside a gap', () => {
-assertLayoutProperty(({ targetSteps }) => { targetSteps.forEach(({ startX, endX }) => expect(endX).toBeGreaterThan(startX)); });
-});
+    assertLayoutProperty(({ targetSteps }) => {
+      targetSteps.forEach(({ startX, endX }) => expect(endX).toBeGreaterThan(startX));
+    });
+  });
 
-test("always has today's target in view, up to the right edge", () => {
+  test("always has today's target in view, up to the right edge", () => {
     assertLayoutProperty(({ axis, targetSteps }, target) => {
       fc.pre(target !== null);
       expect(targetSteps.at(-1)).toMatchObject({ valueMg: target.valueMg, endX: 1 });

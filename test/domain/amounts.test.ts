@@ -1,12 +1,14 @@
 import * as fc from 'fast-check';
 
 import { calculateAmountMg, formatAmount, parseAmount } from '@/domain/amounts/amount';
-import { parseAmountInput } from '@/domain/amounts/amountInput';
+import { createUserFoodRepeat, parseAmountInput } from '@/domain/amounts/amountInput';
 import { createUnit, findUnit, getUnitMeasure, listUnits } from '@/domain/amounts/derivedUnits';
 import { listEntryForms } from '@/domain/amounts/entryForms';
-import { toLoggableBundledFood } from '@/domain/amounts/loggableFood';
+import { toLoggableBundledFood, toLoggableUserFood } from '@/domain/amounts/loggableFood';
 import { findBundledFood, listFoodForms, loadFoodCatalog } from '@/services/foodSearch';
 
+import { buildUserFoodEntry } from '../support/diaryFixtures';
+import { buildUserFood } from '../support/factories';
 import { assertProperty } from '../support/propertyTesting';
 
 const { foods } = loadFoodCatalog();
@@ -34,6 +36,9 @@ test.each([
   ['1 bowl', 1.5, '1½ × bowl'],
   ['½ cup', 3, '1½ cups'],
   ['2 tablets', 2, '2 × 2 tablets'],
+  ['1 ½ cups', 3, '4½ cups'],
+  ['8 oz glass', 3, '3 × 8 oz glass'],
+  ['250 ml', 2, '500 ml'],
   ['1 can (12 fl oz, 360 g)', 2, '2 × can (12 fl oz each, 720 g)'],
   ['100 g or ml', 2.05, '205 g or ml'],
 ])('"%s" × %d reads "%s"', (text, quantity, expectedText) => {
@@ -60,6 +65,26 @@ describe('derived units', () => {
     ['1 can (12 fl oz, 360 g)', ['g', 'oz', 'tsp', 'tbsp', 'cup', 'fl oz', 'ml']],
   ])('of "%s" are %j', (text, measures) => {
     expect(listMeasures([createUnit(text, 100)])).toEqual(measures);
+  });
+
+  test.each([
+    ['2 glasses', '1 glass'],
+    ['5 leaves', '1 leaf'],
+    ['3 anchovies', '1 anchovy'],
+    ['3 cookies', '1 cookie'],
+  ])('of "%s" include "%s"', (text, expectedText) => {
+    expect(listUnits([createUnit(text, 90)])[1].text).toBe(expectedText);
+  });
+
+  test("keep a food's ml apart from its weight", () => {
+    const { servings } = toLoggableUserFood(
+      buildUserFood({ servingText: '1 can (330 ml)', sodiumMgPerServing: 500, servingGrams: 350 }),
+    );
+    expect(parseAmount('330', findUnit(servings, '1 ml')).serving).toMatchObject({
+      baseMg: 500,
+      servingTextSnapshot: '330 ml',
+    });
+    expect(parseAmount('350', findUnit(servings, '1 g')).serving.baseMg).toBe(500);
   });
 
   test('include one piece of a serving of several', () => {
@@ -143,5 +168,15 @@ describe('the salt switch', () => {
         servingTextSnapshot: `${grams} g`,
       });
     });
+  });
+});
+
+test('an amount is repeated after its food has gained a weight', () => {
+  const food = buildUserFood({ servingText: '1 slice', sodiumMgPerServing: 200 });
+  const entry = buildUserFoodEntry(food, parseAmount('3', createUnit('1 slice', 200)).serving);
+
+  expect(createUserFoodRepeat({ ...food, servingGrams: 30 }, entry)).toMatchObject({
+    baseMg: 600,
+    servingTextSnapshot: '3 × slice (90 g)',
   });
 });

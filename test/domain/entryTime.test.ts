@@ -54,7 +54,9 @@ describe('an entry from Berlin, edited in New York', () => {
 test('an edit across a clock change takes the offset in force at the new time', () => {
   setTimeZone('Europe/Berlin');
 
-  expect(moveLoggedAt('2026-03-29T01:30:00.000+01:00', { date: '2026-03-29', time: '12:00' })).toBe('2026-03-29T12:00:00.000+02:00');
+  expect(moveLoggedAt('2026-03-29T01:30:00.000+01:00', { date: '2026-03-29', time: '12:00' })).toBe(
+    '2026-03-29T12:00:00.000+02:00',
+  );
 });
 
 test('an edit that leaves the time alone keeps the second instant of a repeated hour', () => {

@@ -1,18 +1,17 @@
 import { searchFoods } from '../../scripts/screenshots/steps';
-import { loadFoodCatalog, queryFoodCatalog } from '../../src/services/foodSearch';
 import { expect, test } from './support/fixtures';
-import { getSearchResult } from './support/locators';
+import { getButton } from './support/locators';
 import { openPreview } from './support/preview';
 import { scrollUntilMounted } from './support/scrolling';
 
-test('scrolling the results reaches the hundredth row', async ({ page }) => {
-  const query = { text: 'bread', category: null, userFoods: [], logCountByFoodId: new Map() };
-  const { food } = queryFoodCatalog(loadFoodCatalog(), query).bundledMatches[99];
+test('the expanded sections scroll to 100 rows in all', async ({ page }) => {
   await openPreview(page, '/search');
   await searchFoods('bread')(page);
-  const lastRow = getSearchResult(page, food.name);
+  await getButton(page, 'More packaged foods').click();
+  await getButton(page, 'More everyday foods').click();
+  const rows = getButton(page, /^(?!Add ).* mg$/);
 
-  await scrollUntilMounted(page, lastRow);
+  await scrollUntilMounted(page, rows.nth(99));
 
-  await expect(lastRow).toBeVisible();
+  await expect(rows).toHaveCount(100);
 });

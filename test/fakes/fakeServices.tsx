@@ -11,6 +11,18 @@ function FakeDateTimePicker(props: DateTimePickerProps) {
   return <View aria-label={PICKER_LABEL} {...props} />;
 }
 
+export const CAMERA_LABEL = 'Camera';
+
+function FakeCamera(props) {
+  return <View aria-label={CAMERA_LABEL} {...props} />;
+}
+
+export const NO_PRODUCTS = {
+  searchProducts: async () => [],
+  findProductByBarcode: async () => null,
+  listProducts: async () => [],
+};
+
 /** Makes the calls of the repository methods that match a pattern fail or take time. */
 export function createStorageFaults() {
   let injectFault = async (_methodName: string) => {};
@@ -33,10 +45,23 @@ export function createStorageFaults() {
 }
 
 /** The clock reads Jest's fake time, so advancing the timers moves it. */
-export function createFakeServices({ repository, faults, uses24HourClock }) {
+export function createFakeServices({
+  repository,
+  products,
+  cameraAccess,
+  faults,
+  uses24HourClock,
+}) {
   let idCount = 0;
   return {
     repository: interceptRepository(repository, faults.beforeCall),
+    products,
+    scanner: {
+      getAccess: jest.fn().mockResolvedValue(cameraAccess),
+      requestAccess: jest.fn(),
+      openSettings: jest.fn().mockResolvedValue(undefined),
+      Camera: FakeCamera,
+    },
     clock: {
       getCurrentTime: () => new Date(),
       uses24HourClock: () => uses24HourClock,

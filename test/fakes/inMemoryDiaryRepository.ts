@@ -101,6 +101,13 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
     listSodiumSources: async (range) => calculateSodiumSources(filterEntries(range)),
 
     getUserFood: async (id) => copyValue(diary.userFoods.find((food) => food.id === id) ?? null),
+    findUserFoodByBarcode: async (gtin) =>
+      copyValue(
+        diary.userFoods
+          .filter(({ barcode }) => barcode === gtin)
+          .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt) || a.id.localeCompare(b.id))[0] ??
+          null,
+      ),
     listUserFoods: async (ids) =>
       copyValue(diary.userFoods.filter((food) => !ids || ids.includes(food.id))),
 

@@ -51,8 +51,12 @@ const entry = fc
   )
   .map((values) => JSON.parse(JSON.stringify(createEntry(...values))));
 
+const barcode = fc.constantFrom('00051000012517', '00049000006346');
 const userFood = fc
-  .record({ id: foodId, name, category, sodiumMgPerServing: sodiumMg })
+  .record(
+    { id: foodId, name, category, sodiumMgPerServing: sodiumMg, barcode },
+    { requiredKeys: ['id', 'name', 'category', 'sodiumMgPerServing'] },
+  )
   .map(buildUserFood);
 
 const records = fc.record({
@@ -98,6 +102,7 @@ const PARAMETERS_BY_METHOD = {
 
   listSodiumSources: [range],
   getUserFood: [foodId],
+  findUserFoodByBarcode: [barcode],
   listUserFoods: [fc.option(fc.array(foodId), { nil: undefined })],
   listTargets: [],
   setTarget: [target],

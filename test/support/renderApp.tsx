@@ -8,7 +8,7 @@ import { useTargetStore } from '@/stores/targetStore';
 import { useToastStore } from '@/stores/toastStore';
 import { useUndoStore } from '@/stores/undoStore';
 
-import { createFakeServices, createStorageFaults } from '../fakes/fakeServices';
+import { createFakeServices, createStorageFaults, NO_PRODUCTS } from '../fakes/fakeServices';
 import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
 import { addEntries } from './diaryWrites';
 import { buildSnapshot } from './factories';
@@ -27,6 +27,8 @@ export async function renderApp({
   fontScale = 1,
   uses24HourClock = false,
   faults = createStorageFaults(),
+  products = NO_PRODUCTS,
+  cameraAccess = 'granted',
   repository = createInMemoryDiaryRepository(),
   ...diary
 } = {}) {
@@ -37,7 +39,13 @@ export async function renderApp({
   // Entries that are added as a change count as not yet backed up.
   await addEntries(repository, diary.entries ?? []);
   await repository.mergeSnapshot(buildSnapshot(diary));
-  const services = createFakeServices({ repository, faults, uses24HourClock });
+  const services = createFakeServices({
+    repository,
+    products,
+    cameraAccess,
+    faults,
+    uses24HourClock,
+  });
   const dimensions = { ...Dimensions.get('window'), fontScale };
   Dimensions.set({ window: dimensions, screen: dimensions });
   const { getPathname } = await renderRouter('./src/app', {

@@ -69,7 +69,7 @@ export async function saveTarget(modeName, amountText) {
 export async function pickDateTime(fieldName, dateTimeText, whileOpen) {
   await pressButton(new RegExp(`^${fieldName}: `));
   await whileOpen?.();
-await fireEvent(screen.getByLabelText(PICKER_LABEL), 'valueChange', new Date(dateTimeText));
+  await fireEvent(screen.getByLabelText(PICKER_LABEL), 'valueChange', new Date(dateTimeText));
   if (Platform.OS === 'ios') await pressButton('Set');
 }
 

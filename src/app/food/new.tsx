@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { FoodForm } from '@/components/food/FoodForm';
+import { isGtin } from '@/domain/barcode';
 import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import { parseSodiumMg } from '@/domain/sodiumInput';
 import type { UserFood, UserFoodFields } from '@/domain/userFood';
@@ -30,12 +31,14 @@ function parseInitialFields({
   name,
   servingText,
   category,
+  barcode = '',
   sodiumMgPerServing = '',
 }: NewFoodParams): Partial<UserFoodFields> {
   const sodium = parseSodiumMg(sodiumMgPerServing);
   return {
     name,
     servingText,
+    barcode: isGtin(barcode) ? barcode : undefined,
     category: FOOD_CATEGORIES.find((candidate) => candidate === category),
     sodiumMgPerServing: sodium.isValid ? sodium.sodiumMg : undefined,
   };

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { SPACING } from '@/constants/spacing';
+import { Button, BUTTON_HEIGHT } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { RADIUS, SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { openQuickAdd, openSearch } from '@/hooks/ui/navigation';
+import { openQuickAdd, openScan, openSearch } from '@/hooks/ui/navigation';
 
 export function AddButtons({ date }: { date: CalendarDate | undefined }) {
   return (
@@ -21,6 +22,14 @@ export function AddButtons({ date }: { date: CalendarDate | undefined }) {
         onPress={() => openQuickAdd(date)}
         style={styles.button}
       />
+      <IconButton
+        label="Scan a barcode"
+        icon="barcode-outline"
+        color="accent"
+        background="accentTint"
+        onPress={() => openScan(date)}
+        style={styles.scanButton}
+      />
     </View>
   );
 }
@@ -28,4 +37,5 @@ export function AddButtons({ date }: { date: CalendarDate | undefined }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
+  scanButton: { width: BUTTON_HEIGHT, borderRadius: RADIUS.button },
 });

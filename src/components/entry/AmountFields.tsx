@@ -38,7 +38,7 @@ export function AmountFields({
   return (
     <>
       <SaltChoice forms={forms} field={field} />
-      {!isOtherAmount && (
+      {!isOtherAmount && !food.product && (
         <UnitChips label="Serving" choices={listServingChoices(food)} field={field} />
       )}
       {timeRow}

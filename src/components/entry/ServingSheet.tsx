@@ -18,6 +18,7 @@ import {
 } from '@/domain/amounts/amountInput';
 import type { FoodForms } from '@/domain/amounts/loggableFood';
 import { formatMg } from '@/domain/amountText';
+import type { Gtin } from '@/domain/barcode';
 import type { EntryDraft } from '@/domain/entry';
 import type { EntryTime } from '@/domain/entryTime';
 import { copyDraftToFood } from '@/domain/foodForm';
@@ -30,14 +31,17 @@ import { useResultCaption } from '@/hooks/ui/useResultCaption';
 
 import { AmountFields } from './AmountFields';
 import { DateTimeField } from './DateTimeRow';
+import { ProductLabel } from './ProductLabel';
 
 interface ServingSheetProps {
   forms: FoodForms;
   initialAmount: AmountInput;
   initialTime: Partial<EntryTime>;
+  /** The barcode that opened the sheet. A copy of the food takes it over. */
+  barcode?: Gtin;
 }
 
-export function ServingSheet({ forms, initialAmount, initialTime }: ServingSheetProps) {
+export function ServingSheet({ forms, initialAmount, initialTime, barcode }: ServingSheetProps) {
   const { today } = useClock();
   const createAddEntryWrite = useCreateAddEntryWrite();
   const submission = useFormWrite();
@@ -51,9 +55,15 @@ export function ServingSheet({ forms, initialAmount, initialTime }: ServingSheet
 
   const { food, unit } = getSelection(forms, amountField.value);
   const { quantityText } = amountField.value;
+  const servingUnit = quantityText === null ? unit : food.servings[0];
   const addEntry = (draft: EntryDraft) => submission.submit(createAddEntryWrite(draft, entryTime));
   const openFoodCopy = () =>
-    router.replace(getNewFoodHref(copyDraftToFood(createServingDraft(food, unit, 1)), entryTime));
+    router.replace(
+      getNewFoodHref(
+        { ...copyDraftToFood(createServingDraft(food, servingUnit, 1)), barcode },
+        entryTime,
+      ),
+    );
 
   const result = parseAmountInput(forms, amountField.value);
   const caption = result.isValid && getCaption(result.draft.baseMg);
@@ -81,6 +91,7 @@ export function ServingSheet({ forms, initialAmount, initialTime }: ServingSheet
           : submission.status === 'error' && <WriteError submission={submission} action="save" />
       }
     >
+      {food.product && <ProductLabel product={food.product} onCorrect={openFoodCopy} />}
       <AmountFields
         forms={forms}
         field={amountField}

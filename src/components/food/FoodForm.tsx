@@ -10,6 +10,7 @@ import { LabelledRow } from '@/components/ui/LabelledRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { PER_100_SERVING_TEXT } from '@/domain/amounts/labelAmount';
+import type { Gtin } from '@/domain/barcode';
 import type { FoodCategory } from '@/domain/foodCategory';
 import type { FoodFormValues } from '@/domain/foodForm';
 import type { UserFood, UserFoodFields } from '@/domain/userFood';
@@ -17,6 +18,7 @@ import { useFoodForm } from '@/hooks/forms/useFoodForm';
 import { useFormField } from '@/hooks/forms/useSchemaForm';
 import { createDeleteFoodWrite } from '@/hooks/queries/userFoods';
 
+import { BarcodeCard } from './BarcodeCard';
 import { CategoryChips } from './CategoryChips';
 import { DeleteFoodDialog } from './DeleteFoodDialog';
 import { ServingTextField } from './ServingTextField';
@@ -35,6 +37,7 @@ export function FoodForm({ initialFields, existingFood, onSaved }: FoodFormProps
   const { form, hasChanges, submission, submitForm } = useFoodForm(initialFields, existingFood);
   const category = useFormField<FoodFormValues, FoodCategory | null>(form, 'category');
   const basis = useFormField<FoodFormValues, FoodFormValues['basis']>(form, 'basis');
+  const barcode = useFormField<FoodFormValues, Gtin | null>(form, 'barcode');
   const isPerServing = basis.value === 'serving';
   const savedFood = submission.variables?.change?.after.userFoods[0];
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -47,6 +50,13 @@ export function FoodForm({ initialFields, existingFood, onSaved }: FoodFormProps
       onSave={submitForm}
       onClose={savedFood && onSaved ? () => onSaved(savedFood) : undefined}
     >
+      {barcode.value && (
+        <BarcodeCard
+          gtin={barcode.value}
+          isUnknown={!initialFields.name}
+          onRemove={() => barcode.setValue(null)}
+        />
+      )}
       <Card>
         <FormTextField
           form={form}

@@ -12,7 +12,9 @@ import { FoodIcon } from './FoodIcon';
 const LONG_NAME_LENGTH = 44;
 
 /** A food's name and where its value comes from. */
-export function FoodHeading({ food: { id, name, category } }: { food: LoggableFood }) {
+export function FoodHeading({ food }: { food: LoggableFood }) {
+  const { id, category, product } = food;
+  const { name } = product ?? food;
   const { showsIconTiles } = useTheme();
   const fdcId = parseFdcId(id);
   return (
@@ -28,7 +30,9 @@ export function FoodHeading({ food: { id, name, category } }: { food: LoggableFo
         </Text>
 
         <Text variant="secondary" color="textMuted">
-          {fdcId === null ? 'My food' : `USDA FoodData Central · ${fdcId}`}
+          {[product?.brand, fdcId === null ? 'My food' : `USDA FoodData Central · ${fdcId}`]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </View>
     </View>

@@ -44,8 +44,11 @@ export function MonthCard({ firstDate, today }: MonthCardProps) {
 }
 
 function formatMonthSummary(days: DaySummary[], today: CalendarDate): string {
-  const { averageMg, loggedDayCount, targetDayCount, metDayCount } = summarizePeriod(days.filter(({ date }) => date <= today));
-  if (loggedDayCount === 0) return days.some(({ entryCount }) => entryCount > 0) ? ' ' : 'No entries';
+  const { averageMg, loggedDayCount, targetDayCount, metDayCount } = summarizePeriod(
+    days.filter(({ date }) => date <= today),
+  );
+  if (loggedDayCount === 0)
+    return days.some(({ entryCount }) => entryCount > 0) ? ' ' : 'No entries';
   const dayCountText =
     targetDayCount === 0
       ? `${formatCount(loggedDayCount, 'day')} logged`

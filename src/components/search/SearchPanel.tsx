@@ -3,26 +3,30 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { CategoryChips } from '@/components/food/CategoryChips';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
+import { findBarcodeDigits } from '@/domain/barcode';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { FoodCategory } from '@/domain/foodCategory';
 import { useChangeListener } from '@/hooks/queries/controlWrite';
-import { useSearchContext } from '@/hooks/queries/foods';
+import { useFoodSearch } from '@/hooks/queries/foodSearch';
+import { openScan } from '@/hooks/ui/navigation';
 import { useFocusOnReturn } from '@/hooks/ui/useFocusOnReturn';
 
-import { SearchResults } from './SearchResults';
+import { BarcodeResults } from './BarcodeResults';
+import { SearchResultList } from './SearchResultList';
 
 /** Owns the search text, so that a keystroke renders only the field and the results. */
 export function SearchPanel({ date }: { date: CalendarDate | undefined }) {
-  const contextQuery = useSearchContext();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState('');
   const [category, setCategory] = useState<FoodCategory | null>(null);
   // The field shows a keystroke first; the rows follow at once and yield to the next keystroke.
   const deferredText = useDeferredValue(text);
 
+  const barcodeDigits = findBarcodeDigits(deferredText);
   const scheduleFocus = useFocusOnReturn(inputRef);
 
   useChangeListener(({ before, after }) => {
@@ -41,17 +45,42 @@ export function SearchPanel({ date }: { date: CalendarDate | undefined }) {
           value={text}
           onChangeText={setText}
           autoFocus
+          emptyAction={
+            <IconButton
+              label="Scan a barcode"
+              icon="barcode-outline"
+              color="accent"
+              onPress={() => openScan(date)}
+            />
+          }
         />
         <ChipRow>
           <CategoryChips noCategoryLabel="All" value={category} onChange={setCategory} />
         </ChipRow>
       </View>
-      <QueryContent query={contextQuery}>
-        {(context) => (
-          <SearchResults text={deferredText} category={category} context={context} date={date} />
-        )}
-      </QueryContent>
+      {barcodeDigits ? (
+        <BarcodeResults digits={barcodeDigits} date={date} />
+      ) : (
+        <TextResults text={deferredText} category={category} date={date} />
+      )}
     </>
+  );
+}
+
+function TextResults({
+  text,
+  category,
+  date,
+}: {
+  text: string;
+  category: FoodCategory | null;
+  date: CalendarDate | undefined;
+}) {
+  const query = useFoodSearch(text, category);
+  return (
+    <QueryContent query={query}>
+      {(results) => <SearchResultList results={results} date={date} />}
+    </QueryContent>
   );
 }
 

@@ -5,7 +5,6 @@ import { FoodIcon } from '@/components/food/FoodIcon';
 import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroupItem } from '@/components/ui/RowGroup';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import {
   getInitialAmountInput,
@@ -16,11 +15,11 @@ import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entry';
 import { getServingPickerHref } from '@/hooks/ui/navigation';
-import { listFoodForms } from '@/services/foodSearch';
+import { listFoodForms, type FoodMatch } from '@/services/foodSearch';
 
-import type { SearchRow } from './searchRows';
-
-interface SearchResultRowProps extends SearchRow {
+interface SearchResultRowProps extends FoodMatch {
+  isFirst: boolean;
+  isLast: boolean;
   lastEntry: Entry | undefined;
   prefersUnsalted: boolean;
   date: CalendarDate | undefined;
@@ -29,8 +28,8 @@ interface SearchResultRowProps extends SearchRow {
 export function SearchResultRow({
   food,
   matchedSynonym,
-  sectionTitle,
-  isLastInSection,
+  isFirst,
+  isLast,
   lastEntry,
   prefersUnsalted,
   date,
@@ -42,6 +41,7 @@ export function SearchResultRow({
   const { nameSnapshot, servingTextSnapshot, baseMg } = result.draft;
   const includesSalt = getSelection(forms, input).food.saltForm === 'salted';
   const subtitle = `${servingTextSnapshot}${includesSalt ? ' · includes salt' : ''}`;
+  const { product } = forms[0];
   const synonymText = matchedSynonym && `Also: ${matchedSynonym}`;
 
   function openPicker() {
@@ -50,25 +50,33 @@ export function SearchResultRow({
   }
 
   return (
-    <>
-      {sectionTitle !== null && <SectionHeader title={sectionTitle} />}
-      <RowGroupItem isFirst={sectionTitle !== null} isLast={isLastInSection}>
-        <ListRow
-          label={[nameSnapshot, synonymText, subtitle, formatMg(baseMg)].filter(Boolean).join(', ')}
-          title={nameSnapshot}
-          subtitle={subtitle}
-          detail={
-            synonymText && (
-              <Text variant="secondary" weight="medium" color="accent">
-                {synonymText}
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        label={[nameSnapshot, synonymText, subtitle, formatMg(baseMg)].filter(Boolean).join(', ')}
+        title={product?.name ?? nameSnapshot}
+        subtitle={
+          product?.brand ? (
+            <>
+              <Text variant="secondary" weight="semibold">
+                {product.brand}
               </Text>
-            )
-          }
-          leading={<FoodIcon category={food.category} />}
-          trailing={<Amount sodiumMg={baseMg} />}
-          onPress={openPicker}
-        />
-      </RowGroupItem>
-    </>
+              {` · ${subtitle}`}
+            </>
+          ) : (
+            subtitle
+          )
+        }
+        detail={
+          synonymText && (
+            <Text variant="secondary" weight="medium" color="accent">
+              {synonymText}
+            </Text>
+          )
+        }
+        leading={<FoodIcon category={food.category} />}
+        trailing={<Amount sodiumMg={baseMg} />}
+        onPress={openPicker}
+      />
+    </RowGroupItem>
   );
 }

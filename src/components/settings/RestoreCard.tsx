@@ -20,7 +20,8 @@ export function RestoreCard() {
     <Card>
       <CardHeading icon="download-outline" title="Restore" subtitle="From a backup file" />
       <Text color="textMuted">
-        You see what the file will add, and where it differs from this phone, before anything is saved.
+        You see what the file will add, and where it differs from this phone, before anything is
+        saved.
       </Text>
       {result?.isValid === false && (
         <InlineError message={result.message} attemptCount={fileCheck.attemptCount} />

@@ -53,7 +53,15 @@ export function TrendDrawing({ geometry, size, selectedIndex }: TrendDrawingProp
         </Text>
       ))}
       <Path d={geometry.areaPath} fill="url(#area)" />
-      {geometry.targetLines.map(({ mode, path }) => <Path key={path} d={path} fill="none" stroke={colors.metFill} {...TARGET_LINE_PROPS[mode]} />)}
+      {geometry.targetLines.map(({ mode, path }) => (
+        <Path
+          key={path}
+          d={path}
+          fill="none"
+          stroke={colors.metFill}
+          {...TARGET_LINE_PROPS[mode]}
+        />
+      ))}
       <Path d={geometry.gapPath} {...lineProps} strokeWidth={1.5} strokeDasharray={[1, 5]} />
       <Path d={geometry.linePath} {...lineProps} strokeWidth={2.5} />
       {geometry.points.map(({ x, y, week }, index) =>

@@ -57,10 +57,11 @@ export function calculateTrendGeometry(
       .join(''),
     areaPath: solidSegments.map(({ start, path }) => `${path}V${plot.bottom}H${start.x}Z`).join(''),
     targetLines: targetSteps.map(({ mode, startX, endX, valueMg }, index) => {
-// A riser joins two amounts of one mode. A change of mode starts a new line.
-const previousStep = targetSteps[index - 1];
-const isJoined = previousStep?.endX === startX && previousStep.mode === mode;
-const startY = toY(isJoined ? previousStep.valueMg : valueMg);
-return { mode, path: `M${toX(startX)},${startY}V${toY(valueMg)}H${toX(endX)}` };
-}) };
+      // A riser joins two amounts of one mode. A change of mode starts a new line.
+      const previousStep = targetSteps[index - 1];
+      const isJoined = previousStep?.endX === startX && previousStep.mode === mode;
+      const startY = toY(isJoined ? previousStep.valueMg : valueMg);
+      return { mode, path: `M${toX(startX)},${startY}V${toY(valueMg)}H${toX(endX)}` };
+    }),
+  };
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { RADIUS } from '@/constants/spacing';
@@ -18,6 +18,7 @@ interface IconButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner in place of the icon, and ignores taps. */
   isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton({
@@ -29,6 +30,7 @@ export function IconButton({
   background,
   isDisabled = false,
   isBusy = false,
+  style,
 }: IconButtonProps) {
   const { colors } = useTheme();
   return (
@@ -41,6 +43,7 @@ export function IconButton({
         styles.button,
         background && { backgroundColor: colors[background] },
         isDisabled && styles.disabled,
+        style,
       ]}
     >
       {isBusy ? <Spinner color={color} /> : <Icon name={icon} size={size} color={color} />}

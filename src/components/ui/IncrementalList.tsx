@@ -12,6 +12,8 @@ interface IncrementalListProps {
   /** A change returns the list to its top. */
   resetKey: string;
   header?: ReactNode;
+  /** Follows the last row, once that is mounted. */
+  footer?: ReactNode;
   children: ReactNode[];
 }
 
@@ -19,7 +21,7 @@ interface IncrementalListProps {
  * A list of up to a few hundred rows that changes on every keystroke. It mounts one screen of rows,
  * and more as it scrolls. A virtualized list would also measure every row after each change.
  */
-export function IncrementalList({ resetKey, header, children }: IncrementalListProps) {
+export function IncrementalList({ resetKey, header, footer, children }: IncrementalListProps) {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const screenRowCount = Math.max(
     Math.ceil((useWindowDimensions().height - CHROME_HEIGHT) / ROW_HEIGHT),
@@ -50,7 +52,7 @@ export function IncrementalList({ resetKey, header, children }: IncrementalListP
       {header}
       {children.slice(0, rowCount)}
       {/* The spacer keeps the list scrollable, also for a screen reader, while rows remain. */}
-      {children.length > rowCount && <View style={styles.spacer} />}
+      {children.length > rowCount ? <View style={styles.spacer} /> : footer}
       <KeyboardSpacer />
     </ScrollView>
   );

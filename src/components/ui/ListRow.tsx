@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 interface ListRowContentProps {
   title: ReactNode;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Shown under the subtitle. */
   detail?: ReactNode;
   /** An icon tile. It is left out where the title needs the width. */

@@ -22,13 +22,19 @@ export function QueryFallback({ errorCount }: { errorCount: number }) {
 }
 
 /** For a read that is only one part of a screen. It renders nothing unless the read has failed. */
-export function InlineReadError({ errorCount }: { errorCount: number }) {
+export function InlineReadError({
+  errorCount,
+  message = READ_ERROR_MESSAGE,
+}: {
+  errorCount: number;
+  message?: string;
+}) {
   const retryReads = useRetryReads();
   if (errorCount === 0) return null;
   return (
     <View style={styles.inline}>
       <View style={styles.inlineMessage}>
-        <InlineError message={READ_ERROR_MESSAGE} attemptCount={errorCount} />
+        <InlineError message={message} attemptCount={errorCount} />
       </View>
       <Button label="Retry" variant="plain" onPress={retryReads} />
     </View>

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
@@ -5,9 +7,17 @@ import { TextField, type TextFieldProps } from './TextField';
 interface SearchFieldProps extends Pick<TextFieldProps, 'label' | 'ref' | 'autoFocus'> {
   value: string;
   onChangeText(text: string): void;
+  /** Takes the place of the Clear button while the field is empty. */
+  emptyAction?: ReactNode;
 }
 
-export function SearchField({ label, value, onChangeText, ...props }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  emptyAction,
+  ...props
+}: SearchFieldProps) {
   return (
     <TextField
       {...props}
@@ -24,7 +34,9 @@ export function SearchField({ label, value, onChangeText, ...props }: SearchFiel
       returnKeyType="search"
       leading={<Icon name="search-outline" />}
       trailing={
-        value !== '' && (
+        value === '' ? (
+          emptyAction
+        ) : (
           <IconButton
             label="Clear search"
             icon="close-circle"

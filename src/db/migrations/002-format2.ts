@@ -13,6 +13,9 @@ export const FORMAT_2 = [
   ) IS 1)`,
   "ALTER TABLE entries ADD COLUMN serving_food_ref TEXT CHECK (serving_food_ref <> '')",
   'ALTER TABLE user_foods ADD COLUMN serving_grams REAL CHECK (serving_grams > 0)',
+  `ALTER TABLE user_foods ADD COLUMN barcode TEXT
+   CHECK (length(barcode) = 14 AND barcode NOT GLOB '*[^0-9]*')`,
+  'CREATE INDEX user_foods_by_barcode ON user_foods (barcode) WHERE barcode IS NOT NULL',
   // Format 1 accepted a food entry without a food from an edited backup file.
   "UPDATE entries SET food_ref = 'unknown' WHERE food_ref IS NULL AND source <> 'quick'",
   'DROP INDEX entries_by_food',

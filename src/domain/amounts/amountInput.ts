@@ -83,8 +83,11 @@ export function getInitialAmountInput(
     };
 
   const lastInput = { ...toAmountInput(lastEntry, food.id), multiplier: 1 } as const;
-  if (findUnit(food.servings, lastInput.unitText))
-    return parseAmountInput(forms, lastInput).isValid ? lastInput : defaultInput;
+  const unit = findUnit(food.servings, lastInput.unitText);
+  if (unit)
+    return parseAmountInput(forms, lastInput).isValid
+      ? { ...lastInput, unitText: unit.text }
+      : defaultInput;
   // A later data version can reword a serving, but it keeps the weight.
   const { size } = parseUnitText(lastInput.unitText);
   return {

@@ -13,6 +13,12 @@ import {
 /** The weight of such a serving is not that of its volume of the food as eaten. */
 const INDIRECT_VOLUME_PATTERN = /\bdry\b|yield|as prepared|with ice|in shell|unpopped|Typical/;
 const VOLUME_NOTE_PATTERN = /^([\d.]+) fl oz$/;
+const SINGULAR_ENDINGS: [plural: RegExp, singular: string][] = [
+  [/(ch|sh|x|to|ss)es$/, '$1'],
+  [/([rtdmv])ies$/, '$1y'],
+  [/(lea|hal|loa)ves$/, '$1f'],
+  [/s$/, ''],
+];
 const WEIGHT_TOLERANCE = 0.02;
 
 /** Returns `servings`, then every unit that follows from them. No density is assumed. */
@@ -28,9 +34,20 @@ export function listUnits(servings: FoodUnit[]): FoodUnit[] {
   );
 }
 
+/** A unit whose weight has since been added or changed is found by its count and name. */
 export function findUnit(servings: FoodUnit[], unitText: string): FoodUnit | undefined {
   const hasText = ({ text }: FoodUnit) => text === unitText;
-  return servings.find(hasText) ?? listUnits(servings).find(hasText);
+  const serving = servings.find(hasText);
+  if (serving) return serving;
+  const { count, name } = parseUnitText(unitText);
+  const units = listUnits(servings);
+  return (
+    units.find(hasText) ??
+    units.find(({ text }) => {
+      const other = parseUnitText(text);
+      return other.count === count && other.name === name;
+    })
+  );
 }
 
 /** Returns the measure of which `unit` is exactly one, as "1 cup, cooked" is and "1 oz, dry" is not. */
@@ -46,11 +63,12 @@ export function getUnitMeasure(unit: FoodUnit): Measure | null {
 export function createUnit(text: string, sodiumMg: number): FoodUnit {
   const { count, measure, qualifier, size } = parseUnitText(text);
   const isPlainWeight = isWeightMeasure(measure) && qualifier === '';
-  return {
-    text,
-    sodiumMg,
-    size: size ?? (isPlainWeight ? count * GRAMS_PER_MEASURE[measure] : null),
-  };
+  const plainSize = isPlainWeight
+    ? count * GRAMS_PER_MEASURE[measure]
+    : measure === 'ml'
+      ? count
+      : null;
+  return { text, sodiumMg, size: size ?? plainSize };
 }
 
 function scaleUnit(
@@ -71,13 +89,10 @@ function scaleUnit(
 /** "2 slices (57 g)" gives "1 slice (28.5 g)". */
 function deriveSinglePiece(serving: FoodUnit): FoodUnit[] {
   const { count, name, measure, sizeUnit } = parseUnitText(serving.text);
-  if (measure !== null || count <= 1 || !/^[^,]*[^s,]s(,|$)/.test(name)) return [];
-  const singularName = name.replace(/^[^,]*/, (plural) =>
-    plural
-      .replace(/(ch|sh|x|to)es$/, '$1s')
-      .replace(/([rtdm])ies$/, '$1ys')
-      .replace(/s$/, ''),
-  );
+  const plural = /^[^,]*/.exec(name)![0];
+  if (measure !== null || count <= 1 || !/[^s]s$/.test(plural) || /s\W/.test(plural)) return [];
+  const [pattern, ending] = SINGULAR_ENDINGS.find(([candidate]) => candidate.test(plural))!;
+  const singularName = plural.replace(pattern, ending) + name.slice(plural.length);
   return [scaleUnit(serving, 1 / count, singularName, sizeUnit)];
 }
 

@@ -1,10 +1,12 @@
+import { formatSize } from '@/domain/amountText';
 import type { BundledFood, Serving } from '@/domain/bundledFood';
 import type { FoodCategory } from '@/domain/foodCategory';
+import { calculateProductServingMg, formatProductName, type Product } from '@/domain/product';
 import type { UserFood } from '@/domain/userFood';
 
 import type { FoodUnit } from './amount';
 import { createUnit } from './derivedUnits';
-import { appendSize } from './unitText';
+import { appendSize, parseUnitText } from './unitText';
 
 /** The one shape in which every kind of food is logged. */
 export interface LoggableFood {
@@ -20,6 +22,8 @@ export interface LoggableFood {
   /** Set for the two forms of a food that USDA has with and without cooking salt. */
   saltForm?: 'salted' | 'unsalted';
   hasAddedSalt?: boolean;
+  /** Set for a packaged food. */
+  product?: Product;
 }
 
 /** The food that was opened, then its other salt form if it has one. Both have the same servings. */
@@ -30,13 +34,35 @@ const UNSALTED_SUFFIX = ', no salt added';
 export function toLoggableUserFood(food: UserFood): LoggableFood {
   const { id, name, category, servingText, servingGrams, sodiumMgPerServing } = food;
   const serving = createUnit(servingText, sodiumMgPerServing);
-  const statesWeight = serving.size !== null;
-  const weighedServing = servingGrams && {
-    ...serving,
-    size: servingGrams,
-    text: statesWeight ? servingText : appendSize(servingText, servingGrams, 'g'),
+  const identity = { id, name, category, source: 'user' } as const;
+  if (servingGrams === undefined) return { ...identity, servings: [serving] };
+
+  const weighedServing = { ...serving, size: servingGrams };
+  if (serving.size !== null && parseUnitText(servingText).sizeUnit === 'ml') {
+    return {
+      ...identity,
+      servings: [serving, { ...weighedServing, text: `${formatSize(servingGrams)} g` }],
+    };
+  }
+  const text = serving.size === null ? appendSize(servingText, servingGrams, 'g') : servingText;
+  return { ...identity, servings: [{ ...weighedServing, text }] };
+}
+
+export function toLoggableProduct(product: Product): LoggableFood {
+  const { id, category, servingText, servingSize } = product;
+  const serving = {
+    text: servingText,
+    size: servingSize,
+    sodiumMg: calculateProductServingMg(product),
   };
-  return { id, name, category, source: 'user', servings: [weighedServing || serving] };
+  return {
+    id,
+    category,
+    product,
+    source: 'bundled',
+    name: formatProductName(product),
+    servings: [serving],
+  };
 }
 
 export function toLoggableBundledFood(food: BundledFood): LoggableFood {

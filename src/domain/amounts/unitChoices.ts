@@ -65,7 +65,7 @@ function markCommonServings(servings: FoodUnit[]): UnitChoice[] {
       : 0);
   return servings.map((unit) => ({
     unit,
-    label: unit.text.replace(/^1 (?!\d)/, ''),
+    label: unit.text.replace(/^1 (?![\d¼-¾⅐-⅞])/, ''),
     isCommon: commonServings.slice(0, commonCount).includes(unit),
   }));
 }

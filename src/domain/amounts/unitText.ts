@@ -32,8 +32,10 @@ export interface UnitText {
 
 const SIZE_PATTERN = /(?: ?\(|, )(\d[\d,]*(?:\.\d+)?) ?(g|ml)\)$/;
 const NOTE_PATTERN = / \(([^()]*)\)$/;
-const COUNT_PATTERN = /^((?:\d+ )?\d+\/\d+|\d*[¼-¾⅐-⅞]|\d*\.?\d+)(?: |(?=g\b|ml\b|oz\b))/;
+const COUNT_PATTERN = /^((?:\d+ )?\d+\/\d+|(?:\d+ ?)?[¼-¾⅐-⅞]|\d*\.?\d+)(?: |(?=g\b|ml\b|oz\b))/;
 const MEASURE_PATTERN = /^(g or ml|g|ml|oz|lb|tsp|tbsp|fl oz|cup)s?(?=$|[, ])/i;
+
+const CONTAINER_PATTERN = /^[^,]* (package|serving|glass|can|bottle|container|yields)\b/;
 
 export function parseUnitText(text: string): UnitText {
   const sizeMatch = SIZE_PATTERN.exec(text);
@@ -41,14 +43,18 @@ export function parseUnitText(text: string): UnitText {
   const count = parseQuantity(COUNT_PATTERN.exec(body)?.[1] ?? '');
   const name = (count.isValid ? body.replace(COUNT_PATTERN, '') : body).replace(NOTE_PATTERN, '');
   const size = parseQuantity(sizeMatch?.[1]!.replace(/,(?=\d{3})/g, '') ?? '');
+  // In "8 oz glass" the measure gives the size of a container, which is what is counted.
+  const measureMatch = CONTAINER_PATTERN.test(name) ? null : MEASURE_PATTERN.exec(name);
+  const measure = (measureMatch?.[1]!.toLowerCase() as Measure | undefined) ?? null;
   return {
     name,
+    measure,
     count: count.isValid ? count.quantity : 1,
-    measure: (MEASURE_PATTERN.exec(name)?.[1]!.toLowerCase() as Measure | undefined) ?? null,
+
     qualifier: name.replace(MEASURE_PATTERN, ''),
     note: NOTE_PATTERN.exec(body)?.[1] ?? null,
     size: size.isValid ? size.quantity : null,
-    sizeUnit: sizeMatch?.[2] === 'ml' ? 'ml' : 'g',
+    sizeUnit: (sizeMatch?.[2] ?? measure) === 'ml' ? 'ml' : 'g',
   };
 }
 

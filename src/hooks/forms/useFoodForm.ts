@@ -24,6 +24,7 @@ import {
 import { useSchemaForm } from './useSchemaForm';
 
 const sharedFields = {
+  barcode: v.nullable(v.string()),
   name: nameFieldSchema,
   sodium: sodiumFieldSchema,
   category: v.nullable(v.picklist(FOOD_CATEGORIES)),
@@ -47,12 +48,13 @@ export const foodFormSchema = v.pipe(
       weightText: createConstantSchema(undefined),
     }),
   ]),
-  v.transform(({ name, category, servingText, weightText, sodium }): UserFoodFields => ({
+  v.transform(({ name, category, servingText, weightText, sodium, barcode }): UserFoodFields => ({
     name,
     category,
     servingText,
     sodiumMgPerServing: sodium,
     ...(weightText && { servingGrams: weightText }),
+    ...(barcode && { barcode }),
   })),
 );
 

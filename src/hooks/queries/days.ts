@@ -8,7 +8,7 @@ import { useScreenQuery } from './screenQuery';
 
 export function useDay(date: CalendarDate) {
   const { today, timeOfDay } = useClock();
-const hour = getHour(timeOfDay);
+  const hour = getHour(timeOfDay);
   return useScreenQuery(
     ['day', date, today, hour],
     ['entries', 'userFoods', 'targets', 'settings'],

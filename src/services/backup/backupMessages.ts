@@ -43,6 +43,7 @@ const PROBLEM_BY_FIELD: Record<string, string> = {
   category: INVALID_CATEGORY,
   categorySnapshot: INVALID_CATEGORY,
   amount: 'an amount that is not valid',
+  barcode: 'a barcode that is not valid',
   servingGrams: 'a weight that is not valid',
   servingFoodRef: 'a food id that is not valid',
   baseMg: INVALID_SERVING_MG,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { isGtin } from '@/domain/barcode';
 import { isCalendarDate, WEEK_STARTS } from '@/domain/calendarDate';
 import { calculateEntrySodiumMg, MULTIPLIERS } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
@@ -104,6 +105,7 @@ export const userFoodSchema = v.object({
   category: categorySchema,
   servingText: createTextSchema(MAX_SERVING_TEXT_LENGTH),
   servingGrams: v.optional(positiveSchema),
+  barcode: v.optional(v.pipe(v.string(), v.check(isGtin))),
   sodiumMgPerServing: servingMgSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -1,20 +1,22 @@
 import type { FoodForms } from '@/domain/amounts/loggableFood';
 import { parseFdcId } from '@/domain/bundledFood';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
+import type { ProductRepository } from '@/repositories/productRepository';
 import { findBundledFood, listFoodForms, loadFoodCatalog } from '@/services/foodSearch';
 
 /** The choices of about the last 100 days are remembered. */
 export const FOOD_USAGE_ENTRY_LIMIT = 1000;
 
-/** Resolves to null if no food has `foodId`. */
+/** Resolves to null if no food has `foodId`. Without `products`, a packaged food is not looked up. */
 export async function readFoodForms(
   repository: DiaryRepository,
   foodId: string,
+  products?: ProductRepository,
 ): Promise<FoodForms | null> {
   const fdcId = parseFdcId(foodId);
   const food =
     fdcId === null
       ? await repository.getUserFood(foodId)
-      : findBundledFood(loadFoodCatalog(), fdcId);
+      : (findBundledFood(loadFoodCatalog(), fdcId) ?? (await products?.listProducts([fdcId]))?.[0]);
   return food ? listFoodForms(food) : null;
 }

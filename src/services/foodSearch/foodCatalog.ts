@@ -1,5 +1,6 @@
 import {
   listBundledForms,
+  toLoggableProduct,
   toLoggableUserFood,
   type FoodForms,
 } from '@/domain/amounts/loggableFood';
@@ -8,7 +9,7 @@ import {
   type BundledFood,
   type BundledFoodCatalog,
 } from '@/domain/bundledFood';
-import { isBundledFood, type Food } from '@/domain/food';
+import { isBundledFood, isProduct, type Food } from '@/domain/food';
 
 import { createFoodCollection, findFoodById, type FoodCollection } from './foodCollection';
 import type { SearchIndex } from './searchIndex';
@@ -40,6 +41,7 @@ export function findBundledFood(catalog: FoodCatalog, fdcId: number): BundledFoo
 }
 
 export function listFoodForms(food: Food): FoodForms {
+  if (isProduct(food)) return [toLoggableProduct(food)];
   if (!isBundledFood(food)) return [toLoggableUserFood(food)];
   const catalog = loadFoodCatalog();
   // Several foods can share an unsalted record. The first is the most commonly eaten.

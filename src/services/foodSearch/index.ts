@@ -7,3 +7,13 @@ export {
 } from './queryFoodCatalog';
 
 export { filterUserFoods } from './userFoodSearch';
+export { searchPackagedFoods, type PackagedResults } from './packagedFoods';
+export {
+  buildSearchSections,
+  countMatches,
+  createPackagedSection,
+  listShownMatches,
+  type FoodMatch,
+  type SearchSection,
+} from './searchSections';
+export { MAX_RESULT_COUNT } from './queryFoodCatalog';

@@ -1,5 +1,6 @@
 import type { BundledFood } from '@/domain/bundledFood';
 import type { Food } from '@/domain/food';
+import type { Product } from '@/domain/product';
 import type { UserFood } from '@/domain/userFood';
 
 import type { FoodCatalog } from './foodCatalog';
@@ -11,6 +12,8 @@ import { getUserFoodCollection } from './userFoodSearch';
 
 export interface FoodQuery extends CollectionQuery {
   userFoods: UserFood[];
+  /** The packaged foods that the user has logged lately. */
+  loggedProducts: Product[];
 }
 
 export interface BundledMatch {
@@ -27,14 +30,19 @@ export interface FoodSearchResults {
   correctedText: string | null;
 }
 
-const MAX_RESULT_COUNT = 100;
+export const MAX_RESULT_COUNT = 100;
 const MAX_RECENT_FOOD_COUNT = 8;
 
 function listRecentFoods(catalog: FoodCatalog, query: FoodQuery): Food[] {
   if (query.text.trim() !== '' || query.category) return [];
   const userFoodCollection = getUserFoodCollection(query.userFoods);
   return [...query.logCountByFoodId.keys()]
-    .flatMap<Food>((id) => findFoodById(userFoodCollection, id) ?? findFoodById(catalog, id) ?? [])
+    .flatMap<Food>(
+      (id) =>
+        findFoodById(userFoodCollection, id) ??
+        findFoodById(catalog, id) ??
+        query.loggedProducts.filter((product) => product.id === id),
+    )
     .slice(0, MAX_RECENT_FOOD_COUNT);
 }
 

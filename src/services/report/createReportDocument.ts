@@ -44,7 +44,8 @@ export async function createReportDocument(
             Each day is compared with its own target.
           </p>
           <p>
-            Food values were entered by the diary’s owner or come from USDA: ${USDA_CITATION} ${USDA_URL}
+            Food values were entered by the diary’s owner or come from USDA: ${USDA_CITATION}
+            ${USDA_URL}
           </p>
           <p>${MEDICAL_DISCLAIMER}</p>
         </footer>

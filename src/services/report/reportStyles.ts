@@ -195,8 +195,11 @@ export const REPORT_STYLES = html`<style>
   .target {
     stroke-width: 1.8;
   }
-  .atLeast { stroke-dasharray: 6 3; }
-.date, .total {
+  .atLeast {
+    stroke-dasharray: 6 3;
+  }
+  .date,
+  .total {
     text-anchor: middle;
   }
   .total {

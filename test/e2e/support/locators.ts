@@ -27,7 +27,7 @@ export function getLogAgainChips(page: Page) {
 /** Ignores the foods listed for an empty field, whose rows the results are about to reuse. */
 export function getSearchResult(page: Page, foodName: string) {
   return page
-    .locator('body', { has: getHeading(page, 'USDA foods') })
+    .locator('body', { has: getHeading(page, 'Everyday foods') })
     .getByRole('button', { name: new RegExp(`^${foodName}, \\d`) });
 }
 

@@ -43,25 +43,33 @@ describe.each(REPOSITORY_FACTORIES)('aggregates in the %s repository', (_, creat
 
   test.each([2, 3, 10])('lists the latest %i day totals in ascending order', async (limit) => {
     const repository = await createDiary();
-    expect(await repository.listLatestDayTotals('2026-12-31', limit)).toEqual(DAY_TOTALS.slice(-limit));
+    expect(await repository.listLatestDayTotals('2026-12-31', limit)).toEqual(
+      DAY_TOTALS.slice(-limit),
+    );
   });
 
   test('keeps the two names of a renamed food apart', async () => {
-const repository = await createDiary([buildBundledEntry({ nameSnapshot: 'Chili', sodiumMg: 900 }), buildBundledEntry({ nameSnapshot: 'Chili, no salt', sodiumMg: 60 })]);
-expect(await repository.listSodiumSources(MAY)).toMatchObject([{ name: 'Chili', totalMg: 900 }, { name: 'Chili, no salt', totalMg: 60 }]);
-});
+    const repository = await createDiary([
+      buildBundledEntry({ nameSnapshot: 'Chili', sodiumMg: 900 }),
+      buildBundledEntry({ nameSnapshot: 'Chili, no salt', sodiumMg: 60 }),
+    ]);
+    expect(await repository.listSodiumSources(MAY)).toMatchObject([
+      { name: 'Chili', totalMg: 900 },
+      { name: 'Chili, no salt', totalMg: 60 },
+    ]);
+  });
 
-test('counts each changed day once as unsaved', async () => {
-expect(await (await createDiary()).getUnsavedChanges()).toMatchObject({ count: 3 });
-});
+  test('counts each changed day once as unsaved', async () => {
+    expect(await (await createDiary()).getUnsavedChanges()).toMatchObject({ count: 3 });
+  });
 
-test('keeps a change unsaved if it was made after the backup was read', async () => {
-const repository = await createDiary();
-const { lastSequence } = await repository.getUnsavedChanges();
-await addEntries(repository, [buildEntry({ date: '2026-04-30' })]);
-await repository.clearUnsavedChanges(lastSequence, {});
-expect(await repository.getUnsavedChanges()).toMatchObject({ count: 1 });
-});
+  test('keeps a change unsaved if it was made after the backup was read', async () => {
+    const repository = await createDiary();
+    const { lastSequence } = await repository.getUnsavedChanges();
+    await addEntries(repository, [buildEntry({ date: '2026-04-30' })]);
+    await repository.clearUnsavedChanges(lastSequence, {});
+    expect(await repository.getUnsavedChanges()).toMatchObject({ count: 1 });
+  });
 
   test('groups quick adds by name, largest total first', async () => {
     const repository = await createDiary([

@@ -52,6 +52,8 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { sodiumMgPerServing: limits.MAX_SERVING_MG + 1 },
     { category: 'Toys' },
     { servingGrams: 0 },
+    { barcode: '0005100001251x' },
+    { barcode: '123' },
     { createdAt: 'yesterday' },
     { updatedAt: '' },
   ])('refuses a user food with %j', async (fields) => {

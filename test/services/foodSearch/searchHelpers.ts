@@ -1,7 +1,15 @@
 import { loadFoodCatalog, queryFoodCatalog } from '@/services/foodSearch';
 
 export function searchFoods(text, overrides = {}) {
-  const query = { text, category: null, userFoods: [], logCountByFoodId: new Map(), ...overrides };
+  const query = {
+    text,
+    category: null,
+    userFoods: [],
+    loggedProducts: [],
+    loggedProducts: [],
+    logCountByFoodId: new Map(),
+    ...overrides,
+  };
   return queryFoodCatalog(loadFoodCatalog(), query);
 }
 

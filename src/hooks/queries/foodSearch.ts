@@ -1,0 +1,97 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { useServices } from '@/contexts/services';
+import type { FoodCategory } from '@/domain/foodCategory';
+import type { AppServices } from '@/services/appServices';
+import { readSearchContext, type SearchContext } from '@/services/diaryQueries/readSearchContext';
+import type { DiaryResource } from '@/services/diaryWrite';
+import {
+  loadFoodCatalog,
+  queryFoodCatalog,
+  searchPackagedFoods,
+  type FoodSearchResults,
+  type PackagedResults,
+} from '@/services/foodSearch';
+
+import { toQueryState, useScreenQueryOptions, type QueryState } from './screenQuery';
+
+export interface SearchResults {
+  text: string;
+  category: FoodCategory | null;
+  context: SearchContext;
+  everyday: FoodSearchResults;
+  /** Null if the packaged foods did not arrive in time. */
+  packaged: PackagedResults | null;
+}
+
+/** A query takes a few ms. The first one also copies the product file, which takes seconds. */
+const PACKAGED_TIMEOUT_MS = 100;
+const SEARCH_RESOURCES: DiaryResource[] = ['entries', 'userFoods'];
+
+function getPackagedQueryOptions(
+  { products }: AppServices,
+  { text, category, context, everyday }: Omit<SearchResults, 'packaged'>,
+) {
+  return queryOptions({
+    queryKey: ['packagedFoods', text, category],
+    queryFn: () => searchPackagedFoods(products, { ...context, text, category }, everyday),
+    meta: { resources: SEARCH_RESOURCES },
+    gcTime: 1000,
+  });
+}
+
+/** All sections arrive together, so that none moves a row of another. The previous ones stay until then. */
+export function useFoodSearch(
+  text: string,
+  category: FoodCategory | null,
+): QueryState<SearchResults> {
+  const services = useServices();
+  const options = useScreenQueryOptions(SEARCH_RESOURCES);
+  const result = useQuery({
+    ...options,
+    queryKey: ['foodSearch', text, category],
+    gcTime: 0,
+    structuralSharing: false,
+    async queryFn({ client }): Promise<SearchResults> {
+      const context = await client.fetchQuery({
+        queryKey: ['searchContext'],
+        queryFn: () => readSearchContext(services),
+        meta: options.meta,
+        structuralSharing: false,
+      });
+      const results = {
+        text,
+        category,
+        context,
+        everyday: queryFoodCatalog(loadFoodCatalog(), { ...context, text, category }),
+      };
+      return {
+        ...results,
+        packaged: await resolveWithin(
+          client.fetchQuery(getPackagedQueryOptions(services, results)),
+          PACKAGED_TIMEOUT_MS,
+        ),
+      };
+    },
+  });
+  const { data, placeholderData, errorCount } = toQueryState(result);
+  return { data: data ?? placeholderData, errorCount };
+}
+
+/** Follows the packaged foods that missed their timeout, or failed. */
+export function useLatePackagedFoods(results: SearchResults): QueryState<PackagedResults> {
+  return toQueryState(
+    useQuery({ ...getPackagedQueryOptions(useServices(), results), retryOnMount: false }),
+  );
+}
+
+/** Resolves to null if `promise` is late or rejects. The query cache logs a rejection. */
+function resolveWithin<Result>(
+  promise: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result | null> {
+  return new Promise((resolve) => {
+    const timeoutId = setTimeout(() => resolve(null), timeoutMs);
+    promise.then(resolve, () => resolve(null)).finally(() => clearTimeout(timeoutId));
+  });
+}

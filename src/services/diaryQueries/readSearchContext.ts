@@ -1,0 +1,40 @@
+import { parseFdcId } from '@/domain/bundledFood';
+import { getOpenedFoodId, type Entry } from '@/domain/entry';
+import type { AppServices } from '@/services/appServices';
+import { findBundledFood, loadFoodCatalog, type FoodQuery } from '@/services/foodSearch';
+
+import { FOOD_USAGE_ENTRY_LIMIT } from './readFoodForms';
+
+/** The user's inputs to search. */
+export interface SearchContext extends Omit<FoodQuery, 'text' | 'category'> {
+  lastEntryByFoodId: ReadonlyMap<string, Entry>;
+}
+
+export async function readSearchContext({
+  repository,
+  products,
+  logError,
+}: Pick<AppServices, 'repository' | 'products' | 'logError'>): Promise<SearchContext> {
+  const [userFoods, usages] = await Promise.all([
+    repository.listUserFoods(),
+    repository.listFoodUsage(FOOD_USAGE_ENTRY_LIMIT),
+  ]);
+  const usageEntries = usages.map((usage) => [getOpenedFoodId(usage.lastEntry)!, usage] as const);
+  const productIds = usageEntries
+    .flatMap(([foodId]) => parseFdcId(foodId) ?? [])
+    .filter((fdcId) => !findBundledFood(loadFoodCatalog(), fdcId));
+  // The other foods stay searchable if the product file cannot be opened.
+  const loggedProducts =
+    productIds.length === 0
+      ? []
+      : await products.listProducts(productIds).catch((error) => {
+          logError('listProducts', error);
+          return [];
+        });
+  return {
+    userFoods,
+    loggedProducts,
+    logCountByFoodId: new Map(usageEntries.map(([foodId, { logCount }]) => [foodId, logCount])),
+    lastEntryByFoodId: new Map(usageEntries.map(([foodId, { lastEntry }]) => [foodId, lastEntry])),
+  };
+}
