@@ -56,8 +56,9 @@ const config: ExpoConfig = {
     // 15, enabling it would bypass BackHandler, and with it the router and usePreventRemove.
     predictiveBackGestureEnabled: false,
     allowBackup: false,
-    // The native template and expo-file-system request these.
+    // The native template, expo-file-system and ML Kit request these.
     blockedPermissions: [
+      'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.INTERNET',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -78,6 +79,16 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_COLORS.background },
       },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Sodiary uses the camera to read barcodes on food packages. No picture is saved or sent.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    './plugins/withAndroidBarcodeScanner',
     ['./plugins/withAndroidThemeColors', { light: LIGHT_COLORS, dark: DARK_COLORS }],
     './plugins/withAndroidDebugInternet',
     './plugins/withAndroidBackupRules',

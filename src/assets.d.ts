@@ -7,3 +7,8 @@ declare module '*.png' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.db' {
+  const assetId: number;
+  export default assetId;
+}

@@ -3,9 +3,11 @@ import { createDeviceServices } from '@/services/device/deviceServices';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileService } from './browserFileService';
+import { createBrowserScanner } from './browserScanner';
 import { installBrowserShims } from './browserShims';
 import { emulateFontScaling } from './fontScaling';
 import { readPreviewOptions } from './previewOptions';
+import { createPreviewProducts } from './previewProducts';
 import { createPreviewRepository } from './previewRepository';
 
 /** The device's services, with stand-ins for what a browser lacks. */
@@ -20,6 +22,8 @@ export function createBrowserServices(): AppServices {
   return {
     ...deviceServices,
     repository: createPreviewRepository(options, getCurrentTime()),
+    products: createPreviewProducts(options.productFault),
+    scanner: createBrowserScanner(options.cameraAccess),
     clock: { ...deviceServices.clock, getCurrentTime, hasTimeZoneChanged: () => false },
     files: browserFileService,
     reloadApp: async () => window.location.reload(),

@@ -1,4 +1,6 @@
 import { DEMO_DIARY_NAMES } from '../demo/demoDiaries';
+import { CAMERA_ACCESS_STATES } from './browserScanner';
+import { PRODUCT_FAULTS } from './previewProducts';
 import { STORAGE_FAULTS } from './storageFaults';
 
 export type PreviewOptions = ReturnType<typeof readPreviewOptions>;
@@ -10,6 +12,8 @@ export function readPreviewOptions() {
   return {
     demoName: readChoice(params, 'demo', DEMO_DIARY_NAMES),
     storageFault: readChoice(params, 'storage', STORAGE_FAULTS),
+    productFault: readChoice(params, 'products', PRODUCT_FAULTS),
+    cameraAccess: readChoice(params, 'camera', CAMERA_ACCESS_STATES) ?? 'undetermined',
     startTime: now === null ? null : new Date(now),
     fontScale: Number(params.get('fontScale') ?? 1),
   };

@@ -4,7 +4,7 @@ import type { AndroidManifest, AndroidProject } from './nativeProjects';
 import type { ReleaseCheck } from './releaseCheck';
 import { findUnreviewedPackages } from './reviewedPackages';
 
-const ALLOWED_PERMISSION = 'android.permission.VIBRATE';
+const ALLOWED_PERMISSIONS = ['android.permission.CAMERA', 'android.permission.VIBRATE'];
 const INTERNET_PERMISSION = 'android.permission.INTERNET';
 const DATABASE_DIRECTORY_PATTERN = /filesDir\.canonicalPath \+ File\.separator \+ "SQLite"/;
 const DATABASE_PATHS = ['', '-wal', '-shm', '-journal'].map(
@@ -28,7 +28,9 @@ export function findReleasePermissions({ mainManifest, mergedManifests }: Androi
   return [{ name: 'The main manifest', content: mainManifest }, ...mergedManifests].flatMap(
     (file) =>
       listPermissions(file.content)
-        .filter(({ name, mergeRule }) => name !== ALLOWED_PERMISSION && mergeRule !== 'remove')
+        .filter(
+          ({ name, mergeRule }) => !ALLOWED_PERMISSIONS.includes(name) && mergeRule !== 'remove',
+        )
         .filter(({ name, mergeRule }) => !blockedNames.includes(name) || mergeRule === 'replace')
         .map(({ name }) => `${file.name} requests ${name}`),
   );
@@ -83,7 +85,10 @@ export function findTransferViolations({ extractionRules, sqliteModuleSource }: 
 }
 
 export const ANDROID_CHECKS: ReleaseCheck<AndroidProject>[] = [
-  { name: 'Android: a release requests only VIBRATE', findViolations: findReleasePermissions },
+  {
+    name: 'Android: a release requests only CAMERA and VIBRATE',
+    findViolations: findReleasePermissions,
+  },
   { name: 'Android: debug builds can reach Metro', findViolations: findOfflineDebugBuilds },
   { name: 'Android: allowBackup is false', findViolations: findEnabledBackup },
   { name: 'Android: cloud backups exclude all data', findViolations: findExtractableDomains },

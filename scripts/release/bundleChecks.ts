@@ -3,8 +3,9 @@ import path from 'node:path';
 import type { ProductionBundle } from './productionBundles';
 import type { ReleaseCheck } from './releaseCheck';
 
-const MAX_BYTECODE_BYTE_COUNT = 8_000_000;
+const MAX_BYTECODE_BYTE_COUNT = 8_500_000;
 const ENTRY_MODULE_PATH = '/index.ts';
+const PRODUCT_FILE_PATH = '/src/data/products.db';
 const DEVELOPMENT_PATH_PATTERN = /^\/(dev|test)\//;
 const FONT_PATH_PATTERN = /\.(ttf|otf|woff2?)$/;
 const USED_FONT_FILE_NAMES = [
@@ -39,8 +40,16 @@ export function findUnusedFonts({ modulePaths }: ProductionBundle) {
     .map((fontPath) => `${fontPath} is bundled`);
 }
 
+export function findDatabaseViolations({ modulePaths }: ProductionBundle) {
+  if (!modulePaths.includes(PRODUCT_FILE_PATH)) return [`${PRODUCT_FILE_PATH} is not bundled`];
+  return modulePaths
+    .filter((modulePath) => modulePath.endsWith('.db') && modulePath !== PRODUCT_FILE_PATH)
+    .map((modulePath) => `${modulePath} is bundled`);
+}
+
 export const BUNDLE_CHECKS: ReleaseCheck<ProductionBundle>[] = [
   { name: 'Nothing from dev/ or test/ is bundled', findViolations: findDevelopmentModules },
-  { name: 'The bytecode is at most 8 MB', findViolations: findOversizedBytecode },
+  { name: 'The bytecode is at most 8.5 MB', findViolations: findOversizedBytecode },
   { name: 'Only the fonts in use are bundled', findViolations: findUnusedFonts },
+  { name: 'The product file is the only bundled database', findViolations: findDatabaseViolations },
 ];

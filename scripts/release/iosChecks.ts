@@ -2,6 +2,7 @@ import type { IosProject, PrivacyManifest } from './nativeProjects';
 import type { ReleaseCheck } from './releaseCheck';
 import { findUnreviewedPackages } from './reviewedPackages';
 
+const CAMERA_USAGE_KEY = 'NSCameraUsageDescription';
 const DATABASE_DIRECTORY_PATTERN = /documentDirectory[^"]*appendingPathComponent\("SQLite"/;
 
 function listApiReasons(manifest: PrivacyManifest): string[] {
@@ -14,8 +15,13 @@ function listApiReasons(manifest: PrivacyManifest): string[] {
 
 export function findUsageDescriptions({ infoPlist }: IosProject) {
   return Object.keys(infoPlist)
-    .filter((key) => key.includes('UsageDescription'))
+    .filter((key) => key.includes('UsageDescription') && key !== CAMERA_USAGE_KEY)
     .map((key) => `Info.plist has ${key}`);
+}
+
+/** expo-camera terminates the app if it reads the permission without this key. */
+export function findMissingCameraReason({ infoPlist }: IosProject) {
+  return infoPlist[CAMERA_USAGE_KEY] ? [] : [`Info.plist lacks ${CAMERA_USAGE_KEY}`];
 }
 
 export function findTrackingDeclarations({ privacyManifest, libraryPrivacyManifests }: IosProject) {
@@ -61,7 +67,8 @@ export function findMissingSourceMap({ releaseBuildSettings }: IosProject) {
 }
 
 export const IOS_CHECKS: ReleaseCheck<IosProject>[] = [
-  { name: 'iOS: no usage description', findViolations: findUsageDescriptions },
+  { name: 'iOS: the camera has a usage description', findViolations: findMissingCameraReason },
+  { name: 'iOS: no other usage description', findViolations: findUsageDescriptions },
   { name: 'iOS: no tracking or data collection', findViolations: findTrackingDeclarations },
   { name: 'iOS: required-reason APIs are declared', findViolations: findUndeclaredApiReasons },
   { name: 'iOS: backups exclude the database', findViolations: findMissingBackupExclusion },

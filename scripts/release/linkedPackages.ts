@@ -13,6 +13,15 @@ function runAutolinking<Output>(command: string, platform: string): Output {
   return JSON.parse(output) as Output;
 }
 
+/** The Expo modules that Gradle compiles, instead of linking their precompiled libraries. */
+export function listSourceBuiltAndroidPackages(): string[] {
+  const { configuration } = runAutolinking<{ configuration?: { buildFromSource?: string[] } }>(
+    'resolve',
+    'android',
+  );
+  return configuration?.buildFromSource ?? [];
+}
+
 /** The packages whose native code Gradle or CocoaPods links into the app. */
 export function listLinkedPackages(platform: Platform): LinkedPackage[] {
   const expoModules = runAutolinking<Record<string, { path: string }>>(

@@ -4,7 +4,11 @@ import { cp, readdir, readFile, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY, runExpoCommand } from '../support/expoCli';
-import { type LinkedPackage, listLinkedPackages } from './linkedPackages';
+import {
+  type LinkedPackage,
+  listLinkedPackages,
+  listSourceBuiltAndroidPackages,
+} from './linkedPackages';
 
 export type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
@@ -38,6 +42,8 @@ export interface AndroidProject {
   debugManifests: SourceFile<AndroidManifest>[];
   /** The resource that android:dataExtractionRules names, or null without that attribute. */
   extractionRules: ExtractionRules | null;
+  gradleProperties: string;
+  sourceBuiltPackageNames: string[];
   /** The source in which expo-sqlite defines its default directory. */
   sqliteModuleSource: string;
   linkedPackageNames: string[];
@@ -127,6 +133,11 @@ export async function readAndroidProject(outputDirectory: string): Promise<Andro
     ],
     debugManifests: await readManifests([app], /^src\/debug\w*\/AndroidManifest\.xml$/),
     extractionRules: await readExtractionRules(mainManifest, path.join(mainDirectory, 'res')),
+    gradleProperties: await readFile(
+      path.join(outputDirectory, 'android/gradle.properties'),
+      'utf8',
+    ),
+    sourceBuiltPackageNames: listSourceBuiltAndroidPackages(),
     sqliteModuleSource: await readFile(
       path.join(
         PROJECT_DIRECTORY,

@@ -8,6 +8,8 @@ const REVIEWED_PACKAGE_NAMES = new Set([
   '@react-native-community/datetimepicker',
   'expo',
   'expo-asset',
+  // On Android it links ML Kit, whose usage reports the blocked network permissions prevent.
+  'expo-camera',
   'expo-constants',
   'expo-crypto',
   'expo-file-system',

@@ -15,6 +15,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { VerticalStack } from '@/components/ui/VerticalStack';
+import productData from '@/data/productData.json';
 import { MEDICAL_DISCLAIMER, USDA_CITATION } from '@/domain/notices';
 import { loadFoodCatalog } from '@/services/foodSearch';
 
@@ -49,6 +50,7 @@ export default function AboutRoute() {
             <CardHeading icon="library-outline" title="Food data" />
             <Text color="textMuted">{`${USDA_CITATION} Public domain (CC0 1.0).`}</Text>
             <KeyValueRow name="Data version" value={loadFoodCatalog().dataVersion} />
+            <KeyValueRow name="Packaged foods" value={productData.dataVersion} />
           </Card>
         </VerticalStack>
         <SectionHeader title="Sources" />

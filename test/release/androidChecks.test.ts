@@ -20,8 +20,8 @@ function findPermissions(mainManifest, ...otherManifests) {
 }
 
 describe('release permissions', () => {
-  test('accepts VIBRATE', () => {
-    expect(findPermissions(createManifest('VIBRATE'))).toEqual([]);
+  test.each(['CAMERA', 'VIBRATE'])('accepts %s', (permissionName) => {
+    expect(findPermissions(createManifest(permissionName))).toEqual([]);
   });
 
   test('reports another permission in the main manifest', () => {
@@ -34,15 +34,18 @@ describe('release permissions', () => {
     "reports a library's <%s>",
     (tagName) => {
       expect(
-        findPermissions(createManifest('VIBRATE'), createManifest('CAMERA', undefined, tagName)),
-      ).toEqual(['library requests android.permission.CAMERA']);
+        findPermissions(
+          createManifest('VIBRATE'),
+          createManifest('RECORD_AUDIO', undefined, tagName),
+        ),
+      ).toEqual(['library requests android.permission.RECORD_AUDIO']);
     },
   );
 
   test("accepts a library's permission that the main manifest removes", () => {
-    expect(findPermissions(createManifest('CAMERA', 'remove'), createManifest('CAMERA'))).toEqual(
-      [],
-    );
+    expect(
+      findPermissions(createManifest('RECORD_AUDIO', 'remove'), createManifest('RECORD_AUDIO')),
+    ).toEqual([]);
   });
 
   test('reports a removed permission that another manifest restores', () => {

@@ -1,6 +1,7 @@
 import { addBackupExclusion } from '../../plugins/withIosBackupExclusion';
 import {
   findMissingBackupExclusion,
+  findMissingCameraReason,
   findMissingSourceMap,
   findTrackingDeclarations,
   findUndeclaredApiReasons,
@@ -18,10 +19,20 @@ function createPrivacyManifest(reasons) {
   };
 }
 
-test('reports a usage description', () => {
-  const infoPlist = { CFBundleName: 'Sodiary', NSCameraUsageDescription: 'Scan a label' };
+test('reports a usage description other than that of the camera', () => {
+  const infoPlist = {
+    CFBundleName: 'Sodiary',
+    NSCameraUsageDescription: 'Scan a label',
+    NSMicrophoneUsageDescription: 'Record',
+  };
 
-  expect(findUsageDescriptions({ infoPlist })).toEqual(['Info.plist has NSCameraUsageDescription']);
+  expect(findUsageDescriptions({ infoPlist })).toEqual([
+    'Info.plist has NSMicrophoneUsageDescription',
+  ]);
+});
+
+test('reports a missing camera usage description', () => {
+  expect(findMissingCameraReason({ infoPlist: {} })).toHaveLength(1);
 });
 
 test.each([

@@ -20,6 +20,11 @@ export const DATA_SOURCE_LINKS: AboutLink[] = [
     url: 'https://fdc.nal.usda.gov/download-datasets',
   },
   {
+    title: 'USDA Branded Foods',
+    subtitle: 'Packaged foods and barcodes, from the makers’ labels',
+    url: 'https://fdc.nal.usda.gov/GBFPD_Documentation',
+  },
+  {
     title: 'What We Eat in America, NHANES August 2021–August 2023',
     subtitle: 'Categories, and how often each food is eaten',
     url: 'https://www.ars.usda.gov/northeast-area/beltsville-md-bhnrc/beltsville-human-nutrition-research-center/food-surveys-research-group/docs/wweianhanes-overview/',

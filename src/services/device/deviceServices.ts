@@ -4,6 +4,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
+import { createSqliteProductRepository } from '@/repositories/sqliteProductRepository';
 import type { AppServices } from '@/services/appServices';
 
 import { createDeviceClock } from './deviceClock';
@@ -11,10 +12,14 @@ import { openDeviceDatabase } from './deviceDatabase';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { logDeviceError } from './deviceErrorLog';
 import { deviceFileService } from './deviceFileService';
+import { openDeviceProductDatabase } from './deviceProductDatabase';
+import { deviceScanner } from './deviceScanner';
 
 export function createDeviceServices(): AppServices {
   return {
     repository: createSqliteDiaryRepository(openDeviceDatabase),
+    products: createSqliteProductRepository(openDeviceProductDatabase),
+    scanner: deviceScanner,
     clock: createDeviceClock(),
     files: deviceFileService,
     generateId: randomUUID,

@@ -11,7 +11,7 @@ export function resetFileSystem() {
 /** Expo Go on Android denies access to its own cache, outside the directories of the project. */
 export const DENIED_DIRECTORY_URI = 'file:///expo-go-cache';
 
-export const Paths = { cache: { uri: 'file:///cache' } };
+export const Paths = { cache: { uri: 'file:///cache' }, availableDiskSpace: Infinity };
 
 class Path {
   uri: string;
@@ -78,10 +78,14 @@ export class File extends Path {
     contentByUri.set(this.uri, Buffer.from(content, encoding));
   }
 
-  async move(destination: File) {
+  async copy(destination: File) {
     if (!this.exists) throw new Error(`${this.uri} is missing or inaccessible`);
     if (contentByUri.has(destination.uri)) throw new Error(`${destination.uri} already exists`);
     await destination.write(contentByUri.get(this.uri)!);
+  }
+
+  async move(destination: File) {
+    await this.copy(destination);
     contentByUri.delete(this.uri);
     this.uri = destination.uri;
   }
