@@ -1,4 +1,4 @@
-import { splitWords } from '@/services/foodSearch/words';
+import { splitWords } from '@/domain/words';
 
 import { getFoodCategory } from './categories';
 import { selectDefaultServing } from './defaultServing';

@@ -1,6 +1,6 @@
 import type { Serving } from '@/domain/bundledFood';
 import type { FoodCategory } from '@/domain/foodCategory';
-import { listInflections, splitWords } from '@/services/foodSearch/words';
+import { listInflections, splitWords } from '@/domain/words';
 
 import { getFoodCategory } from './categories';
 import { HIGH_SODIUM_MG } from './servings';

@@ -17,3 +17,26 @@ export interface ProductRepository {
   /** In the order of `fdcIds`. Unknown ids are left out. */
   listProducts(fdcIds: number[]): Promise<Product[]>;
 }
+
+export interface BrandMatch {
+  brand: string;
+  /** The consecutive words of `splitProductWords(text)` that name the brand. */
+  words: string[];
+  /** One product in many packs counts once. */
+  productCount: number;
+  /** From 0 to 1. Above 0.5 for most national brands; below it for store and small brands. */
+  prominence: number;
+  /**
+   * Of the products that have `words`, the share that have them as their brand and not in their
+   * name. Near 1 for "gatorade", near 0 for a brand that is named after a food.
+   */
+  specificity: number;
+}
+
+/** What the packaged foods know about typed words. */
+export interface ProductVocabulary {
+  /** The brands that `text` names in full, most prominent first. */
+  findBrands(text: string): Promise<BrandMatch[]>;
+  /** Counts the products that have every word of `text`, in full, stopping at `limit`. */
+  countProducts(text: string, limit: number): Promise<number>;
+}

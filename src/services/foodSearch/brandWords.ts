@@ -1,6 +1,6 @@
 import type { BundledFood } from '@/domain/bundledFood';
 
-import { splitWords } from './words';
+import { splitWords } from '@/domain/words';
 
 const CAPITALIZED_WORD = /[A-Z][\w'’]*/g;
 /** The capital of "Pickles, dill" marks no brand, unlike that of "Burger King". */

@@ -15,7 +15,7 @@ import { encodePosting } from './scoreFoods';
 import type { SearchIndex } from './searchIndex';
 import { findGroupPhrases } from './synonyms';
 import { createVariantReportCounter } from './variantReports';
-import { isStopWord, listInflections, splitWords } from './words';
+import { isStopWord, listInflections, splitWords } from '@/domain/words';
 
 export type SearchableFood = Pick<
   BundledFood,

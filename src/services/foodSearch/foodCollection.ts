@@ -2,7 +2,7 @@ import { formatBundledFoodId } from '@/domain/bundledFood';
 import { isBundledFood, type Food } from '@/domain/food';
 
 import type { SearchIndex } from './searchIndex';
-import { foldText } from './words';
+import { foldText } from '@/domain/words';
 
 /** A list of foods prepared for search: the bundled catalog, or the user's own foods. */
 export interface FoodCollection<Item extends Food> {

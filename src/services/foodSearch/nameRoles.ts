@@ -1,4 +1,4 @@
-import { isStopWord, splitWords } from './words';
+import { isStopWord, splitWords } from '@/domain/words';
 
 /**
  * In "Chicken noodle soup, canned, with rice (Campbell's)", soup is the head noun, chicken and

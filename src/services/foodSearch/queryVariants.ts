@@ -3,7 +3,7 @@ import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { removeLeadingAmount } from './leadingAmount';
 import { OMITTED_AMOUNT_PENALTY, REWRITTEN_QUERY_PENALTY } from './rankingSignals';
 import { findGroupPhrases, EXPANSIONS_BY_PHRASE } from './synonyms';
-import { isStopWord, listInflections, splitWords } from './words';
+import { isStopWord, listInflections, splitWords } from '@/domain/words';
 
 /** One interpretation of the typed text. A food matches by matching every term. */
 export interface QueryVariant {

@@ -7,7 +7,7 @@ import { scoreLogHistory, TYPED_SODIUM_CLAIM_BONUS } from './rankingSignals';
 import { addBonus, inheritScore, scoreFoods, selectBest, type ScoredFoods } from './scoreFoods';
 import { findPostings } from './searchIndex';
 import { findLowSodiumPhrase } from './synonyms';
-import { listInflections, splitWords } from './words';
+import { listInflections, splitWords } from '@/domain/words';
 
 export interface CollectionQuery {
   text: string;

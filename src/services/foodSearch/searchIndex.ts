@@ -1,5 +1,5 @@
 import { INFLECTION_MATCH_PENALTY, PREFIX_MATCH_PENALTY } from './rankingSignals';
-import { listInflections } from './words';
+import { listInflections } from '@/domain/words';
 
 /** An inverted index over a list of foods, which it refers to by their index in that list. */
 export interface SearchIndex {

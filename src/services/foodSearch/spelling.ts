@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { removeLeadingAmount } from './leadingAmount';
 import { findWordMatches, type SearchIndex } from './searchIndex';
 import { findGroupPhrases } from './synonyms';
-import { isStopWord, splitWords } from './words';
+import { isStopWord, splitWords } from '@/domain/words';
 
 const MIN_WORD_LENGTH = 3;
 const MAX_CORRECTABLE_WORD_COUNT = 8;

@@ -1,5 +1,5 @@
 import { findGroupPhrases } from './synonyms';
-import { listInflections, splitWords } from './words';
+import { listInflections, splitWords } from '@/domain/words';
 
 /** Returns the words of `text`, and the group key of each equivalent phrase in it. */
 export function listMatchableWords(text: string): string[] {
