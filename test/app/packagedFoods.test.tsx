@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { CAMERA_LABEL } from '../fakes/fakeServices';
 import { buildBundledEntry } from '../support/factories';
+import { createCommittedProductRepository } from '../support/productDatabase';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import {
   getAlert,

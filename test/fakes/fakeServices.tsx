@@ -44,6 +44,9 @@ export function createStorageFaults() {
   };
 }
 
+/** Continues across restarts of the app on one diary. */
+let idCount = 0;
+
 /** The clock reads Jest's fake time, so advancing the timers moves it. */
 export function createFakeServices({
   repository,
@@ -52,7 +55,6 @@ export function createFakeServices({
   faults,
   uses24HourClock,
 }) {
-  let idCount = 0;
   return {
     repository: interceptRepository(repository, faults.beforeCall),
     products,

@@ -1,9 +1,9 @@
 import { formatProductName, type Product } from '@/domain/product';
+import { splitWords } from '@/domain/words';
 import type { ProductRepository } from '@/repositories/productRepository';
 
 import type { FoodQuery, FoodSearchResults } from './queryFoodCatalog';
 import { createTermMatcher } from './termMatcher';
-import { splitWords } from './words';
 
 export interface PackagedResults {
   products: Product[];
