@@ -59,6 +59,8 @@ export const SCENES: Record<string, Scene> = {
     url: '/search?demo=under',
     prepare: runSteps(openWhiteBread, pressButton(/^2 servings/)),
   },
+  'search-amount': { url: '/search?demo=under', prepare: searchFoods('3 slices white bread') },
+  'search-closest': { url: '/search?demo=under', prepare: searchFoods('turkey sandwich on rye') },
   'search-packaged': {
     url: '/search?demo=under',
     prepare: searchFoods('campbells chicken noodle'),

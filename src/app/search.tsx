@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { RunningTotal } from '@/components/search/RunningTotal';
 import { SearchPanel } from '@/components/search/SearchPanel';
@@ -5,6 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { useClock } from '@/contexts/clock';
+import { splitSearchText } from '@/domain/amounts/typedAmount';
+import { findBarcodeDigits } from '@/domain/barcode';
 import { formatRelativeDate } from '@/domain/dateText';
 import { openQuickAdd } from '@/hooks/ui/navigation';
 import { useDateParam } from '@/hooks/ui/useDateParam';
@@ -12,6 +16,7 @@ import { useDateParam } from '@/hooks/ui/useDateParam';
 export default function SearchRoute() {
   const { date, isValid } = useDateParam();
   const { today } = useClock();
+  const textRef = useRef('');
   if (!isValid) return <NotFoundScreen subject="day" />;
   return (
     <Screen
@@ -19,12 +24,27 @@ export default function SearchRoute() {
         <StackHeader
           title="Add food"
           subtitle={date && formatRelativeDate(date, today)}
-          trailing={<Button label="Quick add" variant="plain" onPress={() => openQuickAdd(date)} />}
+          trailing={
+            <Button
+              label="Quick add"
+              variant="plain"
+              onPress={() => openQuickAdd(date, getQuickAddName(textRef.current))}
+            />
+          }
         />
       }
       footer={<RunningTotal date={date ?? today} />}
     >
-      <SearchPanel date={date} />
+      <SearchPanel
+        date={date}
+        onChangeText={(text) => {
+          textRef.current = text;
+        }}
+      />
     </Screen>
   );
+}
+
+function getQuickAddName(searchText: string): string {
+  return findBarcodeDigits(searchText) ? '' : splitSearchText(searchText).foodText.trim();
 }

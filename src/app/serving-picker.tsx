@@ -4,13 +4,19 @@ import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
 import { ServingSheet } from '@/components/entry/ServingSheet';
 import { getInitialAmountInput } from '@/domain/amounts/amountInput';
-import type { Gtin } from '@/domain/barcode';
 import { usePickedFood } from '@/hooks/queries/foods';
 import { useSettings } from '@/hooks/queries/settings';
+import type { ServingPickerParams } from '@/hooks/ui/navigation';
 import { useDateParam } from '@/hooks/ui/useDateParam';
 
 export default function ServingPickerRoute() {
-  const { foodId = '', barcode } = useLocalSearchParams<{ foodId?: string; barcode?: Gtin }>();
+  const {
+    foodId = '',
+    barcode,
+    formId,
+    unitText,
+    quantityText = null,
+  } = useLocalSearchParams<ServingPickerParams>();
   const { date, time, isValid } = useDateParam();
   const { cooksWithoutSalt } = useSettings();
   const query = usePickedFood(foodId);
@@ -25,7 +31,11 @@ export default function ServingPickerRoute() {
   return (
     <ServingSheet
       forms={forms}
-      initialAmount={getInitialAmountInput(forms, lastEntry, cooksWithoutSalt)}
+      initialAmount={
+        unitText
+          ? { foodId: formId ?? foodId, unitText, quantityText, multiplier: 1 }
+          : getInitialAmountInput(forms, lastEntry, cooksWithoutSalt)
+      }
       initialTime={{ date, time }}
       barcode={barcode}
     />

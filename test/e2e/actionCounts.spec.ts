@@ -1,5 +1,6 @@
 import { addQuickEntry, expectDay, waitForSheetToClose } from './support/diary';
 import { expect, test } from './support/fixtures';
+import { waitForDoubleTapWindow } from './support/gestures';
 import { getButton, getField, getSearchResult } from './support/locators';
 import { openPreview } from './support/preview';
 
@@ -49,6 +50,23 @@ test('searching for and logging two foods takes at most 8 actions', async ({ pag
 
   await expectDay(page, '252 mg', ['Banana, raw', 'Bread, white']);
   expect(user.actionCount).toBeLessThanOrEqual(8);
+});
+
+test('searching for and logging two foods at any amount takes 6 actions', async ({ page }) => {
+  await openPreview(page);
+  const user = createCountingUser(page);
+
+  await user.tap(getButton(page, 'Add food'));
+  await user.type(page.getByRole('searchbox'), '3 slices white bread');
+  await user.tap(getButton(page, 'Add 378 mg: Bread, white'));
+  await expect(page.getByRole('searchbox')).toBeEmpty();
+  await user.type(page.getByRole('searchbox'), '1/4 tsp salt');
+  await waitForDoubleTapWindow(page);
+  await user.tap(getButton(page, 'Add 581 mg: Salt, table'));
+  await user.tap(getButton(page, 'Done'));
+
+  await expectDay(page, '959 mg', ['Salt, table', 'Bread, white']);
+  expect(user.actionCount).toBe(6);
 });
 
 test('a quick add takes 3 actions', async ({ page }) => {

@@ -49,7 +49,11 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
       await openPreview(page, '/search');
       await searchFoods('bread')(page);
 
-      await tapTwice(page, getButton(page, /^Bread.* mg$/).nth(6), getButton(page, /^1 serving/));
+      await tapTwice(
+        page,
+        getButton(page, /^(?!Add ).* mg$/).nth(6),
+        getButton(page, /^1 serving/),
+      );
 
       await expect(getButton(page, /^1 serving/)).toBeEnabled();
       await expectStoredDay(page, '0 mg', []);
@@ -84,6 +88,15 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     });
   });
 }
+
+test("a double tap on a row's add button logs one food", async ({ page }) => {
+  await openPreview(page, '/search');
+  await searchFoods('white bread')(page);
+
+  await tapTwice(page, getButton(page, 'Add 126 mg: Bread, white'), getButton(page, 'Undo'));
+
+  await expectStoredDay(page, '126 mg', ['Bread, white']);
+});
 
 test('a second tap elsewhere is not delayed', async ({ page }) => {
   await openPreview(page);

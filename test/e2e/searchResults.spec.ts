@@ -14,4 +14,5 @@ test('the expanded sections scroll to 100 rows in all', async ({ page }) => {
   await scrollUntilMounted(page, rows.nth(99));
 
   await expect(rows).toHaveCount(100);
+  await expect(page.getByText(/^The list stops at 100 foods/)).toBeAttached();
 });

@@ -18,7 +18,7 @@ export default function NewFoodRoute() {
   if (!isValid) return <NotFoundScreen subject="day" />;
 
   const openPicker = (food: UserFood) =>
-    router.replace(getServingPickerHref(food.id, { date, time }));
+    router.replace(getServingPickerHref({ foodId: food.id, date, time }));
   return (
     <FoodForm
       initialFields={parseInitialFields(params)}

@@ -15,8 +15,14 @@ import { useFormField, type Form } from '@/hooks/forms/useSchemaForm';
 import { DateTimeField } from './DateTimeRow';
 import { LabelFields } from './LabelFields';
 
-export function QuickAddSheet({ date }: { date: CalendarDate | undefined }) {
-  const { form, hasChanges, submission, submitForm } = useQuickAddForm(date);
+export function QuickAddSheet({
+  date,
+  initialName,
+}: {
+  date: CalendarDate | undefined;
+  initialName?: string;
+}) {
+  const { form, hasChanges, submission, submitForm } = useQuickAddForm(date, initialName);
 
   return (
     <Sheet

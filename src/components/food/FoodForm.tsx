@@ -21,6 +21,7 @@ import { createDeleteFoodWrite } from '@/hooks/queries/userFoods';
 import { BarcodeCard } from './BarcodeCard';
 import { CategoryChips } from './CategoryChips';
 import { DeleteFoodDialog } from './DeleteFoodDialog';
+import { DuplicateFoodNotice } from './DuplicateFoodNotice';
 import { ServingTextField } from './ServingTextField';
 import { SodiumField, SodiumUnitControl } from './SodiumField';
 
@@ -69,6 +70,7 @@ export function FoodForm({ initialFields, existingFood, onSaved }: FoodFormProps
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus(isPerServing ? 'servingText' : 'sodium')}
         />
+        <DuplicateFoodNotice form={form} editedFoodId={(existingFood ?? savedFood)?.id} />
         <LabelledRow>
           <FieldLabel text="The figure is for" />
           <SegmentedControl

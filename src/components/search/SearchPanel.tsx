@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState, type ComponentRef } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ComponentRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { CategoryChips } from '@/components/food/CategoryChips';
@@ -19,7 +19,13 @@ import { BarcodeResults } from './BarcodeResults';
 import { SearchResultList } from './SearchResultList';
 
 /** Owns the search text, so that a keystroke renders only the field and the results. */
-export function SearchPanel({ date }: { date: CalendarDate | undefined }) {
+export function SearchPanel({
+  date,
+  onChangeText,
+}: {
+  date: CalendarDate | undefined;
+  onChangeText(text: string): void;
+}) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState('');
   const [category, setCategory] = useState<FoodCategory | null>(null);
@@ -28,6 +34,7 @@ export function SearchPanel({ date }: { date: CalendarDate | undefined }) {
 
   const barcodeDigits = findBarcodeDigits(deferredText);
   const scheduleFocus = useFocusOnReturn(inputRef);
+  useEffect(() => onChangeText(text), [text, onChangeText]);
 
   useChangeListener(({ before, after }) => {
     if (after.entries.length <= before.entries.length) return;

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { NoMatchRow } from '@/components/food/NoMatchRow';
 import { PRODUCT_ERROR_MESSAGE } from '@/components/scan/barcodeMessages';
 import { IncrementalList } from '@/components/ui/IncrementalList';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { InlineReadError } from '@/components/ui/QueryFallback';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { useLatePackagedFoods, type SearchResults } from '@/hooks/queries/foodSearch';
@@ -27,39 +28,53 @@ interface SearchResultListProps {
 }
 
 export function SearchResultList({ results, date }: SearchResultListProps) {
-  const { text, category, everyday, packaged } = results;
-  const resetKey = `${category}:${text}`;
+  const { text, category, everyday, packaged, otherCategoryFoods } = results;
   const sections = buildSearchSections(text, everyday, packaged);
-  const rows = useSectionRows(sections, results, date);
+  const freeCount = MAX_RESULT_COUNT - countMatches(sections);
+  const otherSection = {
+    title: 'In other categories',
+    matches: otherCategoryFoods.slice(0, freeCount).map((food) => ({ food })),
+  };
+  const rows = useSectionRows([...sections, otherSection], results, date);
   const name = text.trim();
-  const isCorrected = everyday.correctedText !== null && !packaged?.products.length;
+  const openFoodEditor = () => router.navigate(getNewFoodHref({ name, category }, { date }));
 
-  const header = (sections.length === 0 || isCorrected) && (
-    <View style={styles.noMatch}>
-      <NoMatchRow name={name} onPress={() => router.navigate(getNewFoodHref({ name }, { date }))} />
-      {isCorrected && (
-        <Text color="textMuted" style={styles.note}>
-          Showing results for <Text weight="semibold">“{everyday.correctedText}”</Text>
-        </Text>
-      )}
-      {sections.length === 0 && category !== null && (
-        <Text color="textMuted" style={styles.note}>
-          Only {category} was searched. Choose All to search every food.
-        </Text>
-      )}
+  const header = sections.length === 0 && (
+    <View style={styles.spacedRow}>
+      <NoMatchRow name={name} onPress={openFoodEditor} />
     </View>
   );
-  const footer = packaged === null && (
-    <LatePackagedFoods
-      results={results}
-      date={date}
-      maxCount={MAX_RESULT_COUNT - countMatches(sections)}
-    />
+  const footer = (
+    <>
+      {name !== '' && sections.length > 0 && <AddOwnFoodRow onPress={openFoodEditor} />}
+      {packaged === null && (
+        <LatePackagedFoods
+          results={results}
+          date={date}
+          maxCount={freeCount - otherSection.matches.length}
+        />
+      )}
+    </>
   );
   return (
-    <IncrementalList resetKey={resetKey} header={header} footer={footer}>
+    <IncrementalList resetKey={`${category}:${text}`} header={header} footer={footer}>
       {rows}
     </IncrementalList>
+  );
+}
+
+function AddOwnFoodRow({ onPress }: { onPress(): void }) {
+  return (
+    <View style={styles.spacedRow}>
+      <RowGroup>
+        <MenuRow
+          icon="create-outline"
+          title="Add your own food"
+          subtitle="From a label or a recipe"
+          onPress={onPress}
+        />
+      </RowGroup>
+    </View>
   );
 }
 
@@ -85,7 +100,4 @@ function LatePackagedFoods({
   );
 }
 
-const styles = StyleSheet.create({
-  noMatch: { gap: SPACING.lg, paddingTop: SPACING.sm },
-  note: { paddingHorizontal: SPACING.xs },
-});
+const styles = StyleSheet.create({ spacedRow: { paddingTop: SPACING.md } });

@@ -1,59 +1,79 @@
 import { router } from 'expo-router';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { FoodIcon } from '@/components/food/FoodIcon';
 import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import {
-  getInitialAmountInput,
-  getSelection,
-  parseAmountInput,
-} from '@/domain/amounts/amountInput';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
+import { getInitialAmountInput, getSelection } from '@/domain/amounts/amountInput';
+import { getRowAmount } from '@/domain/amounts/rowAmount';
+import type { SearchText } from '@/domain/amounts/typedAmount';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entry';
 import { getServingPickerHref } from '@/hooks/ui/navigation';
 import { listFoodForms, type FoodMatch } from '@/services/foodSearch';
 
+import { RowAddButton } from './RowAddButton';
+
 interface SearchResultRowProps extends FoodMatch {
-  isFirst: boolean;
-  isLast: boolean;
+  /** Null unless an amount was typed, so that other keystrokes leave an unchanged row alone. */
+  searchText: SearchText | null;
   lastEntry: Entry | undefined;
   prefersUnsalted: boolean;
   date: CalendarDate | undefined;
+  isFirst: boolean;
+  isLast: boolean;
 }
+
+const NO_SEARCH_TEXT = { foodText: '', amount: null };
 
 export function SearchResultRow({
   food,
   matchedSynonym,
-  isFirst,
-  isLast,
+  searchText,
   lastEntry,
   prefersUnsalted,
   date,
+  isFirst,
+  isLast,
 }: SearchResultRowProps) {
   const forms = listFoodForms(food);
-  const input = getInitialAmountInput(forms, lastEntry, prefersUnsalted);
-  const result = parseAmountInput(forms, input);
-  if (!result.isValid) throw new Error(`The initial amount of foodId=${food.id} is not valid`);
-  const { nameSnapshot, servingTextSnapshot, baseMg } = result.draft;
-  const includesSalt = getSelection(forms, input).food.saltForm === 'salted';
-  const subtitle = `${servingTextSnapshot}${includesSalt ? ' · includes salt' : ''}`;
-  const { product } = forms[0];
-  const synonymText = matchedSynonym && `Also: ${matchedSynonym}`;
+  const { input, draft, isTypedAmountIgnored } = getRowAmount(
+    forms,
+    getInitialAmountInput(forms, lastEntry, prefersUnsalted),
+    searchText ?? NO_SEARCH_TEXT,
+  );
+  const { product, saltForm } = getSelection(forms, input).food;
+  const subtitle = `${draft.servingTextSnapshot}${saltForm === 'salted' ? ' · includes salt' : ''}`;
+  const detail = isTypedAmountIgnored
+    ? 'Not the amount you typed'
+    : matchedSynonym && `Also: ${matchedSynonym}`;
+  const label = [draft.nameSnapshot, detail, subtitle, formatMg(draft.baseMg)]
+    .filter(Boolean)
+    .join(', ');
 
   function openPicker() {
     Keyboard.dismiss();
-    router.navigate(getServingPickerHref(food.id, { date }));
+    const { foodId: formId, unitText, quantityText } = input;
+    router.navigate(
+      getServingPickerHref({
+        foodId: food.id,
+        formId,
+        unitText,
+        quantityText: quantityText ?? undefined,
+        date,
+      }),
+    );
   }
 
   return (
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
       <ListRow
-        label={[nameSnapshot, synonymText, subtitle, formatMg(baseMg)].filter(Boolean).join(', ')}
-        title={product?.name ?? nameSnapshot}
+        label={label}
+        title={product?.name ?? draft.nameSnapshot}
         subtitle={
           product?.brand ? (
             <>
@@ -67,16 +87,24 @@ export function SearchResultRow({
           )
         }
         detail={
-          synonymText && (
-            <Text variant="secondary" weight="medium" color="accent">
-              {synonymText}
+          detail && (
+            <Text
+              variant="secondary"
+              weight="medium"
+              color={isTypedAmountIgnored ? 'notMetText' : 'accent'}
+            >
+              {detail}
             </Text>
           )
         }
         leading={<FoodIcon category={food.category} />}
-        trailing={<Amount sodiumMg={baseMg} />}
+        trailing={<Amount sodiumMg={draft.baseMg} />}
         onPress={openPicker}
+        style={styles.row}
       />
+      <RowAddButton draft={draft} date={date} />
     </RowGroupItem>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingRight: MIN_TOUCH_SIZE + SPACING.sm } });

@@ -1,23 +1,35 @@
 import { Fragment, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ListNote } from '@/components/ui/ListNote';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { SearchResults } from '@/hooks/queries/foodSearch';
 import { useSettings } from '@/hooks/queries/settings';
-import { listShownMatches, type SearchSection } from '@/services/foodSearch';
+import {
+  countMatches,
+  listShownMatches,
+  MAX_RESULT_COUNT,
+  type SearchSection,
+} from '@/services/foodSearch';
 
 import { SearchResultRow } from './SearchResultRow';
 
 /** Returns one element for each row. With index keys, a keystroke updates rows instead of replacing them. */
 export function useSectionRows(
   sections: SearchSection[],
-  { text, category, context }: SearchResults,
+  { text, amount, category, context }: SearchResults,
   date: CalendarDate | undefined,
 ): ReactNode[] {
   const { cooksWithoutSalt } = useSettings();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  const searchText = amount && { foodText: text, amount };
+  const cutSection =
+    countMatches(sections) >= MAX_RESULT_COUNT &&
+    sections.reduce((longest, section) =>
+      section.matches.length > longest.matches.length ? section : longest,
+    );
   const rows = sections.flatMap((section) => {
     const key = `${section.title}:${category}:${text}`;
     const matches = listShownMatches(section, expandedKeys.includes(key));
@@ -27,17 +39,19 @@ export function useSectionRows(
       ...match,
       key,
       expandLabel,
+      isCut: section === cutSection && !expandLabel,
       title: index === 0 ? section.title : null,
       isLast: index === matches.length - 1,
     }));
   });
 
-  return rows.map(({ food, matchedSynonym, key, title, isLast, expandLabel }, index) => (
+  return rows.map(({ food, matchedSynonym, key, title, isLast, expandLabel, isCut }, index) => (
     <Fragment key={index}>
       {title !== null && <SectionHeader title={title} />}
       <SearchResultRow
         food={food}
         matchedSynonym={matchedSynonym}
+        searchText={searchText}
         lastEntry={context.lastEntryByFoodId.get(food.id)}
         prefersUnsalted={cooksWithoutSalt}
         date={date}
@@ -52,6 +66,9 @@ export function useSectionRows(
             onPress={() => setExpandedKeys([...expandedKeys, key])}
           />
         </RowGroupItem>
+      )}
+      {isLast && isCut && (
+        <ListNote text={`The list stops at ${MAX_RESULT_COUNT} foods. Type more to narrow it.`} />
       )}
     </Fragment>
   ));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/contexts/theme';
@@ -27,6 +27,7 @@ interface ListRowProps
   label?: string;
   onPress?(): void;
   role?: 'button' | 'link';
+  style?: StyleProp<ViewStyle>;
   isDisabled?: boolean;
   /** Shows a spinner in place of `trailing`, and ignores taps. */
   isBusy?: boolean;
@@ -38,13 +39,14 @@ export function ListRow({
   role,
   isDisabled = false,
   isBusy = false,
+  style,
   accessibilityActions,
   onAccessibilityAction,
   ...content
 }: ListRowProps) {
   if (!onPress || label === undefined) {
     return (
-      <View accessible={label !== undefined} aria-label={label} style={styles.row}>
+      <View accessible={label !== undefined} aria-label={label} style={[styles.row, style]}>
         <ListRowContent {...content} />
       </View>
     );
@@ -58,7 +60,7 @@ export function ListRow({
       aria-busy={isBusy}
       accessibilityActions={accessibilityActions}
       onAccessibilityAction={onAccessibilityAction}
-      style={styles.row}
+      style={[styles.row, style]}
     >
       <ListRowContent
         {...content}

@@ -17,17 +17,26 @@ interface PressableProps extends Omit<NativePressableProps, 'style' | 'role' | '
   role?: 'button' | 'link' | 'radio' | 'switch' | 'tab';
   style?: StyleProp<ViewStyle>;
   onPress(): void;
+  /** Ignores the second tap of a double tap on this control too. */
+  isSingleTap?: boolean;
 }
 
 /** The base of every control: it has a role, a label, a minimum size and a pressed state. */
-export function Pressable({ label, role = 'button', style, onPress, ...props }: PressableProps) {
+export function Pressable({
+  label,
+  role = 'button',
+  style,
+  onPress,
+  isSingleTap = false,
+  ...props
+}: PressableProps) {
   const controlId = useId();
   return (
     <NativePressable
       {...props}
       role={role}
       aria-label={label}
-      onPress={(event) => acceptTap(controlId, event) && onPress()}
+      onPress={(event) => acceptTap(isSingleTap ? Symbol() : controlId, event) && onPress()}
       style={({ pressed }) => [styles.control, style, pressed && styles.pressed]}
     />
   );

@@ -4,7 +4,7 @@ const DOUBLE_TAP_INTERVAL_MS = 450;
 /** Smaller than the distance between the centres of two adjacent controls. */
 const DOUBLE_TAP_RADIUS = 28;
 
-let lastTap: { controlId: string; x: number; y: number; timeMs: number } | null = null;
+let lastTap: { controlId: string | symbol; x: number; y: number; timeMs: number } | null = null;
 
 /**
  * Records a tap on the control `controlId`. Returns false for the second tap of a double tap whose
@@ -12,7 +12,7 @@ let lastTap: { controlId: string; x: number; y: number; timeMs: number } | null 
  * The time is the event's own, because rendering the new screen delays the handler.
  */
 export function acceptTap(
-  controlId: string,
+  controlId: string | symbol,
   { nativeEvent, timeStamp }: GestureResponderEvent,
 ): boolean {
   const { pageX: x, pageY: y } = nativeEvent;

@@ -1,6 +1,8 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/services';
+import { splitSearchText, type TypedAmount } from '@/domain/amounts/typedAmount';
+import type { Food } from '@/domain/food';
 import type { FoodCategory } from '@/domain/foodCategory';
 import type { AppServices } from '@/services/appServices';
 import { readSearchContext, type SearchContext } from '@/services/diaryQueries/readSearchContext';
@@ -12,11 +14,15 @@ import {
   type FoodSearchResults,
   type PackagedResults,
 } from '@/services/foodSearch';
+import { listOtherCategoryFoods } from '@/services/foodSearch/otherCategories';
 
 import { toQueryState, useScreenQueryOptions, type QueryState } from './screenQuery';
 
 export interface SearchResults {
+  /** The text without its amount. */
   text: string;
+  amount: TypedAmount | null;
+  otherCategoryFoods: Food[];
   category: FoodCategory | null;
   context: SearchContext;
   everyday: FoodSearchResults;
@@ -42,28 +48,36 @@ function getPackagedQueryOptions(
 
 /** All sections arrive together, so that none moves a row of another. The previous ones stay until then. */
 export function useFoodSearch(
-  text: string,
+  typedText: string,
   category: FoodCategory | null,
 ): QueryState<SearchResults> {
   const services = useServices();
-  const options = useScreenQueryOptions(SEARCH_RESOURCES);
+  // An added entry leaves the shown rows in their order, for the next tap.
+  const options = useScreenQueryOptions(['userFoods']);
   const result = useQuery({
     ...options,
-    queryKey: ['foodSearch', text, category],
+    queryKey: ['foodSearch', typedText, category],
     gcTime: 0,
     structuralSharing: false,
     async queryFn({ client }): Promise<SearchResults> {
       const context = await client.fetchQuery({
         queryKey: ['searchContext'],
         queryFn: () => readSearchContext(services),
-        meta: options.meta,
+        meta: { resources: SEARCH_RESOURCES },
         structuralSharing: false,
       });
+      const { foodText: text, amount } = splitSearchText(typedText, (name) =>
+        context.userFoods.some((food) => food.name.toLowerCase().startsWith(name.toLowerCase())),
+      );
+      const query = { ...context, text, category };
+      const everyday = queryFoodCatalog(loadFoodCatalog(), query);
       const results = {
         text,
+        amount,
         category,
         context,
-        everyday: queryFoodCatalog(loadFoodCatalog(), { ...context, text, category }),
+        everyday,
+        otherCategoryFoods: listOtherCategoryFoods(query, everyday),
       };
       return {
         ...results,

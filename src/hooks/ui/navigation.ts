@@ -11,15 +11,22 @@ export function getDateParams(date: CalendarDate | undefined): { date?: Calendar
   return date === undefined ? {} : { date };
 }
 
-export function getServingPickerHref(
-  foodId: string,
-  { date, time }: Partial<EntryTime>,
-  barcode?: Gtin,
-): Href {
-  return {
-    pathname: '/serving-picker',
-    params: { foodId, ...getDateParams(date), ...(time && { time }), ...(barcode && { barcode }) },
-  };
+/** The parameters of the Serving Picker besides its date and time. */
+export type ServingPickerParams = {
+  foodId: string;
+  barcode?: Gtin;
+  /** An `AmountInput` to open on. Without `unitText`, the sheet opens on the food's last amount. */
+  formId?: string;
+  unitText?: string;
+  quantityText?: string;
+};
+
+export function getServingPickerHref(params: ServingPickerParams & Partial<EntryTime>): Href {
+  return { pathname: '/serving-picker', params: omitEmptyParams(params) };
+}
+
+function omitEmptyParams(params: object): Record<string, string | number> {
+  return Object.fromEntries(Object.entries(params).filter(([, value]) => value != null));
 }
 
 /** Opens the Food Editor on `fields`. With `entryTime`, the Serving Picker follows the save. */
@@ -27,12 +34,9 @@ export function getNewFoodHref(
   fields: Partial<UserFoodFields>,
   entryTime?: Partial<EntryTime>,
 ): Href {
-  const params = { ...fields, ...entryTime, next: entryTime && 'log' };
   return {
     pathname: '/food/new',
-    params: Object.fromEntries(
-      Object.entries(params).filter(([, value]) => value != null),
-    ) as Record<string, string | number>,
+    params: omitEmptyParams({ ...fields, ...entryTime, next: entryTime && 'log' }),
   };
 }
 
@@ -48,7 +52,7 @@ export function getBarcodeHref(
   date: CalendarDate | undefined,
 ): Href {
   return result.status === 'found'
-    ? getServingPickerHref(result.food.id, { date }, result.gtin)
+    ? getServingPickerHref({ foodId: result.food.id, barcode: result.gtin, date })
     : getNewFoodHref({ barcode: result.gtin }, { date });
 }
 
@@ -56,8 +60,8 @@ export function openScan(date?: CalendarDate): void {
   router.navigate({ pathname: '/scan', params: getDateParams(date) });
 }
 
-export function openQuickAdd(date?: CalendarDate): void {
-  router.navigate({ pathname: '/quick-add', params: getDateParams(date) });
+export function openQuickAdd(date?: CalendarDate, name?: string): void {
+  router.navigate({ pathname: '/quick-add', params: omitEmptyParams({ date, name }) });
 }
 
 export function openDay(date: CalendarDate): void {

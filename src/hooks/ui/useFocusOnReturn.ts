@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useRef, type RefObject } from 'react';
 import { Platform } from 'react-native';
 
@@ -9,8 +9,9 @@ import { Platform } from 'react-native';
  */
 export const ANDROID_FOCUS_DELAY_MS = 150;
 
-/** Returns a function that schedules focus on `inputRef` for when this screen is next on top. */
+/** Returns a function that focuses `inputRef` as soon as this screen is on top. */
 export function useFocusOnReturn(inputRef: RefObject<{ focus(): void } | null>): () => void {
+  const navigation = useNavigation();
   const needsFocusRef = useRef(false);
 
   useFocusEffect(() => {
@@ -25,6 +26,7 @@ export function useFocusOnReturn(inputRef: RefObject<{ focus(): void } | null>):
   });
 
   return () => {
-    needsFocusRef.current = true;
+    if (navigation.isFocused()) inputRef.current?.focus();
+    else needsFocusRef.current = true;
   };
 }

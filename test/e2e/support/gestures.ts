@@ -39,3 +39,6 @@ export async function dragFinger(
   await dispatchTouch(endType, []);
   await session.detach();
 }
+
+/** The app ignores a second tap at the same point within 450 ms. */
+export const waitForDoubleTapWindow = (page) => page.waitForTimeout(500);

@@ -1,0 +1,79 @@
+import { formatQuantity } from '@/domain/quantityInput';
+import { listInflections, splitWords } from '@/domain/words';
+
+import type { FoodUnit } from './amount';
+import { getSelection, parseAmountInput, type AmountInput } from './amountInput';
+import { getUnitMeasure, listUnits } from './derivedUnits';
+import type { FoodForms, LoggableFood } from './loggableFood';
+import type { SearchText } from './typedAmount';
+import { MILLILITRES_PER_MEASURE, parseUnitText } from './unitText';
+
+/** A serving with such a name holds many pieces. */
+const BULK_PATTERN = /typical|serving|bag|package|container|bowl|inch|pot\b/i;
+
+/** Returns `input` at the typed amount, or null if the food has no such unit or the result is too large. */
+export function applyTypedAmount(
+  forms: FoodForms,
+  input: AmountInput,
+  { foodText, amount }: SearchText,
+): AmountInput | null {
+  if (!amount) return input;
+  const { food } = getSelection(forms, input);
+  const units = listMatchingUnits(food, amount.unitName, foodText);
+  const unit =
+    units.find(({ text }) => amount.sizeWord && splitWords(text)[1] === amount.sizeWord) ??
+    units[0];
+  if (!unit) return null;
+
+  const isOneServing = amount.quantity === 1 && food.servings.includes(unit);
+  const typedInput = {
+    ...input,
+    unitText: unit.text,
+    quantityText: isOneServing ? null : formatQuantity(amount.quantity),
+  };
+  return parseAmountInput(forms, typedInput).isValid ? typedInput : null;
+}
+
+/** Best first. */
+function listMatchingUnits(
+  { servings, category }: LoggableFood,
+  unitName: string | null,
+  foodText: string,
+): FoodUnit[] {
+  if (unitName === 'serving' || unitName === 'portion') return servings;
+  const units = listUnits(servings);
+  const selectMeasures = (...measures: string[]) =>
+    measures.flatMap((measure) => units.filter((unit) => getUnitMeasure(unit) === measure));
+  // Ounces of a drink are fluid ounces.
+  if (unitName === 'oz')
+    return category === 'Drinks' ? selectMeasures('fl oz', 'oz') : selectMeasures('oz', 'fl oz');
+  if (unitName === 'g' || unitName === 'ml') return selectMeasures(unitName, 'g or ml');
+  if (unitName !== null && unitName in MILLILITRES_PER_MEASURE) return selectMeasures(unitName);
+
+  const countableUnits = units.filter(({ text }) => {
+    const { count, measure } = parseUnitText(text);
+    return count === 1 && measure === null;
+  });
+  const selectNamed = (words: string[]) =>
+    countableUnits.filter(({ text }) =>
+      splitWords(parseUnitText(text).name).some((word) => words.includes(word)),
+    );
+  const pieces = countableUnits.filter(({ text }) => !BULK_PATTERN.test(text));
+  if (unitName !== null)
+    return [...selectNamed([unitName]), ...(unitName === 'piece' ? pieces : [])];
+
+  // "20 grapes" counts pieces and must never become 20 cups, whereas "2 coffee" counts servings.
+  const foodWords = splitWords(foodText);
+  const namedPieces = selectNamed(foodWords.flatMap(listInflections)).filter((unit) =>
+    pieces.includes(unit),
+  );
+  const countsPieces = /[^s]s$/.test(foodWords.at(-1) ?? '') && category !== 'Drinks';
+  const defaultServings = countsPieces && !pieces.includes(servings[0]) ? [] : [servings[0]];
+  return [
+    ...(pieces.includes(servings[0]) ? [servings[0]] : []),
+    ...namedPieces,
+    ...(countsPieces ? pieces : []),
+    ...defaultServings,
+    ...pieces,
+  ];
+}

@@ -1,0 +1,87 @@
+import { getInitialAmountInput } from '@/domain/amounts/amountInput';
+import { getRowAmount } from '@/domain/amounts/rowAmount';
+import { splitSearchText } from '@/domain/amounts/typedAmount';
+import { findBundledFood, listFoodForms, loadFoodCatalog } from '@/services/foodSearch';
+
+import { buildUserFood } from '../support/factories';
+
+test.each([
+  ['3 slices white bread', 'white bread', 3, 'slice'],
+  ['1/4 tsp salt', 'salt', 0.25, 'tsp'],
+  ['1 ½ Cups of rice', 'rice', 1.5, 'cup'],
+  ['8 fl oz milk', 'milk', 8, 'fl oz'],
+  ['150g yogurt', 'yogurt', 150, 'g'],
+  ['yogurt 150 g', 'yogurt', 150, 'g'],
+  ['yogurt (150 g)', 'yogurt', 150, 'g'],
+  ['bacon, 3 strips', 'bacon', 3, 'strip'],
+  ['0,5 l beer', 'beer', 500, 'ml'],
+  ['two eggs', 'eggs', 2, null],
+  ['2 large eggs', 'eggs', 2, null],
+  ['2 x toast', 'toast', 2, null],
+  ['toast x2', 'toast', 2, null],
+  ['half a banana', 'banana', 0.5, null],
+  ['one and a half cups milk', 'milk', 1.5, 'cup'],
+  ['slice of cake', 'cake', 1, 'slice'],
+  ['2 grapes', 'grapes', 2, null],
+  ['2 tbsp half and half', 'half and half', 2, 'tbsp'],
+  ['1 cup 2% milk', '2% milk', 1, 'cup'],
+  ['7 up 12 oz', '7 up', 12, 'oz'],
+  ['٢ eggs', 'eggs', 2, null],
+])('"%s" is "%s" at %d %s', (text, foodText, quantity, unitName) => {
+  expect(splitSearchText(text)).toMatchObject({ foodText, amount: { quantity, unitName } });
+});
+
+test.each([
+  '7 up',
+  '7up',
+  'seven up',
+  '2% milk',
+  '2 percent milk',
+  'half and half',
+  'half & half',
+  '3 musketeers',
+  '6-inch sub',
+  'quarter pounder',
+  'three bean salad',
+  '12 grain bread',
+  'pound cake',
+  'a1 sauce',
+  'apple',
+  'angel food cake',
+  'v8',
+  '1,500 g rice',
+])('"%s" is a name', (text) => {
+  expect(splitSearchText(text)).toEqual({ foodText: text, amount: null });
+});
+
+test("the name of a user's food keeps its number", () => {
+  expect(splitSearchText('2 egg omelette', () => true).amount).toBeNull();
+});
+
+function getRow(text, food) {
+  const forms = listFoodForms(food);
+  return getRowAmount(forms, getInitialAmountInput(forms, undefined, false), splitSearchText(text));
+}
+
+test.each([
+  ['8 fl oz milk', 2705386, '8 fl oz (244 g)'],
+  ['12 oz coffee', 2710375, '12 fl oz (360 g)'],
+  ['two eggs', 2707154, '2 × egg (100 g)'],
+  ['2 large slices bread', 2707598, '2 × large or thick slice (86 g)'],
+  ['10 almonds', 2707489, '10 × nut (12 g)'],
+  ['2 servings rice', 2708408, '2 cups, cooked (316 g)'],
+])('"%s" of food %d is "%s"', (text, fdcId, servingText) => {
+  expect(getRow(text, findBundledFood(loadFoodCatalog(), fdcId)).draft.servingTextSnapshot).toBe(
+    servingText,
+  );
+});
+
+test.each(['20 olives', '2 cans olives', '30 cups olives'])(
+  '"%s" leaves a food with only a cup at its default',
+  (text) => {
+    expect(getRow(text, buildUserFood({ servingText: '1 cup' }))).toMatchObject({
+      isTypedAmountIgnored: true,
+      draft: { baseMg: 800 },
+    });
+  },
+);
