@@ -7,9 +7,12 @@ import { scrollUntilMounted } from './support/scrolling';
 test('the expanded sections scroll to 100 rows in all', async ({ page }) => {
   await openPreview(page, '/search');
   await searchFoods('bread')(page);
-  await getButton(page, 'More packaged foods').click();
-  await getButton(page, 'More everyday foods').click();
   const rows = getButton(page, /^(?!Add ).* mg$/);
+
+  for (const label of ['More everyday foods', 'More packaged foods']) {
+    await scrollUntilMounted(page, getButton(page, label));
+    await getButton(page, label).click();
+  }
 
   await scrollUntilMounted(page, rows.nth(99));
 

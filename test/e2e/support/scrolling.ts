@@ -1,5 +1,6 @@
 import { expect } from './fixtures';
 
+const SCROLL_TIMEOUT_MS = 60_000;
 const WHEEL_STEP_PX = 5_000;
 
 /** Turns the wheel over the middle of the screen until a virtualized list has mounted `locator`. */
@@ -9,5 +10,5 @@ export async function scrollUntilMounted(page, locator) {
   await expect(async () => {
     await page.mouse.wheel(0, WHEEL_STEP_PX);
     await expect(locator).toBeAttached({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: SCROLL_TIMEOUT_MS });
 }
