@@ -1,4 +1,22 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const NON_ASCII_RUN = /[^\0-\x7f]+/g;
+/** The Arabic tatweel only stretches a word. */
+const MARKS = /[\p{M}\u0640]/gu;
+/** Letters that Unicode does not decompose into a base letter and a mark. */
+const BASE_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ŧ: 't',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ς: 'σ',
+};
+const VARIANT_LETTER = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 const APOSTROPHES = /['‘’`]/g;
 /** A number keeps its percent sign, so that "2%" does not match "2 patties". */
 const WORD = /\d+%?|\p{L}[\p{L}\d]*/gu;
@@ -7,9 +25,14 @@ const STOP_WORDS = new Set(
   'a added and as for from in made n of on only or the to with'.split(' '),
 );
 
-/** Removes case and diacritics. */
+/** Removes case and diacritics, in any script. */
 export function foldText(text: string): string {
-  return text.toLowerCase().normalize('NFD').replace(COMBINING_MARKS, '');
+  return text.toLowerCase().replace(NON_ASCII_RUN, (run) =>
+    run
+      .normalize('NFD')
+      .replace(MARKS, '')
+      .replace(VARIANT_LETTER, (letter) => BASE_LETTERS[letter]!),
+  );
 }
 
 /** Returns the folded words of `text`. "Mom’s mac & cheese" gives moms, mac, cheese. */

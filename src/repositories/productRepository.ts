@@ -10,7 +10,7 @@ export interface ProductQuery {
 }
 
 /** The packaged foods. The first call opens the file; if that fails, the next call tries again. */
-export interface ProductRepository {
+export interface ProductRepository extends ProductVocabulary {
   /** Best first. One product in many packs is one result, with its newest value. */
   searchProducts(query: ProductQuery): Promise<Product[]>;
   findProductByBarcode(gtin: Gtin): Promise<Product | null>;

@@ -1,7 +1,7 @@
 import type { SqlDatabase, SqlValue } from '@/db/sqlDatabase';
 import { listProductTerms, splitProductWords, stemWord } from '@/domain/productTerms';
 
-import type { BrandMatch, ProductRepository, ProductVocabulary } from './productRepository';
+import type { BrandMatch, ProductRepository } from './productRepository';
 import {
   convertProductRow,
   PRODUCT_COLUMNS,
@@ -18,7 +18,7 @@ type ProductDatabase = Pick<SqlDatabase, 'getAllAsync'>;
 
 export function createSqliteProductRepository(
   openDatabase: () => Promise<ProductDatabase>,
-): ProductRepository & ProductVocabulary {
+): ProductRepository {
   let connection: Promise<ProductDatabase> | null = null;
 
   async function selectRows<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {

@@ -21,6 +21,8 @@ export const NO_PRODUCTS = {
   searchProducts: async () => [],
   findProductByBarcode: async () => null,
   listProducts: async () => [],
+  findBrands: async () => [],
+  countProducts: async () => 0,
 };
 
 /** Makes the calls of the repository methods that match a pattern fail or take time. */

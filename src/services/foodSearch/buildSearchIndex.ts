@@ -1,8 +1,10 @@
 import type { BundledFood } from '@/domain/bundledFood';
+import type { FoodCategory } from '@/domain/foodCategory';
 
-import { listBrandWords, listOneWordBrands } from './brandWords';
+import { listOneWordBrands } from './brandWords';
 import { findDuplicateRecords } from './generalRecords';
-import { assignWordRoles, type NameWord } from './nameRoles';
+import { assignWordRoles, type NameWord, type WordRole } from './nameRoles';
+import { listHeadNouns, mapNounClasses } from './nouns';
 import {
   calculateOmissionPenalty,
   DUPLICATE_RECORD_PENALTY,
@@ -10,16 +12,20 @@ import {
   scoreOneWordBrand,
   scorePopularity,
   scoreSynonymWord,
+  UNCOOKED_PENALTY,
+  USER_FOOD_WORD_PENALTY,
 } from './rankingSignals';
-import { encodePosting } from './scoreFoods';
+import { encodePosting, HEAD_NOUN_FLAG, INCIDENTAL_FLAG } from './scoreFoods';
 import type { SearchIndex } from './searchIndex';
 import { findGroupPhrases } from './synonyms';
+import { listMatchableWords, splitSearchWords } from './termMatcher';
 import { createVariantReportCounter } from './variantReports';
-import { isStopWord, listInflections, splitWords } from '@/domain/words';
+import { isStopWord, listInflections } from '@/domain/words';
 
 export type SearchableFood = Pick<
   BundledFood,
   | 'name'
+  | 'category'
   | 'servingText'
   | 'sodiumMgPerServing'
   | 'synonyms'
@@ -28,6 +34,27 @@ export type SearchableFood = Pick<
 >;
 
 type WordPoints = [word: string, points: number];
+
+const ANIMAL_CATEGORIES: FoodCategory[] = ['Meat', 'Seafood', 'Dairy & eggs'];
+/** A synonym's word with less use in names is specific enough to say what the food is. */
+const MIN_INCIDENTAL_USAGE = 50;
+const INCIDENTAL_ROLES: WordRole[] = ['ingredient', 'negated', 'flavor'];
+
+function isUncooked({ name, category }: SearchableFood): boolean {
+  return ANIMAL_CATEGORIES.includes(category) && /\braw\b/.test(name);
+}
+
+/** Returns the words that say what a food is. Of the synonym "pizza sauce", that is only sauce. */
+function listSubjectWords(nameWords: NameWord[], synonyms: string[]): Set<string> {
+  return new Set([
+    ...nameWords.filter(({ role }) => !INCIDENTAL_ROLES.includes(role)).map(({ word }) => word),
+    ...synonyms.flatMap((synonym) =>
+      /[A-Z]/.test(synonym)
+        ? splitSearchWords(synonym)
+        : synonym.split(/,| or /).flatMap((phrase) => splitSearchWords(phrase).slice(-1)),
+    ),
+  ]);
+}
 
 function sumOmissionPenalties(nameWords: NameWord[]): number {
   return nameWords.reduce((sum, nameWord) => sum + calculateOmissionPenalty(nameWord), 0);
@@ -58,7 +85,7 @@ function scoreSynonymWords(
   getNameUsage: (word: string) => number,
 ): WordPoints[] {
   const isNew = (word: string) => !listInflections(word).some((form) => pointsByNameWord.has(form));
-  const words = splitWords(synonym);
+  const words = splitSearchWords(synonym);
   const newWords = words.filter((word) => !isStopWord(word) && isNew(word));
   const groupKeys = findGroupPhrases(words).map(({ key }) => key);
   return [
@@ -79,10 +106,13 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex 
   const analyses = foods.map((food) => {
     const nameWords = assignWordRoles(food.name);
     return {
+      headNouns: listHeadNouns(nameWords),
+      subjectWords: listSubjectWords(nameWords, food.synonyms ?? []),
       synonyms: food.synonyms ?? [],
       reportCount: food.reportCount ?? 0,
       baseScore:
         scorePopularity(food, countVariantReports(food)) -
+        (isUncooked(food) ? UNCOOKED_PENALTY : 0) -
         (duplicates.has(food) ? DUPLICATE_RECORD_PENALTY : 0) -
         sumOmissionPenalties(nameWords.filter(({ isAlternative }) => !isAlternative)),
       pointsByNameWord: scoreNameWords(nameWords),
@@ -99,22 +129,49 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex 
     listInflections(word).reduce((sum, form) => sum + (usageByWord.get(form) ?? 0), 0);
 
   const postingsByWord = new Map<string, number[]>();
-  analyses.forEach(({ synonyms, pointsByNameWord }, foodIndex) => {
+  analyses.forEach(({ synonyms, headNouns, subjectWords, pointsByNameWord }, foodIndex) => {
     const synonymPoints = synonyms.flatMap((synonym) =>
       scoreSynonymWords(synonym, pointsByNameWord, getNameUsage),
     );
     for (const [word, points] of keepHighestPoints([...pointsByNameWord, ...synonymPoints])) {
-      const postings = postingsByWord.get(word) ?? [];
-      postings.push(encodePosting(foodIndex, points));
-      postingsByWord.set(word, postings);
+      const isIncidental =
+        !subjectWords.has(word) &&
+        (pointsByNameWord.has(word) || getNameUsage(word) >= MIN_INCIDENTAL_USAGE);
+      const flags =
+        (headNouns.includes(word) ? HEAD_NOUN_FLAG : 0) | (isIncidental ? INCIDENTAL_FLAG : 0);
+      addPosting(postingsByWord, word, encodePosting(foodIndex, points, flags));
     }
   });
 
-  const words = [...postingsByWord.keys()].sort();
+  const classByNoun = mapNounClasses(foods);
+  const nouns = [...classByNoun.keys()].sort();
   return {
-    words,
-    postings: words.map((word) => postingsByWord.get(word)!),
+    ...sortPostings(postingsByWord),
     baseScores: analyses.map(({ baseScore }) => baseScore),
-    brandWords: listBrandWords(foods),
+    nouns,
+    nounClasses: nouns.map((noun) => classByNoun.get(noun)!),
   };
+}
+
+/** Indexes names without analysing them, which is fast enough to do for user foods at run time. */
+export function buildNameIndex(foods: readonly { name: string }[]): SearchIndex {
+  const postingsByWord = new Map<string, number[]>();
+  const baseScores = foods.map(({ name }, foodIndex) => {
+    const words = listMatchableWords(name);
+    const posting = encodePosting(foodIndex, USER_FOOD_WORD_PENALTY);
+    for (const word of words) addPosting(postingsByWord, word, posting);
+    return -USER_FOOD_WORD_PENALTY * words.length;
+  });
+  return { ...sortPostings(postingsByWord), baseScores, nouns: [], nounClasses: [] };
+}
+
+function addPosting(postingsByWord: Map<string, number[]>, word: string, posting: number): void {
+  const postings = postingsByWord.get(word);
+  if (postings) postings.push(posting);
+  else postingsByWord.set(word, [posting]);
+}
+
+function sortPostings(postingsByWord: Map<string, number[]>) {
+  const words = [...postingsByWord.keys()].sort();
+  return { words, postings: words.map((word) => postingsByWord.get(word)!) };
 }

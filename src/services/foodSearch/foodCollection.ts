@@ -1,5 +1,4 @@
-import { formatBundledFoodId } from '@/domain/bundledFood';
-import { isBundledFood, type Food } from '@/domain/food';
+import type { Food } from '@/domain/food';
 
 import type { SearchIndex } from './searchIndex';
 import { foldText } from '@/domain/words';
@@ -9,21 +8,9 @@ export interface FoodCollection<Item extends Food> {
   foods: readonly Item[];
   index: SearchIndex;
   foodIndexById: ReadonlyMap<string, number>;
-  /** For the id of an unsalted record, the foods that offer it as "No salt added". */
-  saltedIndexesByFoodId: ReadonlyMap<string, number[]>;
   /** The folded names, one on each line, so that one native scan finds a substring in any. */
   foldedNames: string;
   foodIndexByLineOffset: ReadonlyMap<number, number>;
-}
-
-function mapSaltedIndexes(foods: readonly Food[]): Map<string, number[]> {
-  const saltedIndexes = new Map<string, number[]>();
-  foods.forEach((food, foodIndex) => {
-    if (!isBundledFood(food) || !food.unsaltedFdcId) return;
-    const unsaltedId = formatBundledFoodId(food.unsaltedFdcId);
-    saltedIndexes.set(unsaltedId, [...(saltedIndexes.get(unsaltedId) ?? []), foodIndex]);
-  });
-  return saltedIndexes;
 }
 
 export function createFoodCollection<Item extends Food>(
@@ -39,8 +26,7 @@ export function createFoodCollection<Item extends Food>(
     foodIndexByLineOffset.set(lineOffset, foodIndex);
     lineOffset = foldedNames.indexOf('\n', lineOffset) + 1;
   });
-  const saltedIndexesByFoodId = mapSaltedIndexes(foods);
-  return { foods, index, foodIndexById, saltedIndexesByFoodId, foldedNames, foodIndexByLineOffset };
+  return { foods, index, foodIndexById, foldedNames, foodIndexByLineOffset };
 }
 
 export function findFoodById<Item extends Food>(

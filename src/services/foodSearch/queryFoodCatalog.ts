@@ -5,9 +5,10 @@ import type { UserFood } from '@/domain/userFood';
 
 import type { FoodCatalog } from './foodCatalog';
 import { findFoodById } from './foodCollection';
-import { createSynonymFinder } from './matchedSynonym';
+import { createSynonymFinder, findCorrections } from './explainMatch';
+import { interpretQuery, type InterpretedTerm } from './interpretQuery';
 import { searchCollection, type CollectionQuery } from './searchCollection';
-import { listCorrections } from './spelling';
+import { splitSearchWords } from './termMatcher';
 import { getUserFoodCollection } from './userFoodSearch';
 
 export interface FoodQuery extends CollectionQuery {
@@ -26,7 +27,14 @@ export interface FoodSearchResults {
   recentFoods: Food[];
   userFoods: UserFood[];
   bundledMatches: BundledMatch[];
-  /** Set when nothing matched and the results are for this nearest spelling. */
+  terms: InterpretedTerm[];
+  /** The terms that the first of `bundledMatches` lacks. Empty unless they are closest matches. */
+  unmatchedTerms: InterpretedTerm[];
+  /** True if the first USDA food has every term in its name and at most one synonym. */
+  isDirectMatch: boolean;
+  /** The respellings that the first food needed, by typed word. */
+  corrections: ReadonlyMap<string, string>;
+  /** The text with `corrections` applied, or null if there are none. */
   correctedText: string | null;
 }
 
@@ -46,41 +54,49 @@ function listRecentFoods(catalog: FoodCatalog, query: FoodQuery): Food[] {
     .slice(0, MAX_RECENT_FOOD_COUNT);
 }
 
-function findMatches(catalog: FoodCatalog, query: FoodQuery): FoodSearchResults {
+/** `realWords` are never respelled. */
+export function queryFoodCatalog(
+  catalog: FoodCatalog,
+  query: FoodQuery,
+  realWords: string[] = [],
+): FoodSearchResults {
   const recentFoods = listRecentFoods(catalog, query);
   const isNotRecent = (food: Food) => !recentFoods.includes(food);
+  const userFoodCollection = getUserFoodCollection(query.userFoods);
+  const terms = interpretQuery(query.text, [catalog.index, userFoodCollection.index], realWords);
+  const options = { terms, limit: MAX_RESULT_COUNT, allowsPartialMatches: false };
 
-  const userFoodResults = searchCollection(
-    getUserFoodCollection(query.userFoods),
-    query,
-    MAX_RESULT_COUNT,
-  );
-  const userFoods = userFoodResults.foods
-    .filter(isNotRecent)
+  const userFoods = searchCollection(userFoodCollection, query, options)
+    .foods.filter(isNotRecent)
     .slice(0, MAX_RESULT_COUNT - recentFoods.length);
 
-  const bundled = searchCollection(catalog, query, MAX_RESULT_COUNT);
-  const findMatchedSynonym = createSynonymFinder(bundled.variants);
+  const bundled = searchCollection(catalog, query, { ...options, allowsPartialMatches: true });
+  const findSynonym = createSynonymFinder(terms);
   const bundledMatches = bundled.foods
     .filter(isNotRecent)
     .slice(0, MAX_RESULT_COUNT - recentFoods.length - userFoods.length)
-    .map((food) => ({ food, matchedSynonym: findMatchedSynonym(food) }));
+    .map((food) => ({
+      food,
+      matchedSynonym: (food.synonyms && findSynonym(food).synonym) || null,
+    }));
 
-  return { recentFoods, userFoods, bundledMatches, correctedText: null };
-}
-
-function hasMatches({ userFoods, bundledMatches }: FoodSearchResults): boolean {
-  return userFoods.length > 0 || bundledMatches.length > 0;
-}
-
-export function queryFoodCatalog(catalog: FoodCatalog, query: FoodQuery): FoodSearchResults {
-  const results = findMatches(catalog, query);
-  if (hasMatches(results)) return results;
-
-  const userFoodIndex = getUserFoodCollection(query.userFoods).index;
-  for (const correctedText of listCorrections(catalog.index, userFoodIndex, query.text)) {
-    const correctedResults = findMatches(catalog, { ...query, text: correctedText });
-    if (hasMatches(correctedResults)) return { ...correctedResults, correctedText };
-  }
-  return results;
+  const [firstFood] = bundled.foods;
+  const bundledTexts = firstFood ? [firstFood.name, ...(firstFood.synonyms ?? [])] : [];
+  const corrections = findCorrections(
+    terms,
+    bundled.unmatchedTerms.length === 0 && firstFood
+      ? bundledTexts
+      : [userFoods[0]?.name ?? '', ...bundledTexts],
+  );
+  const correctedWords = splitSearchWords(query.text).map((word) => corrections.get(word) ?? word);
+  return {
+    recentFoods,
+    userFoods,
+    bundledMatches,
+    terms,
+    unmatchedTerms: bundled.unmatchedTerms,
+    isDirectMatch: firstFood !== undefined && findSynonym(firstFood).unmatchedCount === 0,
+    corrections,
+    correctedText: corrections.size > 0 ? correctedWords.join(' ') : null,
+  };
 }

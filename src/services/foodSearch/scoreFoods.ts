@@ -1,109 +1,182 @@
-import type { QueryVariant } from './queryVariants';
-import { FINISHED_WORD_PREFIX_PENALTY, PREFIX_MATCH_PENALTY } from './rankingSignals';
+import type { InterpretedTerm, Reading } from './interpretQuery';
+import {
+  ALL_TERMS_BONUS,
+  CLASS_MATCH_BONUS,
+  MAIN_TERMS_BONUS,
+  MIN_CLASS_POINTS,
+  ROLE_MISMATCH_PENALTY,
+  scoreTerm,
+} from './rankingSignals';
 import { findWordMatches, type SearchIndex, type WordMatch } from './searchIndex';
 
-/** The foods that matched. `scores` is indexed by food index, and is NO_MATCH for the others. */
+/** The foods that matched any term. `scores` and `termMasks` are indexed by food index. */
 export interface ScoredFoods {
   foodIndexes: number[];
   scores: Int16Array;
+  /** Bit n is set if the food matched term n. */
+  termMasks: Int32Array;
 }
-
-const NO_MATCH = -(2 ** 15);
 
 const POINTS_BIT_COUNT = 8;
 const POINTS_MASK = 2 ** POINTS_BIT_COUNT - 1;
 const POINTS_OFFSET = 2 ** (POINTS_BIT_COUNT - 1);
+/** For a word that does not say what the food is, such as the salt of "Beans with salt". */
+export const INCIDENTAL_FLAG = 1 << POINTS_BIT_COUNT;
+export const HEAD_NOUN_FLAG = 2 << POINTS_BIT_COUNT;
+const FOOD_INDEX_SHIFT = POINTS_BIT_COUNT + 2;
+const MAX_SCORE = 2 ** 15;
 
 /**
- * Packs a food index and the signed points that a word earns for it into one integer. The bundled
+ * Packs a food index, flags and the signed points that a word earns for it into one integer. The bundled
  * index has about 90,000 postings, and as objects they would not fit the bundle.
  */
-export function encodePosting(foodIndex: number, points: number): number {
-  return (foodIndex << POINTS_BIT_COUNT) + Math.min(points + POINTS_OFFSET, POINTS_MASK);
+export function encodePosting(foodIndex: number, points: number, flags = 0): number {
+  const encodedPoints = Math.max(0, Math.min(points + POINTS_OFFSET, POINTS_MASK));
+  return (foodIndex << FOOD_INDEX_SHIFT) + flags + encodedPoints;
 }
 
-function createScoredFoods(foodCount: number): ScoredFoods {
-  return { foodIndexes: [], scores: new Int16Array(foodCount).fill(NO_MATCH) };
+export function createTermMask(
+  terms: InterpretedTerm[],
+  predicate: (term: InterpretedTerm, termIndex: number) => boolean,
+): number {
+  return terms.reduce(
+    (mask, term, index) => (predicate(term, index) ? mask | (1 << index) : mask),
+    0,
+  );
+}
+
+function findReadingMatches(index: SearchIndex, reading: Reading): WordMatch[] {
+  const { words, prefixPenalty, termCount } = reading;
+  const matchesByWord = words.map((word, wordIndex) =>
+    findWordMatches(index, word, wordIndex === words.length - 1 ? prefixPenalty : null),
+  );
+  if (words.length === 1 && termCount === 1) {
+    return matchesByWord[0]!.map((match) => ({
+      ...match,
+      penalty: match.penalty + reading.penalty,
+    }));
+  }
+  if (matchesByWord.some((matches) => matches.length === 0)) return [];
+
+  let sums: Map<number, number> | null = null;
+  for (const matches of matchesByWord) {
+    const nextSums = new Map<number, number>();
+    for (const { postings, penalty } of matches) {
+      for (const posting of postings) {
+        const foodIndex = posting >> FOOD_INDEX_SHIFT;
+        const sum: number | undefined = sums ? sums.get(foodIndex) : -reading.penalty;
+        if (sum === undefined || nextSums.has(foodIndex)) continue;
+        nextSums.set(foodIndex, sum + (posting & POINTS_MASK) - POINTS_OFFSET - penalty);
+      }
+    }
+    sums = nextSums;
+  }
+  const postings = Array.from(sums!, ([foodIndex, sum]) =>
+    encodePosting(foodIndex, Math.round(sum / termCount)),
+  );
+  return [{ postings, penalty: 0 }];
 }
 
 /**
- * Keeps the foods of `previousScores` that have one of the words, and adds the best word's points.
- * This loop is most of a keystroke's work, so it decodes postings without a function call.
+ * Adds `weight` and the best word's points to each food that has one of the words. This loop is
+ * most of a keystroke's work, so it decodes postings without a function call.
  */
-function applyTerm(previousScores: ArrayLike<number>, wordMatches: WordMatch[]): ScoredFoods {
-  const { foodIndexes, scores } = createScoredFoods(previousScores.length);
-  for (const { postings, penalty } of wordMatches) {
-    const adjustment = POINTS_OFFSET + penalty;
+function applyTerm(
+  scored: ScoredFoods,
+  matches: WordMatch[],
+  bit: number,
+  weight: number,
+  mismatchFlag: number,
+): void {
+  const { foodIndexes, scores, termMasks } = scored;
+  const gains = new Int16Array(scores.length);
+  for (const { postings, penalty } of matches) {
+    const adjustment = weight - POINTS_OFFSET - penalty;
     for (let postingIndex = 0; postingIndex < postings.length; postingIndex++) {
       const posting = postings[postingIndex]!;
-      const foodIndex = posting >> POINTS_BIT_COUNT;
-      const previousScore = previousScores[foodIndex]!;
-      if (previousScore === NO_MATCH) continue;
-
-      const score = previousScore + (posting & POINTS_MASK) - adjustment;
-      const bestScore = scores[foodIndex]!;
-      if (bestScore === NO_MATCH) foodIndexes.push(foodIndex);
-      if (score > bestScore) scores[foodIndex] = score;
+      const foodIndex = posting >> FOOD_INDEX_SHIFT;
+      const gain =
+        (posting & POINTS_MASK) + adjustment - (posting & mismatchFlag ? ROLE_MISMATCH_PENALTY : 0);
+      const termMask = termMasks[foodIndex]!;
+      if (termMask === 0) foodIndexes.push(foodIndex);
+      else if (termMask & bit && gain <= gains[foodIndex]!) continue;
+      termMasks[foodIndex] = termMask | bit;
+      scores[foodIndex]! += gain - gains[foodIndex]!;
+      gains[foodIndex] = gain;
     }
   }
-  return { foodIndexes, scores };
 }
 
-function scoreVariant(index: SearchIndex, { terms }: QueryVariant): ScoredFoods | null {
-  const matchesByTerm: WordMatch[][] = [];
-  for (const term of new Set(terms)) {
-    const prefixPenalty =
-      term === terms.at(-1) ? PREFIX_MATCH_PENALTY : FINISHED_WORD_PREFIX_PENALTY;
-    const wordMatches = findWordMatches(index, term, prefixPenalty);
-    if (wordMatches.length === 0) return null;
-    matchesByTerm.push(wordMatches);
-  }
+/** "Pink salt" is not "Pink beans with salt", and "pancakes with syrup" is not "Pancake syrup". */
+function getMismatchFlag({ isHead, role }: InterpretedTerm): number {
+  if (isHead) return INCIDENTAL_FLAG;
+  return role === 'main' ? 0 : HEAD_NOUN_FLAG;
+}
 
-  let scored: ScoredFoods | null = null;
-  for (const wordMatches of matchesByTerm) {
-    scored = applyTerm(scored?.scores ?? index.baseScores, wordMatches);
-    if (scored.foodIndexes.length === 0) return null;
+/** "With meat" comes closer to a term such as bacon, though the term stays unmatched. */
+function applyClasses(
+  { scores, termMasks }: ScoredFoods,
+  index: SearchIndex,
+  terms: InterpretedTerm[],
+): void {
+  for (const foodClass of new Set(terms.map((term) => term.foodClass))) {
+    const classMask = createTermMask(terms, (term) => !term.isHead && term.foodClass === foodClass);
+    if (!foodClass || classMask === 0 || terms.some(({ word }) => word === foodClass)) continue;
+    // "Salad with cranberries" is not a "Fruit salad".
+    const requiredFlag = terms.some(
+      (term) => term.role === 'main' && !term.isHead && term.foodClass === foodClass,
+    )
+      ? 0
+      : INCIDENTAL_FLAG;
+    const postings = findWordMatches(index, foodClass, null).flatMap((match) => match.postings);
+    for (const posting of postings) {
+      const foodIndex = posting >> FOOD_INDEX_SHIFT;
+      const isStated =
+        (posting & POINTS_MASK) >= POINTS_OFFSET + MIN_CLASS_POINTS &&
+        (posting & (HEAD_NOUN_FLAG | requiredFlag)) === requiredFlag;
+      if (isStated && !(termMasks[foodIndex]! & classMask)) scores[foodIndex]! += CLASS_MATCH_BONUS;
+    }
+  }
+}
+
+export function scoreFoods(index: SearchIndex, terms: InterpretedTerm[]): ScoredFoods {
+  const foodCount = index.baseScores.length;
+  const scored: ScoredFoods = {
+    foodIndexes: [],
+    scores: new Int16Array(foodCount),
+    termMasks: new Int32Array(foodCount),
+  };
+  const matchCounts = terms.map((term, termIndex) => {
+    const matches = term.readings.flatMap((reading) => findReadingMatches(index, reading));
+    const matchCount = matches.reduce((sum, { postings }) => sum + postings.length, 0);
+    const weight = scoreTerm(term, matchCount / foodCount);
+    applyTerm(scored, matches, 1 << termIndex, weight, getMismatchFlag(term));
+    return matchCount;
+  });
+
+  applyClasses(scored, index, terms);
+
+  // A word that no food has, such as a brand, must not cost every food its bonus.
+  const mainMask = createTermMask(terms, ({ role }, at) => role === 'main' && matchCounts[at]! > 0);
+  const requiredMask = createTermMask(terms, ({ role }) => role !== 'optional');
+  const { foodIndexes, scores, termMasks } = scored;
+  for (let offset = 0; offset < foodIndexes.length; offset++) {
+    const foodIndex = foodIndexes[offset]!;
+    const missingMask = ~termMasks[foodIndex]!;
+    scores[foodIndex]! +=
+      index.baseScores[foodIndex]! +
+      (missingMask & mainMask ? 0 : MAIN_TERMS_BONUS) +
+      (missingMask & requiredMask ? 0 : ALL_TERMS_BONUS);
   }
   return scored;
 }
 
-/** Gives each food the score of the variant that suits it best. The first is the text as typed. */
-export function scoreFoods(index: SearchIndex, variants: QueryVariant[]): ScoredFoods {
-  const [typedVariant, ...rewrittenVariants] = variants;
-  const best =
-    (typedVariant && scoreVariant(index, typedVariant)) ??
-    createScoredFoods(index.baseScores.length);
-
-  for (const variant of rewrittenVariants) {
-    const scored = scoreVariant(index, variant);
-    scored?.foodIndexes.forEach((foodIndex) => {
-      const score = scored.scores[foodIndex]! - variant.penalty;
-      const bestScore = best.scores[foodIndex]!;
-      if (bestScore === NO_MATCH) best.foodIndexes.push(foodIndex);
-      if (score > bestScore) best.scores[foodIndex] = score;
-    });
-  }
-  return best;
-}
-
-/** Makes the food at `foodIndex` match at least as well as the one at `sourceIndex`. */
-export function inheritScore(scored: ScoredFoods, foodIndex: number, sourceIndex: number): void {
-  const { foodIndexes, scores } = scored;
-  if (scores[sourceIndex]! <= scores[foodIndex]!) return;
-  if (scores[foodIndex] === NO_MATCH) foodIndexes.push(foodIndex);
-  scores[foodIndex] = scores[sourceIndex]!;
-}
-
-export function addBonus({ scores }: ScoredFoods, foodIndex: number, points: number): void {
-  if (scores[foodIndex] !== NO_MATCH) scores[foodIndex]! += points;
-}
-
-/** Returns the indexes of the `limit` best foods, best first. Ties keep the order of the list. */
-export function selectBest({ foodIndexes, scores }: ScoredFoods, limit: number): number[] {
+/** Returns the `limit` best of `foodIndexes`, best first. Ties keep the order of the list. */
+export function selectBest(foodIndexes: number[], scores: Int16Array, limit: number): number[] {
   // One number for each food lets the engine sort natively, without a comparison callback.
   const foodCount = scores.length;
   const sortKeys = new Float64Array(foodIndexes).map(
-    (foodIndex) => (-NO_MATCH - scores[foodIndex]!) * foodCount + foodIndex,
+    (foodIndex) => (MAX_SCORE - scores[foodIndex]!) * foodCount + foodIndex,
   );
   return Array.from(sortKeys.sort().subarray(0, limit), (sortKey) => sortKey % foodCount);
 }

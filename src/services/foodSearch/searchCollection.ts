@@ -2,12 +2,15 @@ import type { Food } from '@/domain/food';
 import type { FoodCategory } from '@/domain/foodCategory';
 
 import { visitSubstringMatches, type FoodCollection } from './foodCollection';
-import { listQueryVariants, type QueryVariant } from './queryVariants';
-import { scoreLogHistory, TYPED_SODIUM_CLAIM_BONUS } from './rankingSignals';
-import { addBonus, inheritScore, scoreFoods, selectBest, type ScoredFoods } from './scoreFoods';
-import { findPostings } from './searchIndex';
-import { findLowSodiumPhrase } from './synonyms';
-import { listInflections, splitWords } from '@/domain/words';
+import type { InterpretedTerm } from './interpretQuery';
+import {
+  MAX_CLOSEST_MATCH_DEFICIT,
+  scoreLogHistory,
+  TYPED_SODIUM_CLAIM_BONUS,
+} from './rankingSignals';
+import { createTermMask, scoreFoods, selectBest, type ScoredFoods } from './scoreFoods';
+import { isSodiumClaim } from './synonyms';
+import { listMatchableWords } from './termMatcher';
 
 export interface CollectionQuery {
   text: string;
@@ -15,42 +18,45 @@ export interface CollectionQuery {
   logCountByFoodId: ReadonlyMap<string, number>;
 }
 
+export interface SearchOptions {
+  terms: InterpretedTerm[];
+  limit: number;
+  allowsPartialMatches: boolean;
+}
+
 export interface CollectionResults<Item> {
   foods: Item[];
-  variants: QueryVariant[];
+  /** The terms that the first food lacks, apart from optional ones. */
+  unmatchedTerms: InterpretedTerm[];
 }
 
-function boostTypedSodiumClaim(
-  scored: ScoredFoods,
-  collection: FoodCollection<Food>,
-  text: string,
-): void {
-  const phrase = findLowSodiumPhrase(splitWords(text));
-  if (!phrase) return;
-  visitSubstringMatches(collection, phrase, (foodIndex) => {
-    addBonus(scored, foodIndex, TYPED_SODIUM_CLAIM_BONUS);
-    return true;
-  });
-}
-
-/**
- * The user reaches an unsalted record through its salted form, and searches by that name again,
- * so a logged unsalted record starts from the score of its salted form.
- */
-function boostLoggedFoods(
-  scored: ScoredFoods,
-  { foodIndexById, saltedIndexesByFoodId }: FoodCollection<Food>,
-  logCountByFoodId: ReadonlyMap<string, number>,
-): void {
-  for (const foodId of logCountByFoodId.keys()) {
-    saltedIndexesByFoodId
-      .get(foodId)
-      ?.forEach((saltedIndex) => inheritScore(scored, foodIndexById.get(foodId)!, saltedIndex));
+/** Returns the foods that have every term, unless a food that lacks one scores higher. */
+function listCandidates(
+  { foodIndexes, scores, termMasks }: ScoredFoods,
+  { terms, allowsPartialMatches }: SearchOptions,
+): number[] {
+  const requiredMask = createTermMask(terms, ({ role }) => role !== 'optional');
+  const foodMask = createTermMask(
+    terms,
+    ({ role, word }) => role === 'main' && !isSodiumClaim(word),
+  );
+  const complete: number[] = [];
+  const partial: number[] = [];
+  let [bestCompleteScore, bestPartialScore] = [-Infinity, -Infinity];
+  for (let offset = 0; offset < foodIndexes.length; offset++) {
+    const foodIndex = foodIndexes[offset]!;
+    const score = scores[foodIndex]!;
+    if ((termMasks[foodIndex]! & requiredMask) === requiredMask) {
+      complete.push(foodIndex);
+      if (score > bestCompleteScore) bestCompleteScore = score;
+    } else if (allowsPartialMatches && termMasks[foodIndex]! & foodMask) {
+      partial.push(foodIndex);
+      if (score > bestPartialScore) bestPartialScore = score;
+    }
   }
-  logCountByFoodId.forEach((logCount, foodId) => {
-    const foodIndex = foodIndexById.get(foodId);
-    if (foodIndex !== undefined) addBonus(scored, foodIndex, scoreLogHistory(logCount));
-  });
+  if (bestCompleteScore >= bestPartialScore) return complete;
+  const minScore = bestPartialScore - MAX_CLOSEST_MATCH_DEFICIT;
+  return complete.concat(partial.filter((foodIndex) => scores[foodIndex]! >= minScore));
 }
 
 /**
@@ -60,25 +66,48 @@ function boostLoggedFoods(
 export function searchCollection<Item extends Food>(
   collection: FoodCollection<Item>,
   { text, category, logCountByFoodId }: CollectionQuery,
-  limit: number,
+  options: SearchOptions,
 ): CollectionResults<Item> {
-  const { foods, index } = collection;
+  const { foods, index, foodIndexById } = collection;
+  const { terms, limit } = options;
   const isInCategory = (foodIndex: number) => !category || foods[foodIndex]!.category === category;
-  const variants = listQueryVariants(text, (word) =>
-    listInflections(word).some((form) => findPostings(index, form)),
-  );
 
-  const scored = scoreFoods(index, variants);
-  boostTypedSodiumClaim(scored, collection, text);
-  boostLoggedFoods(scored, collection, logCountByFoodId);
+  const scored = scoreFoods(index, terms);
+  const { scores, termMasks } = scored;
   if (category) scored.foodIndexes = scored.foodIndexes.filter(isInCategory);
+  const candidates = listCandidates(scored, options);
 
-  const foodIndexes = new Set(selectBest(scored, limit));
+  const claim = terms.find(({ word }) => word === 'lowsodium');
+  if (claim) {
+    visitSubstringMatches(collection, claim.text, (foodIndex) => {
+      scores[foodIndex]! += TYPED_SODIUM_CLAIM_BONUS;
+      return true;
+    });
+  }
+  logCountByFoodId.forEach((logCount, foodId) => {
+    const foodIndex = foodIndexById.get(foodId);
+    if (foodIndex !== undefined) scores[foodIndex]! += scoreLogHistory(logCount);
+  });
+
+  const bestIndexes = selectBest(candidates, scores, limit);
+  if (!terms.some(({ word }) => isSodiumClaim(word))) {
+    // A low-sodium form understates the regular food, so it leads only if asked for or logged.
+    const leadOffset = bestIndexes.findIndex((foodIndex) => {
+      const { id, name } = foods[foodIndex]!;
+      return logCountByFoodId.has(id) || !listMatchableWords(name).some(isSodiumClaim);
+    });
+    if (leadOffset > 0) bestIndexes.unshift(...bestIndexes.splice(leadOffset, 1));
+  }
+  const foodIndexes = new Set(bestIndexes);
   if (foodIndexes.size < limit) {
     visitSubstringMatches(collection, text, (foodIndex) => {
       if (isInCategory(foodIndex)) foodIndexes.add(foodIndex);
       return foodIndexes.size < limit;
     });
   }
-  return { foods: Array.from(foodIndexes, (foodIndex) => foods[foodIndex]!), variants };
+  const missingMask = bestIndexes.length > 0 ? ~termMasks[bestIndexes[0]!]! : 0;
+  return {
+    foods: Array.from(foodIndexes, (foodIndex) => foods[foodIndex]!),
+    unmatchedTerms: terms.filter(({ role }, at) => role !== 'optional' && missingMask & (1 << at)),
+  };
 }

@@ -40,6 +40,7 @@ const EQUIVALENT_PHRASES: Record<string, string[]> = {
 const QUERY_EXPANSIONS: Record<string, string[]> = {
   lowsodium: ['unsalted'],
   lowfat: ['reduced fat', 'light'],
+  'air fried': ['baked'],
   aubergine: ['eggplant'],
   bbq: ['barbecue'],
   barbeque: ['barbecue'],
@@ -49,11 +50,14 @@ const QUERY_EXPANSIONS: Record<string, string[]> = {
   burger: ['hamburger', 'cheeseburger'],
   catsup: ['ketchup'],
   cafe: ['coffee'],
+  choc: ['chocolate'],
   chile: ['chili'],
   chilli: ['chili'],
-  courgette: ['zucchini'],
+  capsicum: ['sweet peppers'],
+  courgette: ['summer squash green'],
   crisps: ['potato chips'],
   decaf: ['decaffeinated'],
+  'digestive biscuit': ['cookie digestive', 'graham crackers'],
   donut: ['doughnut'],
   filet: ['fillet'],
   frank: ['hot dog'],
@@ -61,12 +65,16 @@ const QUERY_EXPANSIONS: Record<string, string[]> = {
   'garbanzo bean': ['chickpeas'],
   homemade: ['home recipe'],
   'kosher salt': ['table salt'],
+  'jacket potato': ['potato baked'],
   lasagne: ['lasagna'],
   lite: ['light'],
+  loaf: ['bread', 'cake'],
   mac: ['macaroni'],
   mayo: ['mayonnaise'],
   mince: ['ground'],
+  minced: ['ground'],
   'no sugar': ['unsweetened', 'sugar free'],
+  'mixed drink': ['cocktail'],
   oatmeal: ['cereals oats cooked'],
   oats: ['oatmeal'],
   oj: ['orange juice'],
@@ -74,31 +82,46 @@ const QUERY_EXPANSIONS: Record<string, string[]> = {
   pb: ['peanut butter'],
   'pb j': ['peanut butter jelly sandwich'],
   pbj: ['peanut butter jelly sandwich'],
+  peppermint: ['mint'],
   porridge: ['oatmeal'],
   prawn: ['shrimp'],
   'protein bar': ['nutrition bar'],
   roast: ['roasted', 'baked broiled roasted'],
   roasted: ['baked broiled roasted'],
   'sea salt': ['table salt'],
+  rocket: ['arugula'],
+  'semi skimmed': ['reduced fat'],
+  skimmed: ['skim'],
+  sauteed: ['cooked'],
+  slider: ['burger'],
   soda: ['soft drink'],
   spaghetti: ['pasta'],
   sparkling: ['carbonated'],
+  steamed: ['cooked'],
   stock: ['broth'],
-  sub: ['submarine'],
+  sub: ['submarine', 'sandwich'],
+  swede: ['rutabaga'],
+  sweetcorn: ['corn'],
   toast: ['bread toasted'],
   tofu: ['soybean curd'],
+  veg: ['vegetable'],
   veggie: ['vegetable'],
   wiener: ['hot dog'],
-  'wild rice': ['rice wild 100%'],
+  wholemeal: ['whole wheat'],
+  ww: ['whole wheat'],
+  wingette: ['wing'],
   yoghurt: ['yogurt'],
   zucchini: ['summer squash green'],
 };
 
+/** Alcohol has no nutrition label, so the packaged foods lack these brands. */
+const BEER_BRANDS = 'budweiser coors corona guinness heineken michelob modelo stella'.split(' ');
+
 export const EXPANSIONS_BY_PHRASE: ReadonlyMap<string, string[][]> = new Map(
-  Object.entries(QUERY_EXPANSIONS).map(([typedPhrase, phrases]) => [
-    typedPhrase,
-    phrases.map((phrase) => phrase.split(' ')),
-  ]),
+  [
+    ...Object.entries(QUERY_EXPANSIONS),
+    ...BEER_BRANDS.map((brand) => [brand, ['beer']] as const),
+  ].map(([typedPhrase, phrases]) => [typedPhrase, phrases.map((phrase) => phrase.split(' '))]),
 );
 
 const GROUP_PHRASES = Object.entries(EQUIVALENT_PHRASES).flatMap(([key, phrases]) =>
@@ -127,8 +150,6 @@ export function findGroupPhrases(words: string[]): PhraseLocation[] {
   return locations;
 }
 
-/** Returns the phrase of `words` that means low sodium, as it was typed. */
-export function findLowSodiumPhrase(words: string[]): string | undefined {
-  const phrase = findGroupPhrases(words).find(({ key }) => key === 'lowsodium');
-  return phrase && words.slice(phrase.start, phrase.end).join(' ');
+export function isSodiumClaim(word: string): boolean {
+  return word === 'lowsodium' || word === 'unsalted';
 }

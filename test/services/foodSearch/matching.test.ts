@@ -28,6 +28,9 @@ test.each([
   ['another way to say low sodium', 'Ham, reduced sodium', 'low salt ham'],
   ['low sodium, when it has no salt', 'Unsalted crackers', 'low sodium crackers'],
   ['another script', 'Борщ', 'борщ'],
+  ['a letter with a stroke', 'Smør', 'smor'],
+  ['the start of a Polish word', 'Łosoś', 'los'],
+  ['Arabic without vowel marks', 'عَدَس', 'عدس'],
   ['an emoji', '🍜', '🍜'],
 ])('finds a food by %s', (_, name, text) => {
   expect(isUserFoodFound(name, text)).toBe(true);
@@ -61,6 +64,14 @@ describe('filterUserFoods', () => {
 
   test('returns every food for blank text', () => {
     expect(filterUserFoods(userFoods, '  ')).toEqual(userFoods);
+  });
+
+  test('corrects a typing error', () => {
+    expect(filterUserFoods(userFoods, 'taost')).toEqual([userFoods[1]]);
+  });
+
+  test('does not respell a real word', () => {
+    expect(filterUserFoods(userFoods, 'roast')).toEqual([]);
   });
 
   test('has no row limit', () => {

@@ -6,7 +6,6 @@ export function searchFoods(text, overrides = {}) {
     category: null,
     userFoods: [],
     loggedProducts: [],
-    loggedProducts: [],
     logCountByFoodId: new Map(),
     ...overrides,
   };

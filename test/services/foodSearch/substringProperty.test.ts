@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { filterUserFoods, loadFoodCatalog } from '@/services/foodSearch';
+import { interpretQuery } from '@/services/foodSearch/interpretQuery';
 import { searchCollection } from '@/services/foodSearch/searchCollection';
 
 import { buildUserFood } from '../../support/factories';
@@ -27,7 +28,9 @@ test('every USDA food whose name contains the text matches, before the row limit
 
   const property = fc.property(generateSubstring(nameArbitrary), ({ text }) => {
     const query = { text, category: null, logCountByFoodId: new Map() };
-    const matches = new Set(searchCollection(catalog, query, names.length).foods);
+    const terms = interpretQuery(text, [catalog.index]);
+    const options = { terms, limit: names.length, allowsPartialMatches: true };
+    const matches = new Set(searchCollection(catalog, query, options).foods);
     const substring = foldForSpec(text);
     const missedFoods = catalog.foods.filter(
       (food, index) => foldedNames[index].includes(substring) && !matches.has(food),
