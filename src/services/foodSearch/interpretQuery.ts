@@ -171,9 +171,9 @@ function selectHead(terms: InterpretedTerm[], index: SearchIndex): InterpretedTe
     if (lastPhrase.some(({ isConjunct }) => isConjunct)) return previousNoun;
   }
   if (lastNoun) return lastNoun;
-  // In "Acme - latte", only a detail names the food.
-  const hasMainWord = terms.some(
-    ({ word, role }) => role === 'main' && countFoods(index, word) > 0,
+  // In "instant ramen" no word is a known noun, and in "Acme - latte" only a detail is.
+  const knownTerms = terms.filter(
+    ({ word, role }) => role === 'main' && !isSodiumClaim(word) && countFoods(index, word) > 0,
   );
-  return hasMainWord ? undefined : nouns[0];
+  return knownTerms.at(-1) ?? nouns[0];
 }

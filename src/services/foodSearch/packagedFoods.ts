@@ -4,7 +4,7 @@ import type { BrandMatch, ProductRepository } from '@/repositories/productReposi
 
 import { loadFoodCatalog } from './foodCatalog';
 import { queryFoodCatalog, type FoodQuery, type FoodSearchResults } from './queryFoodCatalog';
-import { parseQuery, type QueryTerm } from './parseQuery';
+import { isMeasure, parseQuery, type QueryTerm } from './parseQuery';
 import { countFoods } from './searchIndex';
 import { isSodiumClaim } from './synonyms';
 import { createTermMatcher, listMatchableWords } from './termMatcher';
@@ -147,7 +147,9 @@ function isBetterMatch(
     const isChainDish =
       nameWords.join(' ').startsWith(`${brand.words.join(' ')} `) && !missingTerms.includes(head!);
     const countMissing = (list: QueryTerm[] = []) =>
-      list.filter((term) => term.role === 'main' && !isInBrand(term, brand)).length;
+      list.filter(
+        (term) => term.role === 'main' && !isMeasure(term.word) && !isInBrand(term, brand),
+      ).length;
     return (
       !isDirectMatch &&
       !isChainDish &&
@@ -157,7 +159,7 @@ function isBetterMatch(
   if (unmatchedTerms.some(({ word }) => isSodiumClaim(word))) return isNamed;
   if (missingTerms.length === 0) return false;
   if (!head || missingTerms.includes(head))
-    return isNamed || (!found.unmatchedTerms && missingTerms.length * 2 >= terms.length);
+    return isNamed || (!found.unmatchedTerms && missingTerms.length * 2 > terms.length);
   // A packaged "Red grapes" is no better than USDA's grapes.
   if (PRODUCE_CLASSES.includes(head.foodClass)) return false;
   // A common word says little: an everyday food stands in for "instant ramen", not for "kale salad".

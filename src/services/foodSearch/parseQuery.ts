@@ -27,12 +27,12 @@ const DETAIL_MARKERS = new Set(['with', 'on', 'in', 'from', 'over', 'at', 'plus'
 const NEGATIONS = new Set(['no', 'without']);
 /** Words that describe a food or its amount and leave its sodium per serving much the same. */
 const OPTIONAL_WORDS = new Set(
-  `big bit bite bites chopped classic diced fresh homemade inch large leftover lg med medium mini my
+  `big bit chopped classic diced fresh homemade inch large leftover lg med medium mini my
   natural organic original piece pieces plain regular ripe side size slice sliced slices sm small
   oz some std tbsp topped tsp warm`.split(/\s+/),
 );
 const MEASURE =
-  /^(bag|bottle|bowl|box|bunch|can|couple|cup|dash|glass|half|handfull?|mug|pack|packet|pinch|plate|scoop|serving|spoon|spoonful|stick)(e?s)?$/;
+  /^(bag|bite|bottle|bowl|box|bunch|can|couple|cup|dash|glass|half|handfull?|mug|pack|packet|pinch|plate|scoop|serving|spoon|spoonful|stick)(e?s)?$/;
 
 export function isMeasure(word: string): boolean {
   return MEASURE.test(word);

@@ -118,10 +118,10 @@ export const MAX_CLOSEST_MATCH_DEFICIT = 80;
 export const TYPED_SODIUM_CLAIM_BONUS = 15;
 
 const TERM_WEIGHTS = {
-  head: 120,
+  head: 90,
   main: 20,
   noun: 35,
-  detail: 45,
+  detail: 38,
   optional: 12,
   sodiumClaim: 100,
   meat: 25,
@@ -130,15 +130,15 @@ const RARITY_WEIGHT = 5;
 
 /** What a food gains by matching a term that `foodShare` of all foods match. */
 export function scoreTerm(term: InterpretedTerm, foodShare: number): number {
-  if (term.isHead) return TERM_WEIGHTS.head;
+  const rarityPoints = Math.round(RARITY_WEIGHT * -Math.log(Math.min(foodShare || 1, 1)));
+  if (term.isHead) return TERM_WEIGHTS.head + rarityPoints;
   if (isSodiumClaim(term.word)) return TERM_WEIGHTS.sodiumClaim;
   // Of a dish's ingredients, the meat decides most of its sodium.
   const weight =
     TERM_WEIGHTS[term.role] +
     (['meat', 'seafood'].includes(term.foodClass) ? TERM_WEIGHTS.meat : 0);
-  if (term.role !== 'main' || foodShare === 0) return weight;
-  const rarity = -Math.log(Math.min(foodShare, 1));
-  return Math.round(weight + (term.isNoun ? TERM_WEIGHTS.noun : 0) + RARITY_WEIGHT * rarity);
+  if (term.role !== 'main') return weight;
+  return weight + rarityPoints + (term.isNoun ? TERM_WEIGHTS.noun : 0);
 }
 
 const LOGGED_FOOD_BONUS = 30;
