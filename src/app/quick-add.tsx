@@ -2,13 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QuickAddSheet } from '@/components/entry/QuickAddSheet';
-import { useDateParam } from '@/hooks/ui/useDateParam';
+import { useDestinationParams } from '@/hooks/ui/useDestinationParams';
 
 export default function QuickAddRoute() {
   const { name } = useLocalSearchParams<{ name?: string }>();
-  const { date, isValid } = useDateParam();
-  return isValid ? (
-    <QuickAddSheet date={date} initialName={name} />
+  const destination = useDestinationParams();
+  return destination ? (
+    <QuickAddSheet destination={destination} initialName={name} />
   ) : (
     <NotFoundScreen subject="day" />
   );

@@ -1,8 +1,8 @@
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { ScanScreen } from '@/components/scan/ScanScreen';
-import { useDateParam } from '@/hooks/ui/useDateParam';
+import { useDestinationParams } from '@/hooks/ui/useDestinationParams';
 
 export default function ScanRoute() {
-  const { date, isValid } = useDateParam();
-  return isValid ? <ScanScreen date={date} /> : <NotFoundScreen subject="day" />;
+  const destination = useDestinationParams();
+  return destination ? <ScanScreen destination={destination} /> : <NotFoundScreen subject="day" />;
 }

@@ -5,9 +5,8 @@ import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
 import { ServingSheet } from '@/components/entry/ServingSheet';
 import { getInitialAmountInput } from '@/domain/amounts/amountInput';
 import { usePickedFood } from '@/hooks/queries/foods';
-import { useSettings } from '@/hooks/queries/settings';
 import type { ServingPickerParams } from '@/hooks/ui/navigation';
-import { useDateParam } from '@/hooks/ui/useDateParam';
+import { useDestinationParams, usePrefersUnsalted } from '@/hooks/ui/useDestinationParams';
 
 export default function ServingPickerRoute() {
   const {
@@ -17,11 +16,11 @@ export default function ServingPickerRoute() {
     unitText,
     quantityText = null,
   } = useLocalSearchParams<ServingPickerParams>();
-  const { date, time, isValid } = useDateParam();
-  const { cooksWithoutSalt } = useSettings();
+  const destination = useDestinationParams();
+  const prefersUnsalted = usePrefersUnsalted(destination ?? {});
   const query = usePickedFood(foodId);
 
-  if (!isValid) return <NotFoundScreen subject="day" />;
+  if (!destination) return <NotFoundScreen subject="day" />;
   if (query.errorCount > 0)
     return <QueryFallbackScreen title="Add food" errorCount={query.errorCount} />;
   // The route is transparent, so the screen that opened it stays in view.
@@ -34,9 +33,9 @@ export default function ServingPickerRoute() {
       initialAmount={
         unitText
           ? { foodId: formId ?? foodId, unitText, quantityText, multiplier: 1 }
-          : getInitialAmountInput(forms, lastEntry, cooksWithoutSalt)
+          : getInitialAmountInput(forms, destination.into ? undefined : lastEntry, prefersUnsalted)
       }
-      initialTime={{ date, time }}
+      destination={destination}
       barcode={barcode}
     />
   );

@@ -23,8 +23,18 @@ const darkColors = {
   toastAccent: '#8CC8F8',
   backdrop: '#000000A6',
   shadow: '#00000066',
+  wheat: '#E3B778',
+  sky: '#7CC4F5',
+  rose: '#F09A9A',
+  leaf: '#9CCF7A',
+  clay: '#F2A679',
+  violet: '#BBA6F2',
+  slate: '#AEB9C7',
 };
 
+export const FOOD_HUES = ['wheat', 'sky', 'rose', 'leaf', 'clay', 'violet', 'slate'] as const;
+
+export type FoodHue = (typeof FOOD_HUES)[number];
 export type ColorToken = keyof typeof darkColors;
 export type Colors = Record<ColorToken, string>;
 export type ColorScheme = 'dark' | 'light';
@@ -54,6 +64,13 @@ const lightColors: Colors = {
   toastAccent: '#8CC8F8',
   backdrop: '#0D111780',
   shadow: '#1F232829',
+  wheat: '#9A6410',
+  sky: '#1668A8',
+  rose: '#B23A48',
+  leaf: '#3F7D20',
+  clay: '#B4531A',
+  violet: '#6847C4',
+  slate: '#55657A',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };

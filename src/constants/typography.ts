@@ -17,7 +17,7 @@ interface TextPreset {
 }
 
 const PRESETS = {
-  total: { size: 42, lineHeight: 48, weight: 'bold', letterSpacing: -1.4, maxScale: 1.3 },
+  total: { size: 36, lineHeight: 40, weight: 'bold', letterSpacing: -1.2, maxScale: 1.3 },
   number: { size: 32, lineHeight: 40, weight: 'bold', letterSpacing: -0.8, maxScale: 1.3 },
   screenTitle: { size: 28, lineHeight: 34, weight: 'bold', letterSpacing: -0.6, maxScale: 1.4 },
   title: { size: 20, lineHeight: 26, weight: 'semibold', letterSpacing: -0.3, maxScale: 1.6 },

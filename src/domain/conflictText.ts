@@ -1,5 +1,5 @@
 import { toLoggableUserFood } from './amounts/loggableFood';
-import { formatMg } from './amountText';
+import { formatCount, formatMg } from './amountText';
 import { formatGtin } from './barcode';
 import { formatDate, formatTimeOfDay } from './dateText';
 import type { Conflict, MergeSummary } from './diaryMerge';
@@ -28,6 +28,7 @@ export function describeConflicts(
     formatMg(food.sodiumMgPerServing),
     toLoggableUserFood(food).servings[0].text,
     food.category ?? 'No category',
+    food.recipe ? formatCount(food.recipe.ingredients.length, 'ingredient') : 'no ingredients',
     food.barcode ? `barcode ${formatGtin(food.barcode)}` : 'no barcode',
   ];
 

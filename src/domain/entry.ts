@@ -6,6 +6,9 @@ import type { FoodCategory } from './foodCategory';
 export const MULTIPLIERS = [0.5, 1, 2] as const;
 export const DEFAULT_QUICK_ADD_NAME = 'Quick add';
 
+export const FOOD_KINDS = ['product', 'recipe'] as const;
+
+export type FoodKind = (typeof FOOD_KINDS)[number];
 export type Multiplier = (typeof MULTIPLIERS)[number];
 
 /** The values are copies, so a later change to the food leaves them as they are. */
@@ -24,6 +27,8 @@ export interface FoodEntryDraft extends FoodSnapshot {
   foodRef: string;
   /** The record that was opened, where `foodRef` is its other salt form. */
   servingFoodRef?: string;
+  /** Set where `source` alone does not tell where the value came from. */
+  foodKind?: FoodKind;
   multiplier: Multiplier;
 }
 
@@ -49,6 +54,13 @@ export type Entry = EntryDraft & {
 
 export function calculateEntrySodiumMg(baseMg: number, multiplier: Multiplier): number {
   return Math.round(baseMg * multiplier);
+}
+
+export function sumEntryMg(drafts: EntryDraft[]): number {
+  return drafts.reduce(
+    (sum, { baseMg, multiplier }) => sum + calculateEntrySodiumMg(baseMg, multiplier),
+    0,
+  );
 }
 
 /** Derives `date` and `sodiumMg`. An existing entry is a valid `draft`, so edits use this too. */

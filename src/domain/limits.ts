@@ -4,3 +4,5 @@ export const MAX_TARGET_MG = 20_000;
 export const MAX_NAME_LENGTH = 80;
 export const MAX_SERVING_TEXT_LENGTH = 40;
 export const MAX_QUANTITY = 100_000;
+export const MAX_INGREDIENT_COUNT = 60;
+export const MAX_RECIPE_SERVING_COUNT = 100;

@@ -1,4 +1,6 @@
 import { createUserFoodRepeat } from './amounts/amountInput';
+import type { CalendarDate } from './calendarDate';
+import type { DayPart, Meal } from './dayParts';
 import { DEFAULT_QUICK_ADD_NAME, getOpenedFoodId, type Entry, type EntryDraft } from './entry';
 import { getEntryTime, getHour } from './entryTime';
 import { normalizeName } from './textInput';
@@ -9,6 +11,13 @@ export interface RecentFood {
   key: string;
   /** The entry that logging the food again creates. */
   draft: EntryDraft;
+}
+
+export type UserFoodById = ReadonlyMap<string, UserFood>;
+
+/** A meal, and the entries that logging it again creates. */
+export interface RepeatableMeal extends Meal {
+  drafts: EntryDraft[];
 }
 
 /** How a food was last logged, and how often lately. */
@@ -31,10 +40,9 @@ const HOURS_PER_DAY = 24;
  */
 export function rankRecentFoods(
   entries: Entry[],
-  userFoods: UserFood[],
+  userFoodById: UserFoodById,
   currentHour?: number,
 ): RecentFood[] {
-  const userFoodById = new Map(userFoods.map((food) => [food.id, food]));
   const groups = new Map<string, { lastEntry: Entry; score: number }>();
   entries.forEach((entry, index) => {
     const key = getOpenedFoodId(entry) ?? `label:${normalizeName(entry.nameSnapshot)}`;
@@ -50,6 +58,21 @@ export function rankRecentFoods(
     });
 }
 
+/** A meal is repeated whole, so an entry whose food is gone is copied as it is. */
+export function toRepeatableMeal(meal: Meal, userFoodById: UserFoodById): RepeatableMeal {
+  return {
+    ...meal,
+    drafts: meal.entries.map((entry) => createRepeatDraft(entry, userFoodById) ?? entry),
+  };
+}
+
+/** Returns the latest earlier meal of several foods in `part`, unless `today` has one in it already. */
+export function findUsualMeal(meals: Meal[], today: CalendarDate, part: DayPart): Meal | undefined {
+  const partMeals = meals.filter((meal) => meal.part === part);
+  if (partMeals.some(({ date }) => date === today)) return undefined;
+  return partMeals.findLast(({ date, entries }) => date < today && entries.length >= 2);
+}
+
 function getMealWeight(entry: Entry, currentHour: number | undefined): number {
   if (currentHour === undefined) return 1;
   const hourCount = Math.abs(getHour(getEntryTime(entry.loggedAt).time) - currentHour);
@@ -59,7 +82,7 @@ function getMealWeight(entry: Entry, currentHour: number | undefined): number {
 }
 
 /** Returns null for an unlabelled quick add and for a user food that has been deleted. */
-function createRepeatDraft(entry: Entry, userFoodById: Map<string, UserFood>): EntryDraft | null {
+function createRepeatDraft(entry: Entry, userFoodById: UserFoodById): EntryDraft | null {
   if (entry.source === 'bundled') return entry;
   if (entry.foodRef === null) return entry.nameSnapshot === DEFAULT_QUICK_ADD_NAME ? null : entry;
   const userFood = userFoodById.get(entry.foodRef);

@@ -10,6 +10,8 @@ export interface Settings {
   /** The date on which a backup file was last kept. */
   lastBackupDate: CalendarDate | null;
   backupPromptDismissedDate: CalendarDate | null;
+  /** The empty day whose reminder on Today was dismissed. */
+  dismissedEmptyDate: CalendarDate | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -19,4 +21,5 @@ export const DEFAULT_SETTINGS: Settings = {
   isTargetBannerDismissed: false,
   lastBackupDate: null,
   backupPromptDismissedDate: null,
+  dismissedEmptyDate: null,
 };

@@ -1,5 +1,6 @@
 import type { Gtin } from './barcode';
 import type { FoodCategory } from './foodCategory';
+import type { Recipe } from './recipe';
 
 export interface UserFood {
   id: string;
@@ -10,6 +11,8 @@ export interface UserFood {
   /** A scan of this barcode gives this food, and not USDA's product. */
   barcode?: Gtin;
   sodiumMgPerServing: number;
+  /** Set for a recipe. The serving's sodium and weight are derived from it. */
+  recipe?: Recipe;
   createdAt: string;
   updatedAt: string;
 }

@@ -1,4 +1,5 @@
 import { listChangedIds, type DiaryChange } from '@/domain/diaryChange';
+import type { EntryDraft } from '@/domain/entry';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 
 export type DiaryResource = 'entries' | 'userFoods' | 'targets' | 'settings';
@@ -19,13 +20,15 @@ export interface DiaryWrite {
   controlKey?: string;
   /** Set when the write applies a change to entries or user foods. */
   change?: DiaryChange;
+  /** Set when the write adds foods to a day or a recipe. */
+  addedDrafts?: EntryDraft[];
   hasHaptic?: boolean;
   onSuccess?(): void;
 }
 
 export function createChangeWrite(
   change: DiaryChange,
-  options: Pick<DiaryWrite, 'action' | 'subject' | 'hasHaptic' | 'onSuccess'>,
+  options: Pick<DiaryWrite, 'action' | 'subject' | 'addedDrafts' | 'hasHaptic' | 'onSuccess'>,
 ): DiaryWrite {
   return {
     ...options,

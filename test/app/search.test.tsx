@@ -141,7 +141,7 @@ test('a misspelling shows the nearest spelling, labelled', async () => {
   expect(listResultLabels()[0]).toMatch(/^Broccoli/);
 });
 
-test.each(['Zzyzx', 'Zzyzx 100% a&b=c #1 (x/y)+?'])(
+test.each(['Zzyzx', 'Zzyzx% qxz&zqx=qqz #zzq (xqx/qzq)+?'])(
   'no match for "%s" opens the Food Editor with that name',
   async (name) => {
     await renderApp({ url: '/search' });

@@ -5,7 +5,7 @@ import { buildEntry } from '../support/factories';
 /** `names` is ordered newest first. */
 function rankNames(names) {
   const entries = names.map((nameSnapshot) => buildEntry({ nameSnapshot }));
-  return rankRecentFoods(entries, []).map(({ draft }) => draft.nameSnapshot);
+  return rankRecentFoods(entries, new Map()).map(({ draft }) => draft.nameSnapshot);
 }
 
 test('a frequent food ranks above a more recent one', () => {
@@ -39,5 +39,5 @@ test.each([
     buildEntry({ nameSnapshot: 'Toast', loggedAt: `2026-05-03T${time}:00.000-04:00` }),
   ];
 
-  expect(rankRecentFoods(entries, [], hour)[0].draft.nameSnapshot).toBe(name);
+  expect(rankRecentFoods(entries, new Map(), hour)[0].draft.nameSnapshot).toBe(name);
 });

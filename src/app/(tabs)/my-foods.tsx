@@ -8,22 +8,33 @@ import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useUserFoods } from '@/hooks/queries/userFoods';
+import { getNewRecipeHref } from '@/hooks/ui/navigation';
 
 const openNewFood = () => router.navigate('/food/new');
 
 export default function MyFoodsRoute() {
   const query = useUserFoods();
-  const addButton = (
-    <IconButton
-      label="New food"
-      icon="add"
-      color="onAccent"
-      background="accent"
-      onPress={openNewFood}
-    />
+  const addButtons = (
+    <>
+      <IconButton
+        label="New recipe"
+        icon="restaurant-outline"
+        size={22}
+        color="accent"
+        background="accentTint"
+        onPress={() => router.navigate(getNewRecipeHref({}))}
+      />
+      <IconButton
+        label="New food"
+        icon="add"
+        color="onAccent"
+        background="accent"
+        onPress={openNewFood}
+      />
+    </>
   );
   return (
-    <Screen header={<TabHeader title="My Foods" trailing={addButton} />}>
+    <Screen header={<TabHeader title="My Foods" trailing={addButtons} />}>
       <QueryContent query={query}>
         {(foods) =>
           foods.length > 0 ? (

@@ -15,9 +15,9 @@ export default function TrendsRoute() {
     <Screen header={<TabHeader title="Trends" />}>
       <LaterEntriesLink />
       <QueryContent query={query}>
-        {(weeks) =>
-          weeks.length > 0 ? (
-            <TrendsList weeks={weeks} onEndReached={loadOlderWeeks} />
+        {({ pages }) =>
+          pages[0]!.weeks.length > 0 ? (
+            <TrendsList pages={pages} onEndReached={loadOlderWeeks} />
           ) : (
             <ScreenScrollView>
               <EmptyState

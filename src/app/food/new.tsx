@@ -6,23 +6,29 @@ import { isGtin } from '@/domain/barcode';
 import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import { parseSodiumMg } from '@/domain/sodiumInput';
 import type { UserFood, UserFoodFields } from '@/domain/userFood';
-import { getServingPickerHref } from '@/hooks/ui/navigation';
-import { useDateParam } from '@/hooks/ui/useDateParam';
+import { getNewRecipeHref, getServingPickerHref } from '@/hooks/ui/navigation';
+import { useDestinationParams } from '@/hooks/ui/useDestinationParams';
 
 /** The parameters prefill the form. With `next`, the Serving Picker opens on the saved food. */
 type NewFoodParams = Partial<Record<keyof UserFoodFields, string>> & { next?: 'log' };
 
 export default function NewFoodRoute() {
   const params = useLocalSearchParams<NewFoodParams>();
-  const { date, time, isValid } = useDateParam();
-  if (!isValid) return <NotFoundScreen subject="day" />;
+  const destination = useDestinationParams();
+  if (!destination) return <NotFoundScreen subject="day" />;
 
+  const offersRecipe = !destination.into && !params.barcode && !params.sodiumMgPerServing;
   const openPicker = (food: UserFood) =>
-    router.replace(getServingPickerHref({ foodId: food.id, date, time }));
+    router.replace(getServingPickerHref({ foodId: food.id, ...destination }));
   return (
     <FoodForm
       initialFields={parseInitialFields(params)}
       onSaved={params.next === 'log' ? openPicker : undefined}
+      recipeHref={
+        offersRecipe
+          ? getNewRecipeHref({ name: params.name }, params.next && destination)
+          : undefined
+      }
     />
   );
 }

@@ -12,14 +12,14 @@ export function AddButtons({ date }: { date: CalendarDate | undefined }) {
       <Button
         label="Add food"
         icon="search"
-        onPress={() => openSearch(date)}
+        onPress={() => openSearch({ date })}
         style={styles.button}
       />
       <Button
         label="Quick add"
         icon="flash"
         variant="secondary"
-        onPress={() => openQuickAdd(date)}
+        onPress={() => openQuickAdd({ date })}
         style={styles.button}
       />
       <IconButton
@@ -27,7 +27,7 @@ export function AddButtons({ date }: { date: CalendarDate | undefined }) {
         icon="barcode-outline"
         color="accent"
         background="accentTint"
-        onPress={() => openScan(date)}
+        onPress={() => openScan({ date })}
         style={styles.scanButton}
       />
     </View>

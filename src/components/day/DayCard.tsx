@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SPACING } from '@/constants/spacing';
-import { createStylesHook } from '@/contexts/theme';
+import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
+import { SPACING } from '@/constants/spacing';
+import { createStylesHook, useTheme } from '@/contexts/theme';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { DaySummary } from '@/domain/daySummary';
@@ -23,28 +23,55 @@ interface DayCardProps {
 
 export function DayCard({ day, week, today, onSelectDate }: DayCardProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Card style={styles.card}>
-      <View accessible role="img" aria-label={describeRing(day, today)} style={styles.summary}>
-        <SodiumRing day={day} today={today} />
-        {day.target && <TargetPill target={day.target} />}
+      <View
+        accessible
+        role="img"
+        aria-label={describeRing(day, today)}
+        style={[styles.summary, !isLargeText && styles.horizontal]}
+      >
+        <SodiumRing day={day} />
+        {day.target && <TargetFigures day={day} target={day.target} today={today} />}
       </View>
       <WeekStrip days={week} selectedDate={day.date} today={today} onSelectDate={onSelectDate} />
     </Card>
   );
 }
 
-function TargetPill({ target }: { target: ActiveTarget }) {
+function TargetFigures({
+  day,
+  target,
+  today,
+}: {
+  day: DaySummary;
+  target: ActiveTarget;
+  today: CalendarDate;
+}) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const caption = formatDayCaption(day, today);
   return (
-    <View style={styles.pill}>
-      <Icon name="flag" size={13} />
-      <Text variant="secondary" color="textMuted">
-        {TARGET_MODE_LABELS[target.mode]}
-      </Text>
-      <Text variant="secondary" weight="semibold">
-        {formatMg(target.valueMg)}
-      </Text>
+    <View style={[styles.figures, isLargeText ? styles.stackedFigures : styles.sideFigures]}>
+      <View>
+        <Text variant="secondary" color="textMuted">
+          {TARGET_MODE_LABELS[target.mode]}
+        </Text>
+        <Text variant="title">{formatMg(target.valueMg)}</Text>
+      </View>
+      {caption && (
+        <View style={styles.remainder}>
+          <Text variant="title" color={DAY_STATE_COLORS[day.state].text}>
+            {caption}
+          </Text>
+          {day.date === today && (
+            <Text variant="secondary" color="textMuted">
+              so far today
+            </Text>
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -57,17 +84,21 @@ function describeRing(day: DaySummary, today: CalendarDate): string {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
-  summary: { alignItems: 'center', gap: 10, paddingHorizontal: SPACING.sm },
-  pill: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  card: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  summary: {
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: 5,
+    gap: SPACING.lg,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surfaceRaised,
   },
+  horizontal: { flexDirection: 'row' },
+  figures: { gap: SPACING.sm },
+  sideFigures: { flex: 1 },
+  stackedFigures: { alignSelf: 'stretch' },
+  remainder: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -3,14 +3,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
-import { FoodGlyph } from '@/components/food/FoodIcon';
+import { SaltShakerIcon } from '@/components/food/FoodIcon';
 import { EMPTY_STATE_ICON_SIZE, EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useClock } from '@/contexts/clock';
-import { formatInteger } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { useDay } from '@/hooks/queries/days';
 import { openDay, switchDay } from '@/hooks/ui/navigation';
@@ -18,8 +16,8 @@ import type { Day } from '@/services/diaryQueries/readDay';
 
 import { AddButtons } from './AddButtons';
 import { DayCard } from './DayCard';
-import { EntryRow } from './EntryRow';
-import { LogAgainChips } from './LogAgainChips';
+import { LogAgainTiles } from './LogAgainTiles';
+import { MealSection } from './MealSection';
 import { TodayBanners } from './TodayBanners';
 
 interface DayScreenProps {
@@ -35,7 +33,7 @@ export function DayScreen({ fixedDate, header }: DayScreenProps) {
   const query = useDay(date);
   const isFuture = date > today;
 
-  const isEmptyFuture = isFuture && query.data?.entries.length === 0;
+  const isEmptyFuture = isFuture && query.data?.meals.length === 0;
 
   // A later day exists only through its entries. When its last one leaves, today takes its place.
   const [shownDate, setShownDate] = useState<CalendarDate | null>(null);
@@ -63,32 +61,26 @@ interface DayListProps {
 
 function DayList({ day, fixedDate, today }: DayListProps) {
   const { summary } = day;
-  const entries = [...day.entries].reverse();
+  const meals = [...day.meals].reverse();
   const isTodayTab = fixedDate === undefined;
   return (
     <ScrollView {...SCREEN_SCROLL_PROPS}>
-      {isTodayTab && <TodayBanners isBackupDue={day.isBackupDue} />}
+      {isTodayTab && <TodayBanners isBackupDue={day.isBackupDue} missedDate={day.missedDate} />}
       <DayCard
         day={summary}
         week={day.week}
         today={today}
         onSelectDate={isTodayTab ? openDay : switchDay}
       />
-      {summary.date <= today && <LogAgainChips recentFoods={day.recentFoods} date={fixedDate} />}
-      {entries.length > 0 && (
-        <SectionHeader title="Entries" detail={formatInteger(entries.length)} />
+      {summary.date <= today && (
+        <LogAgainTiles recentFoods={day.recentFoods} usualMeal={day.usualMeal} date={fixedDate} />
       )}
-      {entries.map((entry, index) => (
-        <EntryRow
-          key={entry.id}
-          entry={entry}
-          isFirst={index === 0}
-          isLast={index === entries.length - 1}
-        />
+      {meals.map((meal) => (
+        <MealSection key={meal.part} meal={meal} />
       ))}
-      {entries.length === 0 && (
+      {meals.length === 0 && (
         <EmptyState
-          icon={<FoodGlyph category="Salt & spices" size={EMPTY_STATE_ICON_SIZE} />}
+          icon={<SaltShakerIcon size={EMPTY_STATE_ICON_SIZE} />}
           title={summary.date === today ? 'Nothing logged today' : 'Nothing logged on this day'}
           message="Search everyday foods, or type the sodium from a label."
         />

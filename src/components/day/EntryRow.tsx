@@ -10,6 +10,7 @@ import { formatMg } from '@/domain/amountText';
 import { formatTimeOfDay } from '@/domain/dateText';
 import { formatServing, type Entry } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
+import { splitEntryName } from '@/domain/foodNames';
 import { useControlWrite, useIsWritePending } from '@/hooks/queries/controlWrite';
 import { createDeleteEntryWrite } from '@/hooks/queries/entries';
 
@@ -28,15 +29,23 @@ export function EntryRow({
   const handleDelete = () => submitWrite(createDeleteEntryWrite(entry));
 
   const subtitle = formatSubtitle(entry, uses24HourClock);
+  const { title, qualifiers } = splitEntryName(entry);
 
   return (
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
       <SwipeToDelete onDelete={handleDelete}>
         <ListRow
           label={`${entry.nameSnapshot}, ${formatMg(entry.sodiumMg)}, ${subtitle}`}
-          title={entry.nameSnapshot}
+          title={title}
+          qualifiers={qualifiers}
           subtitle={subtitle}
-          leading={<FoodIcon category={entry.categorySnapshot} source={entry.source} />}
+          leading={
+            <FoodIcon
+              name={entry.nameSnapshot}
+              category={entry.categorySnapshot}
+              source={entry.source}
+            />
+          }
           trailing={<Amount sodiumMg={entry.sodiumMg} />}
           isBusy={isPending}
           onPress={() => router.navigate({ pathname: '/entry/[id]', params: { id: entry.id } })}

@@ -6,10 +6,13 @@ import { BACKUP_DISMISSAL_KEY, createBackupDismissalWrite } from '@/hooks/querie
 import { useControlWrite, useIsWritePending } from '@/hooks/queries/controlWrite';
 import { useSetting } from '@/hooks/queries/settings';
 import { useTargets } from '@/hooks/queries/targets';
+import { openDay } from '@/hooks/ui/navigation';
+import type { Day } from '@/services/diaryQueries/readDay';
 
-export function TodayBanners({ isBackupDue }: { isBackupDue: boolean }) {
+export function TodayBanners({ isBackupDue, missedDate }: Pick<Day, 'isBackupDue' | 'missedDate'>) {
   const { today } = useClock();
   const targetDismissal = useSetting('isTargetBannerDismissed', 'Hiding the target suggestion');
+  const emptyDayDismissal = useSetting('dismissedEmptyDate', 'Hiding the note about yesterday');
   const submitWrite = useControlWrite();
   const isDismissingBackup = useIsWritePending([BACKUP_DISMISSAL_KEY]);
   const hasTargetHistory = useTargets().length > 0;
@@ -24,6 +27,17 @@ export function TodayBanners({ isBackupDue }: { isBackupDue: boolean }) {
           onPress={() => router.navigate('/settings')}
           isDismissing={targetDismissal.isPending}
           onDismiss={() => targetDismissal.setValue(true)}
+        />
+      )}
+      {missedDate && (
+        <Banner
+          icon="calendar-outline"
+          message="Nothing logged yesterday"
+          dismissLabel="Dismiss the note about yesterday"
+          isQuiet
+          onPress={() => openDay(missedDate)}
+          isDismissing={emptyDayDismissal.isPending}
+          onDismiss={() => emptyDayDismissal.setValue(missedDate)}
         />
       )}
       {isBackupDue && (

@@ -22,6 +22,7 @@ import {
 import { useFormField, type Form } from '@/hooks/forms/useSchemaForm';
 
 import { DateTimeDialog } from './DateTimeDialog';
+import { DayPartControl } from './DayPartControl';
 
 interface DateTimeRowProps {
   /** A field that is omitted follows the clock. */
@@ -91,6 +92,9 @@ export function DateTimeRow({ value, onChange, storedDate }: DateTimeRowProps) {
           />
         </View>
       </View>
+      {date < today && (
+        <DayPartControl time={time} onChange={(nextTime) => onChange({ date, time: nextTime })} />
+      )}
       {dateError && <InlineError message={dateError} attemptCount={1} />}
       {dialog && (
         <DateTimeDialog

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import { useQuickAddForm, type QuickAddValues } from '@/hooks/forms/useQuickAddForm';
 import { useFormField, type Form } from '@/hooks/forms/useSchemaForm';
 
@@ -16,13 +16,13 @@ import { DateTimeField } from './DateTimeRow';
 import { LabelFields } from './LabelFields';
 
 export function QuickAddSheet({
-  date,
+  destination,
   initialName,
 }: {
-  date: CalendarDate | undefined;
+  destination: Destination;
   initialName?: string;
 }) {
-  const { form, hasChanges, submission, submitForm } = useQuickAddForm(date, initialName);
+  const { form, hasChanges, submission, submitForm } = useQuickAddForm(destination, initialName);
 
   return (
     <Sheet
@@ -31,19 +31,19 @@ export function QuickAddSheet({
       header={
         <LabelledRow>
           <Text role="heading" variant="title">
-            Quick add
+            {destination.into ? 'From a label' : 'Quick add'}
           </Text>
           <SodiumUnitControl form={form} name="label.sodium" />
         </LabelledRow>
       }
       footer={<SubmitButton label="Save" submission={submission} onPress={submitForm} />}
     >
-      <QuickAddFields form={form} />
+      <QuickAddFields form={form} hasTime={!destination.into} />
     </Sheet>
   );
 }
 
-function QuickAddFields({ form }: { form: Form<QuickAddValues> }) {
+function QuickAddFields({ form, hasTime }: { form: Form<QuickAddValues>; hasTime: boolean }) {
   const { value: savesFood, setValue: setSavesFood } = useFormField<QuickAddValues, boolean>(
     form,
     'savesFood',
@@ -62,7 +62,7 @@ function QuickAddFields({ form }: { form: Form<QuickAddValues> }) {
         placeholder={savesFood ? 'Such as “Chili”' : nameLabel}
       />
       {savesFood && basis !== 'per100' && <ServingTextField form={form} name="servingText" />}
-      <DateTimeField form={form} name="entryTime" />
+      {hasTime && <DateTimeField form={form} name="entryTime" />}
       <SwitchRow
         label="Also save as my food"
         icon="bookmark-outline"

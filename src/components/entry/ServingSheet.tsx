@@ -19,11 +19,11 @@ import {
 import type { FoodForms } from '@/domain/amounts/loggableFood';
 import { formatMg } from '@/domain/amountText';
 import type { Gtin } from '@/domain/barcode';
+import type { Destination } from '@/domain/destination';
 import type { EntryDraft } from '@/domain/entry';
-import type { EntryTime } from '@/domain/entryTime';
 import { copyDraftToFood } from '@/domain/foodForm';
 import { useAmountForm } from '@/hooks/forms/useAmountForm';
-import { useCreateAddEntryWrite } from '@/hooks/queries/entries';
+import { useCreateAddWrite } from '@/hooks/queries/additions';
 import { useFormWrite } from '@/hooks/queries/submission';
 import { getNewFoodHref } from '@/hooks/ui/navigation';
 import { useInitialEntryTime } from '@/hooks/ui/useInitialEntryTime';
@@ -36,37 +36,39 @@ import { ProductLabel } from './ProductLabel';
 interface ServingSheetProps {
   forms: FoodForms;
   initialAmount: AmountInput;
-  initialTime: Partial<EntryTime>;
+  destination: Destination;
   /** The barcode that opened the sheet. A copy of the food takes it over. */
   barcode?: Gtin;
 }
 
-export function ServingSheet({ forms, initialAmount, initialTime, barcode }: ServingSheetProps) {
+export function ServingSheet({ forms, initialAmount, destination, barcode }: ServingSheetProps) {
   const { today } = useClock();
-  const createAddEntryWrite = useCreateAddEntryWrite();
+  const createAddWrite = useCreateAddWrite();
   const submission = useFormWrite();
   const initialValues = {
     amount: initialAmount,
-    entryTime: useInitialEntryTime(initialTime.date, initialTime.time),
+    entryTime: useInitialEntryTime(destination),
   };
   const { form, amountField, handleSubmit } = useAmountForm(forms, initialValues);
   const entryTime = useWatch({ control: form.control, name: 'entryTime' });
+  const { into } = destination;
   const { getCaption, errorCount } = useResultCaption(entryTime.date ?? today, submission.isLocked);
 
   const { food, unit } = getSelection(forms, amountField.value);
   const { quantityText } = amountField.value;
   const servingUnit = quantityText === null ? unit : food.servings[0];
-  const addEntry = (draft: EntryDraft) => submission.submit(createAddEntryWrite(draft, entryTime));
+  const addEntry = (draft: EntryDraft) =>
+    submission.submit(createAddWrite(draft, { ...entryTime, into }));
   const openFoodCopy = () =>
     router.replace(
       getNewFoodHref(
         { ...copyDraftToFood(createServingDraft(food, servingUnit, 1)), barcode },
-        entryTime,
+        { ...entryTime, into },
       ),
     );
 
   const result = parseAmountInput(forms, amountField.value);
-  const caption = result.isValid && getCaption(result.draft.baseMg);
+  const caption = result.isValid && !into && getCaption(result.draft.baseMg);
   const otherAmountFooter = (
     <View style={styles.footer}>
       <SubmitButton
@@ -95,7 +97,7 @@ export function ServingSheet({ forms, initialAmount, initialTime, barcode }: Ser
       <AmountFields
         forms={forms}
         field={amountField}
-        timeRow={<DateTimeField form={form} name="entryTime" />}
+        timeRow={!into && <DateTimeField form={form} name="entryTime" />}
         secondaryAction={
           food.source === 'bundled' && (
             <Button
@@ -106,11 +108,11 @@ export function ServingSheet({ forms, initialAmount, initialTime, barcode }: Ser
             />
           )
         }
-        getCaption={getCaption}
+        getCaption={into ? undefined : getCaption}
         isDisabled={submission.isLocked}
         pendingMultiplier={
           submission.status === 'pending'
-            ? submission.variables?.change?.after.entries[0]?.multiplier
+            ? submission.variables?.addedDrafts?.[0]?.multiplier
             : undefined
         }
         onPress={(multiplier) => addEntry(createServingDraft(food, unit, multiplier))}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { router, type Href } from 'expo-router';
 
 import { BASIS_OPTIONS } from '@/components/entry/LabelFields';
 import { Card } from '@/components/ui/Card';
@@ -7,8 +7,9 @@ import { FieldLabel } from '@/components/ui/FieldLabel';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { LabelledRow } from '@/components/ui/LabelledRow';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SubmitButton } from '@/components/ui/SubmitButton';
 import { PER_100_SERVING_TEXT } from '@/domain/amounts/labelAmount';
 import type { Gtin } from '@/domain/barcode';
 import type { FoodCategory } from '@/domain/foodCategory';
@@ -16,11 +17,10 @@ import type { FoodFormValues } from '@/domain/foodForm';
 import type { UserFood, UserFoodFields } from '@/domain/userFood';
 import { useFoodForm } from '@/hooks/forms/useFoodForm';
 import { useFormField } from '@/hooks/forms/useSchemaForm';
-import { createDeleteFoodWrite } from '@/hooks/queries/userFoods';
 
 import { BarcodeCard } from './BarcodeCard';
 import { CategoryChips } from './CategoryChips';
-import { DeleteFoodDialog } from './DeleteFoodDialog';
+import { DeleteFoodButton } from './DeleteFoodDialog';
 import { DuplicateFoodNotice } from './DuplicateFoodNotice';
 import { ServingTextField } from './ServingTextField';
 import { SodiumField, SodiumUnitControl } from './SodiumField';
@@ -32,16 +32,17 @@ interface FoodFormProps {
   existingFood?: UserFood;
   /** Leaves the screen after a save. The default goes back. */
   onSaved?(food: UserFood): void;
+  /** Offers the Recipe Editor instead, for a food that has no figure yet. */
+  recipeHref?: Href;
 }
 
-export function FoodForm({ initialFields, existingFood, onSaved }: FoodFormProps) {
+export function FoodForm({ initialFields, existingFood, onSaved, recipeHref }: FoodFormProps) {
   const { form, hasChanges, submission, submitForm } = useFoodForm(initialFields, existingFood);
   const category = useFormField<FoodFormValues, FoodCategory | null>(form, 'category');
   const basis = useFormField<FoodFormValues, FoodFormValues['basis']>(form, 'basis');
   const barcode = useFormField<FoodFormValues, Gtin | null>(form, 'barcode');
   const isPerServing = basis.value === 'serving';
   const savedFood = submission.variables?.change?.after.userFoods[0];
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   return (
     <FormScreen
@@ -57,6 +58,16 @@ export function FoodForm({ initialFields, existingFood, onSaved }: FoodFormProps
           isUnknown={!initialFields.name}
           onRemove={() => barcode.setValue(null)}
         />
+      )}
+      {recipeHref && (
+        <RowGroup>
+          <MenuRow
+            icon="restaurant-outline"
+            title="Make it a recipe"
+            subtitle="Work it out from its ingredients"
+            onPress={() => router.replace(recipeHref)}
+          />
+        </RowGroup>
       )}
       <Card>
         <FormTextField
@@ -109,26 +120,7 @@ export function FoodForm({ initialFields, existingFood, onSaved }: FoodFormProps
       <ChipGroup label="Category (optional)">
         <CategoryChips noCategoryLabel="None" value={category.value} onChange={category.setValue} />
       </ChipGroup>
-      {existingFood && (
-        <SubmitButton
-          action="delete"
-          label="Delete food"
-          icon="trash-outline"
-          variant="danger"
-          submission={submission}
-          onPress={() => setIsConfirmingDelete(true)}
-        />
-      )}
-      {existingFood && isConfirmingDelete && (
-        <DeleteFoodDialog
-          food={existingFood}
-          onConfirm={() => {
-            setIsConfirmingDelete(false);
-            submission.submit(createDeleteFoodWrite(existingFood));
-          }}
-          onCancel={() => setIsConfirmingDelete(false)}
-        />
-      )}
+      {existingFood && <DeleteFoodButton food={existingFood} submission={submission} />}
     </FormScreen>
   );
 }

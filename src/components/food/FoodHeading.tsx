@@ -17,9 +17,10 @@ export function FoodHeading({ food }: { food: LoggableFood }) {
   const { name } = product ?? food;
   const { showsIconTiles } = useTheme();
   const fdcId = parseFdcId(id);
+  const ownKind = food.foodKind === 'recipe' ? 'My recipe' : 'My food';
   return (
     <View style={styles.heading}>
-      {showsIconTiles && <FoodIcon category={category} size={48} />}
+      {showsIconTiles && <FoodIcon name={name} category={category} isLarge />}
       <View style={styles.texts}>
         <Text
           role="heading"
@@ -30,7 +31,7 @@ export function FoodHeading({ food }: { food: LoggableFood }) {
         </Text>
 
         <Text variant="secondary" color="textMuted">
-          {[product?.brand, fdcId === null ? 'My food' : `USDA FoodData Central · ${fdcId}`]
+          {[product?.brand, fdcId === null ? ownKind : `USDA FoodData Central · ${fdcId}`]
             .filter(Boolean)
             .join(' · ')}
         </Text>

@@ -1,52 +1,48 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import type { TextStyle } from 'react-native';
 
-import { IconTile, TILE_SIZE } from '@/components/ui/IconTile';
-import type { ColorToken } from '@/constants/colors';
-import { useTheme } from '@/contexts/theme';
+import { createTileStyle } from '@/components/ui/iconTile';
+import { FOOD_HUES } from '@/constants/colors';
+import { createStylesHook, useTheme } from '@/contexts/theme';
 import type { EntrySource } from '@/domain/entry';
 import type { FoodCategory } from '@/domain/foodCategory';
 
-const CATEGORY_GLYPHS: Record<FoodCategory, MaterialDesignIconsIconName> = {
-  Bakery: 'bread-slice',
-  'Dairy & eggs': 'cheese',
-  Meat: 'food-drumstick',
-  Seafood: 'fish',
-  Sandwiches: 'hamburger',
-  Meals: 'silverware-fork-knife',
-  Soups: 'pot-steam',
-  'Grains & cereal': 'barley',
-  Vegetables: 'carrot',
-  Fruit: 'food-apple',
-  'Beans & nuts': 'peanut',
-  Snacks: 'popcorn',
-  Sweets: 'cupcake',
-  Drinks: 'cup',
-  'Sauces & fats': 'soy-sauce',
-  'Salt & spices': 'shaker',
-};
+import { CATEGORY_LOOKS, selectFoodGlyph } from './foodGlyphs';
 
-interface FoodGlyphProps {
+const LARGE_TILE_SIZE = 48;
+const TINT_ALPHA = '21';
+const TILE_COLORS = [...FOOD_HUES, 'accent'] as const;
+
+interface FoodIconProps {
+  name: string;
   category: FoodCategory | null;
   source?: EntrySource;
-  size?: number;
-  color?: ColorToken;
+  isLarge?: boolean;
 }
 
-export function FoodGlyph({ category, source, size = 18, color = 'accent' }: FoodGlyphProps) {
+/** A glyph in a tile of its category's hue. The hue says nothing about sodium. */
+export function FoodIcon({ name, category, source, isLarge = false }: FoodIconProps) {
   const { colors } = useTheme();
+  const tileStyles = useTileStyles();
+  const hue = category ? CATEGORY_LOOKS[category].hue : 'accent';
   const uncategorizedGlyph = source === 'quick' ? 'flash' : 'bookmark';
-  const name = category ? CATEGORY_GLYPHS[category] : uncategorizedGlyph;
-  return <MaterialDesignIcons name={name} size={size} color={colors[color]} aria-hidden />;
-}
-
-/** The glyph of a food's category, in a tinted tile of `size`. */
-export function FoodIcon({ size = TILE_SIZE, ...glyphProps }: Omit<FoodGlyphProps, 'color'>) {
   return (
-    <IconTile size={size}>
-      <FoodGlyph {...glyphProps} size={Math.round(size * 0.56)} />
-    </IconTile>
+    <MaterialDesignIcons
+      name={category ? selectFoodGlyph(category, name) : uncategorizedGlyph}
+      size={isLarge ? 27 : 20}
+      color={colors[hue]}
+      style={isLarge ? createTileStyle(colors[hue] + TINT_ALPHA, LARGE_TILE_SIZE) : tileStyles[hue]}
+      aria-hidden
+    />
   );
 }
+
+export function SaltShakerIcon({ size }: { size: number }) {
+  return (
+    <MaterialDesignIcons name="shaker" size={size} color={useTheme().colors.accent} aria-hidden />
+  );
+}
+
+const useTileStyles = createStylesHook<Record<string, TextStyle>>((colors) =>
+  Object.fromEntries(TILE_COLORS.map((hue) => [hue, createTileStyle(colors[hue] + TINT_ALPHA)])),
+);

@@ -12,11 +12,7 @@ import { getDeleteActionProps, SwipeToDelete } from '@/components/ui/SwipeToDele
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
 import { formatMg } from '@/domain/amountText';
 import type { UserFood } from '@/domain/userFood';
-import {
-  useChangeListener,
-  useControlWrite,
-  useIsWritePending,
-} from '@/hooks/queries/controlWrite';
+import { useControlWrite, useIsWritePending, useWriteListener } from '@/hooks/queries/controlWrite';
 import { createDeleteFoodWrite } from '@/hooks/queries/userFoods';
 import { getNewFoodHref } from '@/hooks/ui/navigation';
 import { filterUserFoods } from '@/services/foodSearch';
@@ -43,8 +39,8 @@ export function UserFoodList({ foods }: { foods: UserFood[] }) {
     setSavedFoodId(null);
   }
 
-  useChangeListener(({ after }) => {
-    const [savedFood] = after.userFoods;
+  useWriteListener(({ change }) => {
+    const savedFood = change?.after.userFoods[0];
     if (!savedFood) return;
     setText('');
     setSavedFoodId(savedFood.id);
@@ -95,8 +91,12 @@ function UserFoodRow({ food, onDelete }: { food: UserFood; onDelete(): void }) {
       <ListRow
         label={`${food.name}, ${food.servingText}, ${formatMg(food.sodiumMgPerServing)}`}
         title={food.name}
-        subtitle={food.servingText}
-        leading={<FoodIcon category={food.category} />}
+        subtitle={
+          food.recipe
+            ? `Recipe · ${food.servingText} of ${food.recipe.servingCount}`
+            : food.servingText
+        }
+        leading={<FoodIcon name={food.name} category={food.category} />}
         trailing={<Amount sodiumMg={food.sodiumMgPerServing} />}
         accessoryIcon="chevron-forward"
         isBusy={isPending}

@@ -8,13 +8,13 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useServices } from '@/contexts/services';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import { useCameraAccess } from '@/hooks/queries/cameraAccess';
-import { getDateParams } from '@/hooks/ui/navigation';
+import { getSearchHref } from '@/hooks/ui/navigation';
 
 import { Viewfinder } from './Viewfinder';
 
-export function ScanScreen({ date }: { date: CalendarDate | undefined }) {
+export function ScanScreen({ destination }: { destination: Destination }) {
   const { scanner, logError } = useServices();
   const { access, request } = useCameraAccess();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
@@ -60,7 +60,7 @@ export function ScanScreen({ date }: { date: CalendarDate | undefined }) {
       label="Type the digits"
       icon="keypad-outline"
       variant="secondary"
-      onPress={() => router.dismissTo({ pathname: '/search', params: getDateParams(date) })}
+      onPress={() => router.dismissTo(getSearchHref(destination))}
     />
   );
 
@@ -70,7 +70,7 @@ export function ScanScreen({ date }: { date: CalendarDate | undefined }) {
       footer={typeButton}
     >
       {state === 'granted' && (
-        <Viewfinder date={date} isTorchOn={isTorchOn} onError={handleCameraError} />
+        <Viewfinder destination={destination} isTorchOn={isTorchOn} onError={handleCameraError} />
       )}
       {state !== undefined && state !== 'granted' && (
         <ScreenScrollView>

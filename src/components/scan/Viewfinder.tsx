@@ -11,7 +11,7 @@ import { RADIUS, SCREEN_PADDING } from '@/constants/spacing';
 import { useServices } from '@/contexts/services';
 import { createStylesHook } from '@/contexts/theme';
 import { listGtins } from '@/domain/barcode';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import { useBarcodeResult } from '@/hooks/queries/foods';
 import { getBarcodeHref } from '@/hooks/ui/navigation';
 import type { BarcodeCameraProps } from '@/services/appServices';
@@ -19,11 +19,11 @@ import type { BarcodeCameraProps } from '@/services/appServices';
 import { MISREAD_MESSAGE, PRODUCT_ERROR_MESSAGE } from './barcodeMessages';
 
 interface ViewfinderProps extends Omit<BarcodeCameraProps, 'onScan'> {
-  date: CalendarDate | undefined;
+  destination: Destination;
 }
 
 /** The first readable barcode replaces this screen, so it opens its food once. */
-export function Viewfinder({ date, ...cameraProps }: ViewfinderProps) {
+export function Viewfinder({ destination, ...cameraProps }: ViewfinderProps) {
   const styles = useStyles();
   const { scanner, playHaptic } = useServices();
   const isFocused = useIsFocused();
@@ -46,7 +46,7 @@ export function Viewfinder({ date, ...cameraProps }: ViewfinderProps) {
       <View style={styles.overlay}>
         <View style={styles.frame} />
         <Card>
-          {digits !== null && <BarcodeLookup digits={digits} date={date} />}
+          {digits !== null && <BarcodeLookup digits={digits} destination={destination} />}
           {digits === null && isMisread && (
             <InlineError message={MISREAD_MESSAGE} attemptCount={1} />
           )}
@@ -61,10 +61,10 @@ export function Viewfinder({ date, ...cameraProps }: ViewfinderProps) {
   );
 }
 
-function BarcodeLookup({ digits, date }: { digits: string; date: CalendarDate | undefined }) {
+function BarcodeLookup({ digits, destination }: { digits: string; destination: Destination }) {
   const { data: result, errorCount } = useBarcodeResult(digits);
   const openResult = useEffectEvent(() => {
-    if (result && result.status !== 'misread') router.replace(getBarcodeHref(result, date));
+    if (result && result.status !== 'misread') router.replace(getBarcodeHref(result, destination));
   });
   const hasResult = result !== undefined;
   useEffect(() => {

@@ -10,7 +10,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Spinner } from '@/components/ui/Spinner';
 import { formatGtin } from '@/domain/barcode';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import { useBarcodeResult } from '@/hooks/queries/foods';
 import { getBarcodeHref } from '@/hooks/ui/navigation';
 import { listFoodForms } from '@/services/foodSearch';
@@ -18,10 +18,10 @@ import { listFoodForms } from '@/services/foodSearch';
 /** A barcode that is typed in Search leads where its scan would. */
 export function BarcodeResults({
   digits,
-  date,
+  destination,
 }: {
   digits: string;
-  date: CalendarDate | undefined;
+  destination: Destination;
 }) {
   const { data: result, errorCount } = useBarcodeResult(digits);
   return (
@@ -42,7 +42,7 @@ export function BarcodeResults({
             subtitle={formatGtin(result.gtin)}
             onPress={() => {
               Keyboard.dismiss();
-              router.navigate(getBarcodeHref(result, date));
+              router.navigate(getBarcodeHref(result, destination));
             }}
           />
         </RowGroup>

@@ -1,27 +1,25 @@
-import { View } from 'react-native';
-
 import { Icon } from '@/components/ui/Icon';
-import { TILE_SIZE } from '@/components/ui/IconTile';
+import { createTileStyle, TILE_SIZE } from '@/components/ui/iconTile';
 import { Pressable } from '@/components/ui/Pressable';
 import { Spinner } from '@/components/ui/Spinner';
-import { RADIUS, SPACING } from '@/constants/spacing';
+import { SPACING } from '@/constants/spacing';
 import { createStylesHook } from '@/contexts/theme';
 import { formatMg } from '@/domain/amountText';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import type { FoodEntryDraft } from '@/domain/entry';
+import { useCreateAddWrite } from '@/hooks/queries/additions';
 import { useControlWrite, useIsWritePending } from '@/hooks/queries/controlWrite';
-import { useCreateAddEntryWrite } from '@/hooks/queries/entries';
 
 /** Logs exactly what its row shows. It lies over the row's right edge. */
 export function RowAddButton({
   draft,
-  date,
+  destination,
 }: {
   draft: FoodEntryDraft;
-  date: CalendarDate | undefined;
+  destination: Destination;
 }) {
   const styles = useStyles();
-  const createAddEntryWrite = useCreateAddEntryWrite();
+  const createAddWrite = useCreateAddWrite();
   const submitWrite = useControlWrite();
   const controlKey = `searchRow:${draft.foodRef}`;
   const isPending = useIsWritePending([controlKey]);
@@ -31,12 +29,10 @@ export function RowAddButton({
       isSingleTap
       disabled={isPending}
       aria-busy={isPending}
-      onPress={() => submitWrite({ ...createAddEntryWrite(draft, { date }), controlKey })}
+      onPress={() => submitWrite({ ...createAddWrite(draft, destination), controlKey })}
       style={styles.button}
     >
-      <View style={styles.circle}>
-        {isPending ? <Spinner /> : <Icon name="add" size={22} color="accent" />}
-      </View>
+      {isPending ? <Spinner /> : <Icon name="add" size={22} color="accent" style={styles.circle} />}
     </Pressable>
   );
 }
@@ -50,12 +46,5 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  circle: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.accentTint,
-  },
+  circle: { ...createTileStyle(colors.accentTint), borderRadius: TILE_SIZE / 2 },
 }));

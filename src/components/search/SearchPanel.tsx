@@ -8,9 +8,9 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
 import { findBarcodeDigits } from '@/domain/barcode';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import type { FoodCategory } from '@/domain/foodCategory';
-import { useChangeListener } from '@/hooks/queries/controlWrite';
+import { useWriteListener } from '@/hooks/queries/controlWrite';
 import { useFoodSearch } from '@/hooks/queries/foodSearch';
 import { openScan } from '@/hooks/ui/navigation';
 import { useFocusOnReturn } from '@/hooks/ui/useFocusOnReturn';
@@ -20,10 +20,10 @@ import { SearchResultList } from './SearchResultList';
 
 /** Owns the search text, so that a keystroke renders only the field and the results. */
 export function SearchPanel({
-  date,
+  destination,
   onChangeText,
 }: {
-  date: CalendarDate | undefined;
+  destination: Destination;
   onChangeText(text: string): void;
 }) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
@@ -36,8 +36,8 @@ export function SearchPanel({
   const scheduleFocus = useFocusOnReturn(inputRef);
   useEffect(() => onChangeText(text), [text, onChangeText]);
 
-  useChangeListener(({ before, after }) => {
-    if (after.entries.length <= before.entries.length) return;
+  useWriteListener(({ addedDrafts }) => {
+    if (!addedDrafts) return;
     setText('');
     setCategory(null);
     scheduleFocus();
@@ -57,7 +57,7 @@ export function SearchPanel({
               label="Scan a barcode"
               icon="barcode-outline"
               color="accent"
-              onPress={() => openScan(date)}
+              onPress={() => openScan(destination)}
             />
           }
         />
@@ -66,9 +66,9 @@ export function SearchPanel({
         </ChipRow>
       </View>
       {barcodeDigits ? (
-        <BarcodeResults digits={barcodeDigits} date={date} />
+        <BarcodeResults digits={barcodeDigits} destination={destination} />
       ) : (
-        <TextResults text={deferredText} category={category} date={date} />
+        <TextResults text={deferredText} category={category} destination={destination} />
       )}
     </>
   );
@@ -77,16 +77,16 @@ export function SearchPanel({
 function TextResults({
   text,
   category,
-  date,
+  destination,
 }: {
   text: string;
   category: FoodCategory | null;
-  date: CalendarDate | undefined;
+  destination: Destination;
 }) {
   const query = useFoodSearch(text, category);
   return (
     <QueryContent query={query}>
-      {(results) => <SearchResultList results={results} date={date} />}
+      {(results) => <SearchResultList results={results} destination={destination} />}
     </QueryContent>
   );
 }

@@ -10,7 +10,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Spinner } from '@/components/ui/Spinner';
 import { SPACING } from '@/constants/spacing';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import { useLatePackagedFoods, type SearchResults } from '@/hooks/queries/foodSearch';
 import { getNewFoodHref } from '@/hooks/ui/navigation';
 import {
@@ -24,10 +24,10 @@ import { useSectionRows } from './useSectionRows';
 
 interface SearchResultListProps {
   results: SearchResults;
-  date: CalendarDate | undefined;
+  destination: Destination;
 }
 
-export function SearchResultList({ results, date }: SearchResultListProps) {
+export function SearchResultList({ results, destination }: SearchResultListProps) {
   const { text, category, everyday, packaged, otherCategoryFoods } = results;
   const sections = buildSearchSections(text, everyday, packaged);
   const freeCount = MAX_RESULT_COUNT - countMatches(sections);
@@ -35,9 +35,9 @@ export function SearchResultList({ results, date }: SearchResultListProps) {
     title: 'In other categories',
     matches: otherCategoryFoods.slice(0, freeCount).map((food) => ({ food })),
   };
-  const rows = useSectionRows([...sections, otherSection], results, date);
+  const rows = useSectionRows([...sections, otherSection], results, destination);
   const name = text.trim();
-  const openFoodEditor = () => router.navigate(getNewFoodHref({ name, category }, { date }));
+  const openFoodEditor = () => router.navigate(getNewFoodHref({ name, category }, destination));
 
   const header = sections.length === 0 && (
     <View style={styles.spacedRow}>
@@ -50,7 +50,7 @@ export function SearchResultList({ results, date }: SearchResultListProps) {
       {packaged === null && (
         <LatePackagedFoods
           results={results}
-          date={date}
+          destination={destination}
           maxCount={freeCount - otherSection.matches.length}
         />
       )}
@@ -81,12 +81,12 @@ function AddOwnFoodRow({ onPress }: { onPress(): void }) {
 /** Packaged foods that arrive late go last, where they move no row. */
 function LatePackagedFoods({
   results,
-  date,
+  destination,
   maxCount,
 }: SearchResultListProps & { maxCount: number }) {
   const { data, errorCount } = useLatePackagedFoods(results);
   const section = createPackagedSection(data?.products.slice(0, maxCount) ?? []);
-  const rows = useSectionRows([section], results, date);
+  const rows = useSectionRows([section], results, destination);
   if (data) return rows;
   return (
     <>

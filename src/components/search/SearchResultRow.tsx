@@ -11,8 +11,9 @@ import { getInitialAmountInput, getSelection } from '@/domain/amounts/amountInpu
 import { getRowAmount } from '@/domain/amounts/rowAmount';
 import type { SearchText } from '@/domain/amounts/typedAmount';
 import { formatMg } from '@/domain/amountText';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import type { Entry } from '@/domain/entry';
+import { splitEntryName } from '@/domain/foodNames';
 import { getServingPickerHref } from '@/hooks/ui/navigation';
 import { listFoodForms, type FoodMatch } from '@/services/foodSearch';
 
@@ -23,7 +24,7 @@ interface SearchResultRowProps extends FoodMatch {
   searchText: SearchText | null;
   lastEntry: Entry | undefined;
   prefersUnsalted: boolean;
-  date: CalendarDate | undefined;
+  destination: Destination;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -36,7 +37,7 @@ export function SearchResultRow({
   searchText,
   lastEntry,
   prefersUnsalted,
-  date,
+  destination,
   isFirst,
   isLast,
 }: SearchResultRowProps) {
@@ -47,6 +48,9 @@ export function SearchResultRow({
     searchText ?? NO_SEARCH_TEXT,
   );
   const { product, saltForm } = getSelection(forms, input).food;
+  const { title, qualifiers } = product
+    ? { title: product.name, qualifiers: '' }
+    : splitEntryName(draft);
   const subtitle = `${draft.servingTextSnapshot}${saltForm === 'salted' ? ' · includes salt' : ''}`;
   const detail = isTypedAmountIgnored
     ? 'Not the amount you typed'
@@ -64,7 +68,7 @@ export function SearchResultRow({
         formId,
         unitText,
         quantityText: quantityText ?? undefined,
-        date,
+        ...destination,
       }),
     );
   }
@@ -73,7 +77,8 @@ export function SearchResultRow({
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
       <ListRow
         label={label}
-        title={product?.name ?? draft.nameSnapshot}
+        title={title}
+        qualifiers={qualifiers}
         subtitle={
           product?.brand ? (
             <>
@@ -97,12 +102,12 @@ export function SearchResultRow({
             </Text>
           )
         }
-        leading={<FoodIcon category={food.category} />}
+        leading={<FoodIcon name={food.name} category={food.category} />}
         trailing={<Amount sodiumMg={draft.baseMg} />}
         onPress={openPicker}
         style={styles.row}
       />
-      <RowAddButton draft={draft} date={date} />
+      <RowAddButton draft={draft} destination={destination} />
     </RowGroupItem>
   );
 }

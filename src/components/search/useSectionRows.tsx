@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { ListNote } from '@/components/ui/ListNote';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import type { SearchResults } from '@/hooks/queries/foodSearch';
-import { useSettings } from '@/hooks/queries/settings';
+import { usePrefersUnsalted } from '@/hooks/ui/useDestinationParams';
 import {
   countMatches,
   listShownMatches,
@@ -20,9 +20,9 @@ import { SearchResultRow } from './SearchResultRow';
 export function useSectionRows(
   sections: SearchSection[],
   { text, amount, category, context }: SearchResults,
-  date: CalendarDate | undefined,
+  destination: Destination,
 ): ReactNode[] {
-  const { cooksWithoutSalt } = useSettings();
+  const prefersUnsalted = usePrefersUnsalted(destination);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const searchText = amount && { foodText: text, amount };
   const cutSection =
@@ -40,36 +40,42 @@ export function useSectionRows(
       key,
       expandLabel,
       isCut: section === cutSection && !expandLabel,
-      title: index === 0 ? section.title : null,
+      startedSection: index === 0 ? section : null,
       isLast: index === matches.length - 1,
     }));
   });
 
-  return rows.map(({ food, matchedSynonym, key, title, isLast, expandLabel, isCut }, index) => (
-    <Fragment key={index}>
-      {title !== null && <SectionHeader title={title} />}
-      <SearchResultRow
-        food={food}
-        matchedSynonym={matchedSynonym}
-        searchText={searchText}
-        lastEntry={context.lastEntryByFoodId.get(food.id)}
-        prefersUnsalted={cooksWithoutSalt}
-        date={date}
-        isFirst={title !== null}
-        isLast={isLast && !expandLabel}
-      />
-      {isLast && expandLabel && (
-        <RowGroupItem isFirst={false} isLast>
-          <Button
-            label={expandLabel}
-            variant="plain"
-            onPress={() => setExpandedKeys([...expandedKeys, key])}
+  return rows.map(
+    ({ food, matchedSynonym, key, startedSection, isLast, expandLabel, isCut }, index) => (
+      <Fragment key={index}>
+        {startedSection && <SectionHeader title={startedSection.title} />}
+        {startedSection?.note && <ListNote text={startedSection.note} />}
+        <SearchResultRow
+          food={food}
+          matchedSynonym={matchedSynonym}
+          searchText={searchText}
+          lastEntry={destination.into ? undefined : context.lastEntryByFoodId.get(food.id)}
+          prefersUnsalted={prefersUnsalted}
+          destination={destination}
+          isFirst={startedSection !== null}
+          isLast={isLast && !expandLabel}
+        />
+        {isLast && expandLabel && (
+          <RowGroupItem isFirst={false} isLast>
+            <Button
+              label={expandLabel}
+              variant="plain"
+              onPress={() => setExpandedKeys([...expandedKeys, key])}
+            />
+          </RowGroupItem>
+        )}
+        {isLast && isCut && (
+          <ListNote
+            text={`The list stops at ${MAX_RESULT_COUNT} foods. Type more to narrow it.`}
+            isAfterRows
           />
-        </RowGroupItem>
-      )}
-      {isLast && isCut && (
-        <ListNote text={`The list stops at ${MAX_RESULT_COUNT} foods. Type more to narrow it.`} />
-      )}
-    </Fragment>
-  ));
+        )}
+      </Fragment>
+    ),
+  );
 }

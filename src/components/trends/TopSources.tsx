@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { formatEntryCount, formatMg, formatShare } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
+import { splitEntryName } from '@/domain/foodNames';
 import type { TopSource } from '@/domain/sodiumSources';
 import { TOP_SOURCES_DAY_COUNT, useTopSources } from '@/hooks/queries/trends';
 
@@ -33,9 +34,9 @@ function TopSourceRow({ source }: { source: TopSource }) {
   return (
     <ListRow
       label={`${source.name}, ${formatShare(source.share)} of sodium, ${subtitle}`}
-      title={source.name}
+      {...splitEntryName({ nameSnapshot: source.name, source: source.source })}
       subtitle={subtitle}
-      leading={<FoodIcon category={source.category} source={source.source} />}
+      leading={<FoodIcon name={source.name} category={source.category} source={source.source} />}
       trailing={
         <View style={styles.share}>
           <Text variant="amount" isTabular>

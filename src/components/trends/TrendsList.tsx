@@ -4,20 +4,15 @@ import { RowGroupItem } from '@/components/ui/RowGroup';
 import { SCREEN_SCROLL_PROPS } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useClock } from '@/contexts/clock';
-import type { WeeklyAverage } from '@/domain/weeklyAverages';
+import type { WeeksPage } from '@/services/diaryQueries/readWeeksPage';
 
 import { TopSources } from './TopSources';
 import { TrendCard } from './TrendCard';
 import { WeekRow } from './WeekRow';
 
-export function TrendsList({
-  weeks,
-  onEndReached,
-}: {
-  weeks: WeeklyAverage[];
-  onEndReached(): void;
-}) {
+export function TrendsList({ pages, onEndReached }: { pages: WeeksPage[]; onEndReached(): void }) {
   const { today } = useClock();
+  const weeks = [...pages].reverse().flatMap((page) => page.weeks);
   const newestFirstWeeks = [...weeks].reverse();
   return (
     <FlatList

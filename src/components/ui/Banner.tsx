@@ -15,6 +15,7 @@ interface BannerProps {
   onPress(): void;
   onDismiss(): void;
   isDismissing: boolean;
+  isQuiet?: boolean;
 }
 
 export function Banner({
@@ -24,13 +25,15 @@ export function Banner({
   onPress,
   onDismiss,
   isDismissing,
+  isQuiet = false,
 }: BannerProps) {
   const styles = useStyles();
+  const color = isQuiet ? 'textMuted' : 'accent';
   return (
-    <View style={styles.banner}>
+    <View style={[styles.banner, isQuiet && styles.quietBanner]}>
       <Pressable label={message} onPress={onPress} style={styles.link}>
-        <Icon name={icon} color="accent" />
-        <Text weight="semibold" color="accent" style={styles.message}>
+        <Icon name={icon} color={color} />
+        <Text weight={isQuiet ? 'medium' : 'semibold'} color={color} style={styles.message}>
           {message}
         </Text>
       </Pressable>
@@ -38,7 +41,7 @@ export function Banner({
         label={dismissLabel}
         icon="close"
         size={20}
-        color="accent"
+        color={color}
         isBusy={isDismissing}
         onPress={onDismiss}
       />
@@ -54,6 +57,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.accentTint,
   },
+  quietBanner: { backgroundColor: colors.surfaceRaised },
   link: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/constants/spacing';
 import type { Submission } from '@/hooks/queries/submission';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 
@@ -15,6 +17,9 @@ interface FormScreenProps {
   submission: Submission;
   hasChanges: boolean;
   onSave(): void;
+  saveLabel?: string;
+  /** Shown above the Save button. */
+  error?: ReactNode;
   /** Leaves the screen once the submission has succeeded. The default goes back. */
   onClose?(): void;
   children: ReactNode;
@@ -26,6 +31,8 @@ export function FormScreen({
   submission,
   hasChanges,
   onSave,
+  saveLabel = 'Save',
+  error,
   onClose,
   children,
 }: FormScreenProps) {
@@ -39,7 +46,12 @@ export function FormScreen({
   return (
     <Screen
       header={<StackHeader title={title} isForm />}
-      footer={<SubmitButton label="Save" submission={submission} onPress={onSave} />}
+      footer={
+        <View style={styles.footer}>
+          {error}
+          <SubmitButton label={saveLabel} submission={submission} onPress={onSave} />
+        </View>
+      }
     >
       <ScreenScrollView>
         <VerticalStack>{children}</VerticalStack>
@@ -48,3 +60,5 @@ export function FormScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: SPACING.sm } });

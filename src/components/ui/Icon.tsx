@@ -2,6 +2,7 @@ import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ioni
 
 import type { ColorToken } from '@/constants/colors';
 import { useTheme } from '@/contexts/theme';
+import type { StyleProp, TextStyle } from 'react-native';
 
 export type IconName = IoniconsIconName;
 
@@ -9,10 +10,11 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorToken;
+  style?: StyleProp<TextStyle>;
 }
 
 /** Icons are decorative: the control or the text beside them carries the label. */
-export function Icon({ name, size = 20, color = 'textMuted' }: IconProps) {
+export function Icon({ name, size = 20, color = 'textMuted', style }: IconProps) {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return <Ionicons name={name} size={size} color={colors[color]} style={style} aria-hidden />;
 }

@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 interface ListRowContentProps {
   title: ReactNode;
+  /** Continues the title, in the style of the subtitle and on the line above it. */
+  qualifiers?: string;
   subtitle?: ReactNode;
   /** Shown under the subtitle. */
   detail?: ReactNode;
@@ -73,6 +75,7 @@ export function ListRow({
 
 function ListRowContent({
   title,
+  qualifiers,
   subtitle,
   detail,
   leading,
@@ -90,6 +93,7 @@ function ListRowContent({
         </Text>
         {subtitle !== undefined && (
           <Text variant="secondary" color="textMuted">
+            {qualifiers ? `${qualifiers}\n` : null}
             {subtitle}
           </Text>
         )}

@@ -1,7 +1,8 @@
 import type { ColorToken } from '@/constants/colors';
+import { createStylesHook } from '@/contexts/theme';
 
 import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { createTileStyle } from './iconTile';
 import { ListRow } from './ListRow';
 
 interface MenuRowProps {
@@ -29,9 +30,7 @@ export function MenuRow({ icon, title, subtitle, onPress, isDisabled, isBusy }: 
 }
 
 export function MenuIcon({ name, color = 'accent' }: { name: IconName; color?: ColorToken }) {
-  return (
-    <IconTile>
-      <Icon name={name} color={color} />
-    </IconTile>
-  );
+  return <Icon name={name} color={color} style={useStyles().tile} />;
 }
+
+const useStyles = createStylesHook((colors) => ({ tile: createTileStyle(colors.accentTint) }));

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/spacing';
+import { RADIUS } from '@/constants/spacing';
 import { createStylesHook } from '@/contexts/theme';
 
 interface RowGroupItemProps {
@@ -14,10 +14,7 @@ interface RowGroupItemProps {
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
-      {children}
-      {!isLast && <View style={styles.separator} />}
-    </View>
+    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>{children}</View>
   );
 }
 
@@ -42,6 +39,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     borderLeftWidth: 1,
     borderRightWidth: 1,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
   first: {
     borderTopWidth: 1,
@@ -52,10 +50,5 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
-  },
-  separator: {
-    height: StyleSheet.hairlineWidth,
-    marginLeft: SPACING.md,
-    backgroundColor: colors.border,
   },
 }));

@@ -12,6 +12,11 @@ export const FORMAT_2 = [
     AND multiplier = 1
   ) IS 1)`,
   "ALTER TABLE entries ADD COLUMN serving_food_ref TEXT CHECK (serving_food_ref <> '')",
+  "ALTER TABLE entries ADD COLUMN food_kind TEXT CHECK (food_kind IN ('product', 'recipe'))",
+  `ALTER TABLE user_foods ADD COLUMN recipe_json TEXT CHECK (recipe_json IS NULL OR (
+    json_array_length(recipe_json, '$.ingredients') BETWEEN 1 AND 60
+    AND json_extract(recipe_json, '$.servingCount') BETWEEN 1 AND 100
+  ) IS 1)`,
   'ALTER TABLE user_foods ADD COLUMN serving_grams REAL CHECK (serving_grams > 0)',
   `ALTER TABLE user_foods ADD COLUMN barcode TEXT
    CHECK (length(barcode) = 14 AND barcode NOT GLOB '*[^0-9]*')`,

@@ -34,6 +34,7 @@ export function createServingDraft(
     source: food.source,
     foodRef: food.id,
     ...(food.servingFoodRef && { servingFoodRef: food.servingFoodRef }),
+    ...(food.foodKind && { foodKind: food.foodKind }),
     nameSnapshot: food.name,
     servingTextSnapshot: unit.text,
     categorySnapshot: food.category,

@@ -16,6 +16,7 @@ export function listEntryForms(entry: FoodEntryDraft, currentForms: FoodForms | 
     ...currentFood,
     id: entry.foodRef,
     source: entry.source,
+    foodKind: entry.foodKind,
     name: entry.nameSnapshot,
     category: entry.categorySnapshot,
     servings: prependServing(unit, currentFood?.servings ?? []),

@@ -1,7 +1,9 @@
 import { formatSize } from '@/domain/amountText';
 import type { BundledFood, Serving } from '@/domain/bundledFood';
+import type { FoodKind } from '@/domain/entry';
 import type { FoodCategory } from '@/domain/foodCategory';
 import { calculateProductServingMg, formatProductName, type Product } from '@/domain/product';
+import { createDishUnit } from '@/domain/recipe';
 import type { UserFood } from '@/domain/userFood';
 
 import type { FoodUnit } from './amount';
@@ -12,6 +14,7 @@ import { appendSize, parseUnitText } from './unitText';
 export interface LoggableFood {
   id: string;
   source: 'bundled' | 'user';
+  foodKind?: FoodKind;
   name: string;
   category: FoodCategory | null;
   /** The default serving comes first. */
@@ -32,9 +35,12 @@ export type FoodForms = [LoggableFood] | [LoggableFood, LoggableFood];
 const UNSALTED_SUFFIX = ', no salt added';
 
 export function toLoggableUserFood(food: UserFood): LoggableFood {
-  const { id, name, category, servingText, servingGrams, sodiumMgPerServing } = food;
-  const serving = createUnit(servingText, sodiumMgPerServing);
-  const identity = { id, name, category, source: 'user' } as const;
+  const { id, name, category, servingText, servingGrams, sodiumMgPerServing, recipe } = food;
+  const serving = createUnit(
+    servingText,
+    recipe ? createDishUnit(recipe.ingredients).sodiumMg / recipe.servingCount : sodiumMgPerServing,
+  );
+  const identity = { id, name, category, source: 'user', foodKind: recipe && 'recipe' } as const;
   if (servingGrams === undefined) return { ...identity, servings: [serving] };
 
   const weighedServing = { ...serving, size: servingGrams };
@@ -60,6 +66,7 @@ export function toLoggableProduct(product: Product): LoggableFood {
     category,
     product,
     source: 'bundled',
+    foodKind: 'product',
     name: formatProductName(product),
     servings: [serving],
   };

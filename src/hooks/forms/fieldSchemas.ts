@@ -33,6 +33,10 @@ export const servingTextFieldSchema = createFieldSchema(parseServingText, select
 export const sodiumFieldSchema = createFieldSchema(parseSodiumInput, selectSodiumMg);
 export const quantityFieldSchema = createFieldSchema(parseQuantity, ({ quantity }) => quantity);
 
+export const optionalQuantityFieldSchema = v.lazy((text) =>
+  String(text).trim() === '' ? createConstantSchema(undefined) : quantityFieldSchema,
+);
+
 export function createAmountFieldSchema(forms: FoodForms) {
   return createFieldSchema(
     (input: AmountInput) => parseAmountInput(forms, input),

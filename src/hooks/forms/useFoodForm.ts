@@ -1,23 +1,16 @@
 import * as v from 'valibot';
 
-import { useServices } from '@/contexts/services';
 import { PER_100_SERVING_TEXT } from '@/domain/amounts/labelAmount';
 import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import { toFoodFormValues } from '@/domain/foodForm';
-import {
-  createUserFood,
-  reviseUserFood,
-  type UserFood,
-  type UserFoodFields,
-} from '@/domain/userFood';
+import type { UserFood, UserFoodFields } from '@/domain/userFood';
 import { useInitialSodiumUnit } from '@/hooks/queries/settings';
-import { useFormWrite } from '@/hooks/queries/submission';
-import { createSaveFoodWrite } from '@/hooks/queries/userFoods';
+import { useSaveFood } from '@/hooks/queries/userFoods';
 
 import {
   createConstantSchema,
   nameFieldSchema,
-  quantityFieldSchema,
+  optionalQuantityFieldSchema,
   servingTextFieldSchema,
   sodiumFieldSchema,
 } from './fieldSchemas';
@@ -29,9 +22,6 @@ const sharedFields = {
   sodium: sodiumFieldSchema,
   category: v.nullable(v.picklist(FOOD_CATEGORIES)),
 };
-const weightFieldSchema = v.lazy((text) =>
-  String(text).trim() === '' ? createConstantSchema(undefined) : quantityFieldSchema,
-);
 
 export const foodFormSchema = v.pipe(
   v.variant('basis', [
@@ -39,7 +29,7 @@ export const foodFormSchema = v.pipe(
       ...sharedFields,
       basis: v.literal('serving'),
       servingText: servingTextFieldSchema,
-      weightText: weightFieldSchema,
+      weightText: optionalQuantityFieldSchema,
     }),
     v.object({
       ...sharedFields,
@@ -62,18 +52,9 @@ export function useFoodForm(
   initialFields: Partial<UserFoodFields>,
   existingFood: UserFood | undefined,
 ) {
-  const { clock, generateId } = useServices();
-  const submission = useFormWrite();
+  const { submission, saveFood } = useSaveFood(existingFood);
   const initialValues = toFoodFormValues(initialFields, useInitialSodiumUnit());
   const { form, hasChanges, handleSubmit } = useSchemaForm(foodFormSchema, initialValues);
 
-  const submitForm = handleSubmit((fields) => {
-    const now = clock.getCurrentTime();
-    const food = existingFood
-      ? reviseUserFood(existingFood, fields, now)
-      : createUserFood(generateId(), fields, now);
-    submission.submit(createSaveFoodWrite(food, existingFood));
-  });
-
-  return { form, hasChanges, submission, submitForm };
+  return { form, hasChanges, submission, submitForm: handleSubmit(saveFood) };
 }

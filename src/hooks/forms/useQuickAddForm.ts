@@ -2,11 +2,11 @@ import * as v from 'valibot';
 
 import { useServices } from '@/contexts/services';
 import { PER_100_SERVING_TEXT } from '@/domain/amounts/labelAmount';
-import type { CalendarDate } from '@/domain/calendarDate';
+import type { Destination } from '@/domain/destination';
 import type { EntryTime } from '@/domain/entryTime';
 import { toSodiumInput } from '@/domain/sodiumInput';
 import { createUserFood } from '@/domain/userFood';
-import { useCreateAddEntryWrite } from '@/hooks/queries/entries';
+import { useCreateAddWrite } from '@/hooks/queries/additions';
 import { useInitialSodiumUnit } from '@/hooks/queries/settings';
 import { useFormWrite } from '@/hooks/queries/submission';
 import { useInitialEntryTime } from '@/hooks/ui/useInitialEntryTime';
@@ -42,29 +42,31 @@ const quickAddSchema = v.lazy((input) => {
   });
 });
 
-export function useQuickAddForm(date: CalendarDate | undefined, initialName = '') {
+export function useQuickAddForm(destination: Destination, initialName = '') {
   const { clock, generateId } = useServices();
-  const createAddEntryWrite = useCreateAddEntryWrite();
+  const createAddWrite = useCreateAddWrite();
   const submission = useFormWrite();
   const initialValues: QuickAddValues = {
     label: { sodium: toSodiumInput(useInitialSodiumUnit()), basis: 'total', quantityText: '' },
     name: initialName,
     servingText: '',
     savesFood: false,
-    entryTime: useInitialEntryTime(date),
+    entryTime: useInitialEntryTime(destination),
   };
   const { form, hasChanges, handleSubmit } = useSchemaForm(quickAddSchema, initialValues);
 
   const submitForm = handleSubmit(({ label, name, servingText, entryTime }) => {
     const draft = label.createDraft(name, servingText);
-    if (servingText === undefined) return submission.submit(createAddEntryWrite(draft, entryTime));
+    const chosenDestination = { ...entryTime, into: destination.into };
+    if (servingText === undefined)
+      return submission.submit(createAddWrite(draft, chosenDestination));
 
     const food = createUserFood(
       generateId(),
       { name, category: null, servingText, sodiumMgPerServing: label.labelMg },
       clock.getCurrentTime(),
     );
-    submission.submit(createAddEntryWrite({ ...draft, foodRef: food.id }, entryTime, food));
+    submission.submit(createAddWrite({ ...draft, foodRef: food.id }, chosenDestination, food));
   });
 
   return { form, hasChanges, submission, submitForm };

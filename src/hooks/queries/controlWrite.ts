@@ -6,7 +6,6 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { DiaryChange } from '@/domain/diaryChange';
 import { hasCommonKey, type DiaryWrite } from '@/services/diaryWrite';
 import { addFailedWrite } from '@/stores/failedWriteStore';
 
@@ -42,11 +41,11 @@ export function useIsWritePending(lockKeys: string[]): boolean {
   return useIsMutating(getLockFilter(lockKeys)) > 0;
 }
 
-/** Calls `listener` after each successful write that changes entries or user foods, except an undo. */
-export function useChangeListener(listener: (change: DiaryChange) => void): void {
+/** Calls `listener` after each successful write, except an undo. */
+export function useWriteListener(listener: (write: Partial<DiaryWrite>) => void): void {
   const queryClient = useQueryClient();
   const handleWrite = useEffectEvent((write: Partial<DiaryWrite> | undefined) => {
-    if (write?.change && write.action !== 'undo') listener(write.change);
+    if (write && write.action !== 'undo') listener(write);
   });
   useEffect(
     () =>

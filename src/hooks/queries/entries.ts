@@ -1,24 +1,11 @@
 import { useClock } from '@/contexts/clock';
-import { useServices } from '@/contexts/services';
 import { listEntryForms } from '@/domain/amounts/entryForms';
 import type { FoodForms } from '@/domain/amounts/loggableFood';
 import { formatEntryCount, formatMg } from '@/domain/amountText';
-import {
-  addCalendarDays,
-  LAST_DATE,
-  toCalendarDate,
-  type CalendarDate,
-} from '@/domain/calendarDate';
+import { addCalendarDays, LAST_DATE, type CalendarDate } from '@/domain/calendarDate';
 import { formatShortDate } from '@/domain/dateText';
 import { createChange, type DiaryChange } from '@/domain/diaryChange';
-import {
-  createEntry,
-  type Entry,
-  type EntryDraft,
-  type FoodEntryDraft,
-  type QuickAddDraft,
-} from '@/domain/entry';
-import { createLoggedAt, type EntryTime } from '@/domain/entryTime';
+import type { Entry, FoodEntryDraft, QuickAddDraft } from '@/domain/entry';
 import type { UserFood } from '@/domain/userFood';
 import { readFoodForms } from '@/services/diaryQueries/readFoodForms';
 import { createChangeWrite, type DiaryWrite } from '@/services/diaryWrite';
@@ -71,30 +58,6 @@ export function useEditedEntry(id: string) {
       return { entry, forms: listEntryForms(entry, currentForms) };
     },
   );
-}
-
-/** Returns a function that builds the write for a new entry. `newFood` is saved with the entry. */
-export function useCreateAddEntryWrite() {
-  const { clock, generateId } = useServices();
-  return (draft: EntryDraft, entryTime: Partial<EntryTime>, newFood?: UserFood): DiaryWrite => {
-    const now = clock.getCurrentTime();
-    const entry = createEntry(generateId(), draft, createLoggedAt(entryTime, now));
-    const change = createChange({}, { entries: [entry], userFoods: newFood ? [newFood] : [] });
-    function showAddedToast() {
-      const today = toCalendarDate(clock.getCurrentTime());
-      const dateSuffix = entry.date === today ? '' : ` to ${formatShortDate(entry.date, today)}`;
-      offerUndo(
-        change,
-        showToast(`Added ${formatMg(entry.sodiumMg)}${dateSuffix} · ${entry.nameSnapshot}`),
-      );
-    }
-    return createChangeWrite(change, {
-      action: 'save',
-      subject: formatEntrySubject(entry),
-      hasHaptic: true,
-      onSuccess: showAddedToast,
-    });
-  };
 }
 
 /** `change` updates one entry, and possibly the user food that was saved with it. */

@@ -3,7 +3,6 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/services';
 import { getRangeEndingOn, type CalendarDate } from '@/domain/calendarDate';
 import { selectTopSources } from '@/domain/sodiumSources';
-import type { WeeklyAverage } from '@/domain/weeklyAverages';
 import { readWeeksPage, type WeeksPage } from '@/services/diaryQueries/readWeeksPage';
 
 import { toQueryState, useScreenQuery, useScreenQueryOptions } from './screenQuery';
@@ -19,17 +18,11 @@ export function useWeeklyAverages(today: CalendarDate) {
     queryFn: ({ pageParam }) => readWeeksPage(repository, pageParam),
     initialPageParam: today,
     getNextPageParam: (page: WeeksPage) => page.nextEndDate,
-    select: listWeeks,
   });
   return {
-    query: toQueryState<WeeklyAverage[]>(result),
+    query: toQueryState(result),
     loadOlderWeeks: () => void result.fetchNextPage({ cancelRefetch: false }),
   };
-}
-
-/** Oldest first. */
-function listWeeks({ pages }: { pages: WeeksPage[] }): WeeklyAverage[] {
-  return [...pages].reverse().flatMap((page) => page.weeks);
 }
 
 export function useTopSources(today: CalendarDate) {

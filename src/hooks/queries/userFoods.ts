@@ -1,9 +1,16 @@
+import { useServices } from '@/contexts/services';
 import { createChange } from '@/domain/diaryChange';
-import type { UserFood } from '@/domain/userFood';
+import {
+  createUserFood,
+  reviseUserFood,
+  type UserFood,
+  type UserFoodFields,
+} from '@/domain/userFood';
 import { createChangeWrite, type DiaryWrite } from '@/services/diaryWrite';
 import { showToast } from '@/stores/toastStore';
 
 import { useFormQuery, useScreenQuery } from './screenQuery';
+import { useFormWrite } from './submission';
 
 export function useUserFoods() {
   return useScreenQuery(['userFoods'], ['userFoods'], (repository) => repository.listUserFoods());
@@ -13,7 +20,21 @@ export function useEditedUserFood(id: string) {
   return useFormQuery(['userFood', id], (repository) => repository.getUserFood(id));
 }
 
-export function createSaveFoodWrite(food: UserFood, previousFood?: UserFood): DiaryWrite {
+/** Saves a form's fields as a new food, or over `existingFood`. */
+export function useSaveFood(existingFood: UserFood | undefined) {
+  const { clock, generateId } = useServices();
+  const submission = useFormWrite();
+  function saveFood(fields: UserFoodFields) {
+    const now = clock.getCurrentTime();
+    const food = existingFood
+      ? reviseUserFood(existingFood, fields, now)
+      : createUserFood(generateId(), fields, now);
+    submission.submit(createSaveFoodWrite(food, existingFood));
+  }
+  return { submission, saveFood };
+}
+
+function createSaveFoodWrite(food: UserFood, previousFood?: UserFood): DiaryWrite {
   const change = createChange(
     { userFoods: previousFood ? [previousFood] : [] },
     { userFoods: [food] },

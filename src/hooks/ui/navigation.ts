@@ -2,16 +2,12 @@ import { router, type Href } from 'expo-router';
 
 import type { Gtin } from '@/domain/barcode';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { EntryTime } from '@/domain/entryTime';
+import type { DayPart } from '@/domain/dayParts';
+import type { Destination } from '@/domain/destination';
 import type { UserFoodFields } from '@/domain/userFood';
 import type { BarcodeResult } from '@/services/diaryQueries/lookUpBarcode';
 
-/** `date` is the day being viewed. It is undefined on Today, whose date changes at midnight. */
-export function getDateParams(date: CalendarDate | undefined): { date?: CalendarDate } {
-  return date === undefined ? {} : { date };
-}
-
-/** The parameters of the Serving Picker besides its date and time. */
+/** The parameters of the Serving Picker besides its destination. */
 export type ServingPickerParams = {
   foodId: string;
   barcode?: Gtin;
@@ -21,7 +17,7 @@ export type ServingPickerParams = {
   quantityText?: string;
 };
 
-export function getServingPickerHref(params: ServingPickerParams & Partial<EntryTime>): Href {
+export function getServingPickerHref(params: ServingPickerParams & Destination): Href {
   return { pathname: '/serving-picker', params: omitEmptyParams(params) };
 }
 
@@ -29,39 +25,59 @@ function omitEmptyParams(params: object): Record<string, string | number> {
   return Object.fromEntries(Object.entries(params).filter(([, value]) => value != null));
 }
 
-/** Opens the Food Editor on `fields`. With `entryTime`, the Serving Picker follows the save. */
+/** Opens the Food Editor on `fields`. With `destination`, the Serving Picker follows the save. */
 export function getNewFoodHref(
-  fields: Partial<UserFoodFields>,
-  entryTime?: Partial<EntryTime>,
+  fields: Partial<Omit<UserFoodFields, 'recipe'>>,
+  destination?: Destination,
 ): Href {
   return {
     pathname: '/food/new',
-    params: omitEmptyParams({ ...fields, ...entryTime, next: entryTime && 'log' }),
+    params: omitEmptyParams({ ...fields, ...destination, next: destination && 'log' }),
   };
 }
 
 export const SHEET_ROUTE_NAMES = ['serving-picker', 'quick-add'];
 
-export function openSearch(date?: CalendarDate): void {
-  router.navigate({ pathname: '/search', params: getDateParams(date) });
+export function getSearchHref(destination: Destination): Href {
+  return { pathname: '/search', params: omitEmptyParams(destination) };
+}
+
+export function openSearch(destination: Destination = {}): void {
+  router.navigate(getSearchHref(destination));
 }
 
 /** An unknown barcode leads to the Food Editor, which saves it with the new food. */
 export function getBarcodeHref(
   result: Exclude<BarcodeResult, { status: 'misread' }>,
-  date: CalendarDate | undefined,
+  destination: Destination,
 ): Href {
   return result.status === 'found'
-    ? getServingPickerHref({ foodId: result.food.id, barcode: result.gtin, date })
-    : getNewFoodHref({ barcode: result.gtin }, { date });
+    ? getServingPickerHref({ foodId: result.food.id, barcode: result.gtin, ...destination })
+    : getNewFoodHref({ barcode: result.gtin }, destination);
 }
 
-export function openScan(date?: CalendarDate): void {
-  router.navigate({ pathname: '/scan', params: getDateParams(date) });
+export function openScan(destination: Destination): void {
+  router.navigate({ pathname: '/scan', params: omitEmptyParams(destination) });
 }
 
-export function openQuickAdd(date?: CalendarDate, name?: string): void {
-  router.navigate({ pathname: '/quick-add', params: omitEmptyParams({ date, name }) });
+export function openQuickAdd(destination: Destination, name?: string): void {
+  router.navigate({ pathname: '/quick-add', params: omitEmptyParams({ ...destination, name }) });
+}
+
+/** What a new recipe starts from: a name, a recipe to duplicate, or the entries of a part of a day. */
+export type NewRecipeParams = {
+  name?: string;
+  copyOf?: string;
+  mealDate?: CalendarDate;
+  mealPart?: DayPart;
+};
+
+/** With `destination`, the Serving Picker follows the save. */
+export function getNewRecipeHref(params: NewRecipeParams, destination?: Destination): Href {
+  return {
+    pathname: '/recipe/new',
+    params: omitEmptyParams({ ...params, ...destination, next: destination && 'log' }),
+  };
 }
 
 export function openDay(date: CalendarDate): void {

@@ -4,44 +4,53 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/contexts/services';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { RecentFood } from '@/domain/recentFoods';
+import { MEAL_TILE_KEY, type RepeatTile } from '@/domain/repeatTiles';
+import { useCreateEntriesWrite } from '@/hooks/queries/additions';
 import { useControlWrite } from '@/hooks/queries/controlWrite';
-import { useCreateAddEntryWrite } from '@/hooks/queries/entries';
 
 const REPEAT_TAP_WINDOW_MS = 500;
 
-export function getLogAgainKey(foodKey: string): string {
-  return `logAgain:${foodKey}`;
+export function getLogAgainKey(tileKey: string): string {
+  return `logAgain:${tileKey}`;
 }
 
-/** From the first tap until the screen or the app is left, `chips` keeps its order. */
-export function useLogAgain(recentFoods: RecentFood[], date: CalendarDate | undefined) {
+/** From the first tap until the screen or the app is left, `tiles` keeps its order. */
+export function useLogAgain(currentTiles: RepeatTile[], date: CalendarDate | undefined) {
   const { clock } = useServices();
-  const createAddEntryWrite = useCreateAddEntryWrite();
+  const createEntriesWrite = useCreateEntriesWrite();
   const submitWrite = useControlWrite();
-  const [pinnedKeys, setPinnedKeys] = useState<string[] | null>(null);
+  const [pinned, setPinned] = useState<{ tiles: RepeatTile[]; hasLoggedMeal: boolean } | null>(
+    null,
+  );
   const lastTapRef = useRef<{ key: string; timeMs: number } | null>(null);
   useFocusEffect(() => {
-    const unpinKeys = () => setPinnedKeys(null);
-    const subscription = AppState.addEventListener('change', unpinKeys);
+    const unpinTiles = () => setPinned(null);
+    const subscription = AppState.addEventListener('change', unpinTiles);
     return () => {
       subscription.remove();
-      unpinKeys();
+      unpinTiles();
     };
   });
 
-  const chips = pinnedKeys
-    ? pinnedKeys.flatMap((key) => recentFoods.filter((food) => food.key === key))
-    : recentFoods;
+  // Logging a food ends the offer of the meal, whose tile stays so that the others do not move.
+  const tiles =
+    pinned?.tiles.flatMap(
+      (pinnedTile) =>
+        currentTiles.find(({ key }) => key === pinnedTile.key) ??
+        (pinnedTile.key === MEAL_TILE_KEY && !pinned.hasLoggedMeal ? pinnedTile : []),
+    ) ?? currentTiles;
 
-  function logAgain({ key, draft }: RecentFood) {
+  function logAgain({ key, drafts }: RepeatTile) {
     const timeMs = clock.getCurrentTime().getTime();
     const lastTap = lastTapRef.current;
     if (lastTap?.key === key && Math.abs(timeMs - lastTap.timeMs) < REPEAT_TAP_WINDOW_MS) return;
     lastTapRef.current = { key, timeMs };
-    setPinnedKeys(chips.map((food) => food.key));
-    submitWrite({ ...createAddEntryWrite(draft, { date }), controlKey: getLogAgainKey(key) });
+    setPinned({
+      tiles: pinned?.tiles ?? tiles,
+      hasLoggedMeal: pinned?.hasLoggedMeal || key === MEAL_TILE_KEY,
+    });
+    submitWrite({ ...createEntriesWrite(drafts, { date }), controlKey: getLogAgainKey(key) });
   }
 
-  return { chips, logAgain };
+  return { tiles, logAgain };
 }

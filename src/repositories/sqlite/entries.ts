@@ -13,6 +13,7 @@ export const ENTRIES_TABLE: Table<Entry> = {
     source: 'source',
     foodRef: 'food_ref',
     servingFoodRef: 'serving_food_ref',
+    foodKind: 'food_kind',
     nameSnapshot: 'name_snapshot',
     servingTextSnapshot: 'serving_text_snapshot',
     categorySnapshot: 'category_snapshot',
@@ -21,7 +22,7 @@ export const ENTRIES_TABLE: Table<Entry> = {
     sodiumMg: 'sodium_mg',
     amount: 'amount_json',
   },
-  optionalFields: ['servingFoodRef', 'amount'],
+  optionalFields: ['foodKind', 'servingFoodRef', 'amount'],
 };
 
 export async function selectEntry(database: SqlDatabase, id: string): Promise<Entry | null> {

@@ -12,11 +12,12 @@ export const USER_FOODS_TABLE: Table<UserFood> = {
     servingText: 'serving_text',
     servingGrams: 'serving_grams',
     barcode: 'barcode',
+    recipe: 'recipe_json',
     sodiumMgPerServing: 'sodium_mg_per_serving',
     createdAt: 'created_at',
     updatedAt: 'updated_at',
   },
-  optionalFields: ['servingGrams', 'barcode'],
+  optionalFields: ['servingGrams', 'barcode', 'recipe'],
 };
 
 export function selectUserFoods(database: SqlDatabase, ids?: string[]) {

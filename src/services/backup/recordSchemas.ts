@@ -2,16 +2,19 @@ import * as v from 'valibot';
 
 import { isGtin } from '@/domain/barcode';
 import { isCalendarDate, WEEK_STARTS } from '@/domain/calendarDate';
-import { calculateEntrySodiumMg, MULTIPLIERS } from '@/domain/entry';
+import { calculateEntrySodiumMg, FOOD_KINDS, MULTIPLIERS } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
 import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import {
+  MAX_INGREDIENT_COUNT,
   MAX_NAME_LENGTH,
+  MAX_RECIPE_SERVING_COUNT,
   MAX_SERVING_MG,
   MAX_SERVING_TEXT_LENGTH,
   MAX_TARGET_MG,
   MIN_TARGET_MG,
 } from '@/domain/limits';
+import { calculateRecipeServingMg } from '@/domain/recipe';
 import { SODIUM_UNITS } from '@/domain/sodiumInput';
 import { ACTIVE_TARGET_MODES } from '@/domain/target';
 
@@ -75,6 +78,7 @@ export const entrySchema = v.pipe(
       source: v.picklist(['bundled', 'user']),
       foodRef: idSchema,
       servingFoodRef: v.optional(idSchema),
+      foodKind: v.optional(v.picklist(FOOD_KINDS)),
       multiplier: v.picklist(MULTIPLIERS),
     }),
     v.object({
@@ -99,17 +103,43 @@ export const entrySchema = v.pipe(
   ),
 );
 
-export const userFoodSchema = v.object({
-  id: idSchema,
-  name: createTextSchema(MAX_NAME_LENGTH),
-  category: categorySchema,
-  servingText: createTextSchema(MAX_SERVING_TEXT_LENGTH),
-  servingGrams: v.optional(positiveSchema),
-  barcode: v.optional(v.pipe(v.string(), v.check(isGtin))),
-  sodiumMgPerServing: servingMgSchema,
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
+const recipeSchema = v.object({
+  ingredients: v.pipe(
+    v.array(
+      v.object({
+        name: createTextSchema(MAX_SNAPSHOT_LENGTH),
+        category: categorySchema,
+        amount: amountSchema,
+      }),
+    ),
+    v.minLength(1),
+    v.maxLength(MAX_INGREDIENT_COUNT),
+  ),
+  servingCount: createIntegerSchema(1, MAX_RECIPE_SERVING_COUNT),
+  cookedGrams: v.optional(positiveSchema),
 });
+
+export const userFoodSchema = v.pipe(
+  v.object({
+    id: idSchema,
+    name: createTextSchema(MAX_NAME_LENGTH),
+    category: categorySchema,
+    servingText: createTextSchema(MAX_SERVING_TEXT_LENGTH),
+    servingGrams: v.optional(positiveSchema),
+    barcode: v.optional(v.pipe(v.string(), v.check(isGtin))),
+    sodiumMgPerServing: servingMgSchema,
+    recipe: v.optional(recipeSchema),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  }),
+  v.forward(
+    v.check(
+      ({ recipe, sodiumMgPerServing }) =>
+        !recipe || calculateRecipeServingMg(recipe) === sodiumMgPerServing,
+    ),
+    ['sodiumMgPerServing'],
+  ),
+);
 
 export const targetSchema = v.variant('mode', [
   v.object({ effectiveFrom: dateSchema, mode: v.literal('none'), valueMg: v.null() }),
@@ -128,5 +158,6 @@ export const settingsSchema = v.partial(
     isTargetBannerDismissed: v.boolean(),
     lastBackupDate: v.nullable(dateSchema),
     backupPromptDismissedDate: v.nullable(dateSchema),
+    dismissedEmptyDate: v.nullable(dateSchema),
   }),
 );

@@ -1,17 +1,32 @@
-import { getWeekRange, type CalendarDate } from '@/domain/calendarDate';
-import { summarizeDay, summarizeDays, type DaySummary } from '@/domain/daySummary';
+import {
+  addCalendarDays,
+  getLatestTravelDate,
+  getWeekRange,
+  type CalendarDate,
+} from '@/domain/calendarDate';
+import { getDayPart, groupMeals, type Meal } from '@/domain/dayParts';
+import { summarizeDays, type DaySummary } from '@/domain/daySummary';
 import type { Entry } from '@/domain/entry';
-import type { RecentFood } from '@/domain/recentFoods';
+import {
+  findUsualMeal,
+  rankRecentFoods,
+  toRepeatableMeal,
+  type RecentFood,
+  type RepeatableMeal,
+  type UserFoodById,
+} from '@/domain/recentFoods';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
-
-import { readRecentFoods } from './readRecentFoods';
 
 export interface Day {
   summary: DaySummary;
   week: DaySummary[];
-  /** Oldest first, so that a new entry leaves the index of the others unchanged. */
-  entries: Entry[];
+  /** Meals and their entries are oldest first, so that a new entry leaves the index of the others unchanged. */
+  meals: RepeatableMeal[];
   recentFoods: RecentFood[];
+  /** The meal that is offered for the current part of today. */
+  usualMeal: RepeatableMeal | null;
+  /** Yesterday's date, if it is empty although the diary was in use in the week before. */
+  missedDate: CalendarDate | null;
   isBackupDue: boolean;
 }
 
@@ -24,23 +39,53 @@ export async function readDay(
   repository: DiaryRepository,
   date: CalendarDate,
   today: CalendarDate,
-  currentHour?: number,
+  currentHour: number,
 ): Promise<Day> {
   const settings = await repository.getSettings();
   const weekRange = getWeekRange(date, settings.weekStart);
-  const [targets, entries, weekTotals, recentFoods, unsavedChanges] = await Promise.all([
-    repository.listTargets(),
-    repository.listEntries({ startDate: date, endDate: date }),
-    repository.listDayTotals(weekRange),
-    readRecentFoods(repository, today, RECENT_ENTRY_LIMIT, currentHour),
-    repository.getUnsavedChanges(),
-  ]);
-  const dayTotal = weekTotals.find((total) => total.date === date);
+  const yesterday = addCalendarDays(today, -1);
+  const [targets, entries, weekTotals, recentEntries, [lastTotal], unsavedChanges] =
+    await Promise.all([
+      repository.listTargets(),
+      repository.listEntries({ startDate: date, endDate: date }),
+      repository.listDayTotals(weekRange),
+      repository.listRecentEntries(getLatestTravelDate(today), RECENT_ENTRY_LIMIT),
+      repository.listLatestDayTotals(yesterday, 1),
+      repository.getUnsavedChanges(),
+    ]);
+  const userFoodById = await readReferencedFoods(repository, [...entries, ...recentEntries]);
+  const week = summarizeDays(weekRange, weekTotals, targets);
+  const usualMeal =
+    date === today && findUsualMeal(listWholeMeals(recentEntries), today, getDayPart(currentHour));
+  const isYesterdayMissed =
+    lastTotal !== undefined &&
+    lastTotal.date < yesterday &&
+    lastTotal.date >= addCalendarDays(yesterday, -7);
   return {
-    summary: summarizeDay(dayTotal ?? { date, totalMg: 0, entryCount: 0 }, targets),
-    week: summarizeDays(weekRange, weekTotals, targets),
-    entries,
-    recentFoods: recentFoods.slice(0, RECENT_FOOD_LIMIT),
+    summary: week.find((day) => day.date === date)!,
+    week,
+    meals: groupMeals(entries).map((meal) => toRepeatableMeal(meal, userFoodById)),
+    recentFoods: rankRecentFoods(recentEntries, userFoodById, currentHour).slice(
+      0,
+      RECENT_FOOD_LIMIT,
+    ),
+    usualMeal: usualMeal ? toRepeatableMeal(usualMeal, userFoodById) : null,
+    missedDate: isYesterdayMissed && settings.dismissedEmptyDate !== yesterday ? yesterday : null,
     isBackupDue: unsavedChanges.count >= BACKUP_PROMPT_CHANGE_COUNT,
   };
+}
+
+async function readReferencedFoods(
+  repository: DiaryRepository,
+  entries: Entry[],
+): Promise<UserFoodById> {
+  const foodRefs = new Set(entries.flatMap(({ foodRef }) => foodRef ?? []));
+  const foods = await repository.listUserFoods([...foodRefs]);
+  return new Map(foods.map((food) => [food.id, food]));
+}
+
+/** The limit can cut through the oldest meal. */
+function listWholeMeals(recentEntries: Entry[]): Meal[] {
+  const meals = groupMeals([...recentEntries].reverse());
+  return recentEntries.length < RECENT_ENTRY_LIMIT ? meals : meals.slice(1);
 }

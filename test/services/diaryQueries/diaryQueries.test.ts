@@ -22,7 +22,8 @@ describe('readDay', () => {
       buildEntry({ id: 'berlin', loggedAt: `${TODAY}T10:00:00.000+02:00` }),
     ]);
 
-    const { entries } = await readDay(repository, TODAY, TODAY);
+    const { meals } = await readDay(repository, TODAY, TODAY, 13);
+    const entries = meals.flatMap((meal) => meal.entries);
 
     expect(entries.map(({ id }) => id)).toEqual(['berlin', 'newYork']);
   });

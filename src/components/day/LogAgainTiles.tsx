@@ -1,0 +1,102 @@
+import { View } from 'react-native';
+
+import { BackfillTimeControl } from '@/components/entry/DayPartControl';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { useClock } from '@/contexts/clock';
+import { createStylesHook, useTheme } from '@/contexts/theme';
+import { formatInteger, formatMg } from '@/domain/amountText';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { sumEntryMg } from '@/domain/entry';
+import { listRepeatTiles, MEAL_TILE_KEY, type RepeatTile } from '@/domain/repeatTiles';
+import { useIsWritePending } from '@/hooks/queries/controlWrite';
+import { getLogAgainKey, useLogAgain } from '@/hooks/ui/useLogAgain';
+import type { Day } from '@/services/diaryQueries/readDay';
+
+/** Three tiles and the edge of a fourth fit 390 pt. */
+const TILE_WIDTH = 112;
+const MAX_TILE_SCALE = 2;
+
+interface LogAgainTilesProps extends Pick<Day, 'recentFoods' | 'usualMeal'> {
+  date: CalendarDate | undefined;
+}
+
+export function LogAgainTiles({ recentFoods, usualMeal, date }: LogAgainTilesProps) {
+  const { today } = useClock();
+  const styles = useStyles();
+  const { tiles, logAgain } = useLogAgain(listRepeatTiles(recentFoods, usualMeal, today), date);
+  if (tiles.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Log again" />
+      {date !== undefined && date < today && (
+        <BackfillTimeControl date={date} style={styles.backfill} />
+      )}
+      <ChipRow>
+        {tiles.map((tile) => (
+          <LogAgainTile key={tile.key} tile={tile} onPress={logAgain} />
+        ))}
+      </ChipRow>
+    </>
+  );
+}
+
+function LogAgainTile({ tile, onPress }: { tile: RepeatTile; onPress(tile: RepeatTile): void }) {
+  const styles = useStyles();
+  const { fontScale } = useTheme();
+  const isPending = useIsWritePending([getLogAgainKey(tile.key)]);
+  const { key, name, shortName, amountText, drafts } = tile;
+  const sodiumMg = sumEntryMg(drafts);
+  return (
+    <Pressable
+      label={`Log again: ${name}, ${formatMg(sodiumMg)}`}
+      accessibilityHint={amountText}
+      disabled={isPending}
+      aria-busy={isPending}
+      onPress={() => onPress(tile)}
+      style={[
+        styles.tile,
+        { width: TILE_WIDTH * Math.min(Math.max(fontScale, 1), MAX_TILE_SCALE) },
+      ]}
+    >
+      <Text variant="secondary" weight="semibold" numberOfLines={2}>
+        {shortName}
+      </Text>
+      <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.amountText}>
+        {amountText}
+      </Text>
+      <View style={styles.sodium}>
+        {isPending ? (
+          <Spinner />
+        ) : (
+          <Icon name={key === MEAL_TILE_KEY ? 'repeat' : 'add'} size={16} color="accent" />
+        )}
+        <Text weight="semibold" isTabular>
+          {formatInteger(sodiumMg)}
+          <Text variant="caption" color="textMuted">
+            {' mg'}
+          </Text>
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backfill: { paddingBottom: SPACING.sm },
+  tile: {
+    alignSelf: 'stretch',
+    padding: SPACING.sm,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
+  amountText: { flexGrow: 1 },
+  sodium: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.xs },
+}));

@@ -1,0 +1,48 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useClock } from '@/contexts/clock';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { getDayPart } from '@/domain/dayParts';
+import { getHour, type TimeOfDay } from '@/domain/entryTime';
+import { selectBackfillTime, setBackfillTime, useBackfillStore } from '@/stores/backfillStore';
+
+/** The time that an entry gets when only the part of its day is chosen. */
+const DAY_PART_TIMES = { Morning: '08:00', Afternoon: '13:00', Evening: '19:00' };
+
+export function DayPartControl({
+  time,
+  onChange,
+}: {
+  time: TimeOfDay;
+  onChange(time: TimeOfDay): void;
+}) {
+  const selectedPart = getDayPart(getHour(time));
+  const options = Object.entries(DAY_PART_TIMES).map(([part, partTime]) => ({
+    label: part,
+    value: part === selectedPart ? time : partTime,
+  }));
+  return (
+    <SegmentedControl label="Part of the day" options={options} value={time} onChange={onChange} />
+  );
+}
+
+/** Chooses the time of the foods that one tap adds to the past day `date`. */
+export function BackfillTimeControl({
+  date,
+  style,
+}: {
+  date: CalendarDate;
+  style: StyleProp<ViewStyle>;
+}) {
+  const { timeOfDay } = useClock();
+  const time = useBackfillStore((state) => selectBackfillTime(state, date)) ?? timeOfDay;
+  return (
+    <View style={style}>
+      <DayPartControl
+        time={time}
+        onChange={(nextTime) => setBackfillTime({ date, time: nextTime })}
+      />
+    </View>
+  );
+}

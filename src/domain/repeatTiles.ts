@@ -1,0 +1,54 @@
+import { formatAmount } from './amounts/amount';
+import { formatCount } from './amountText';
+import type { CalendarDate } from './calendarDate';
+import { formatMealName } from './dayParts';
+import type { EntryDraft } from './entry';
+import { abbreviateAmong } from './foodNames';
+import type { RecentFood, RepeatableMeal } from './recentFoods';
+import { createIngredient } from './recipe';
+
+/** What one tile of Log again shows and logs. */
+export interface RepeatTile {
+  key: string;
+  name: string;
+  /** `name`, shortened so that it differs from the other tiles within two lines. */
+  shortName: string;
+  amountText: string;
+  drafts: EntryDraft[];
+}
+
+export const MEAL_TILE_KEY = 'meal';
+
+export function listRepeatTiles(
+  recentFoods: RecentFood[],
+  usualMeal: RepeatableMeal | null,
+  today: CalendarDate,
+): RepeatTile[] {
+  const names = recentFoods.map(({ draft }) => draft.nameSnapshot);
+  const foodTiles = recentFoods.map(({ key, draft }) => ({
+    key,
+    name: draft.nameSnapshot,
+    shortName: abbreviateAmong(draft.nameSnapshot, names),
+    amountText: formatShortAmount(draft),
+    drafts: [draft],
+  }));
+  if (!usualMeal) return foodTiles;
+  const { drafts } = usualMeal;
+  const name = formatMealName(usualMeal, today);
+  return [
+    {
+      key: MEAL_TILE_KEY,
+      name,
+      shortName: name,
+      amountText: formatCount(drafts.length, 'food'),
+      drafts,
+    },
+    ...foodTiles,
+  ];
+}
+
+/** Starts with the quantity and omits the weight, because a tile shows only the first few words. */
+function formatShortAmount(draft: EntryDraft): string {
+  if (draft.servingTextSnapshot === null) return '';
+  return formatAmount(createIngredient(draft).amount).replace(/ \(.*\)$/, '');
+}
