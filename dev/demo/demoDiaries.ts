@@ -19,6 +19,7 @@ export const DEMO_DIARY_NAMES = [
   'ten-years',
   'extremes',
   'first-week',
+  'empty-yesterday',
 ] as const;
 
 export type DemoDiaryName = (typeof DEMO_DIARY_NAMES)[number];
@@ -41,6 +42,17 @@ export function createDemoDiary(name: DemoDiaryName, now: Date): DiarySnapshot {
     case 'no-target': {
       const diary = buildDemoDiary({ ...createUnderPlan(), targets: [] }, now);
       return { ...diary, settings: { ...diary.settings, isTargetBannerDismissed: true } };
+    }
+    case 'empty-yesterday': {
+      const plan = createUnderPlan();
+      return buildDemoDiary(
+        {
+          ...plan,
+          todayMeals: plan.todayMeals.slice(0, 2),
+          getPastMeals: (age, random) => (age === 1 ? [] : plan.getPastMeals(age, random)),
+        },
+        now,
+      );
     }
     case 'ten-years':
       return createUninterruptedDiary(3650, now);

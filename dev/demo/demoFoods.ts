@@ -1,7 +1,10 @@
-import { createServingDraft } from '@/domain/amounts/amountInput';
+import { createServingDraft, parseAmountInput } from '@/domain/amounts/amountInput';
 import type { EntryDraft, Multiplier } from '@/domain/entry';
+import type { Food } from '@/domain/food';
 import type { FoodCategory } from '@/domain/foodCategory';
-import type { UserFood } from '@/domain/userFood';
+import type { Product } from '@/domain/product';
+import { createIngredient, createRecipeFields } from '@/domain/recipe';
+import { createUserFood, type UserFood } from '@/domain/userFood';
 import { findBundledFood, listFoodForms, loadFoodCatalog } from '@/services/foodSearch';
 
 const FDC_IDS = {
@@ -18,6 +21,10 @@ const FDC_IDS = {
   carrots: 2709660,
   cheddar: 2705709,
   chickenBreast: 2705956,
+  celery: 2709778,
+  chickenMeat: 171054,
+  lowSodiumBroth: 171609,
+  salt: 173468,
   chickenSoup: 2709149,
   chili: 2706375,
   coffee: 2710375,
@@ -52,8 +59,37 @@ const FDC_IDS = {
 
 const CREATED_AT = '2015-01-01T12:00:00.000Z';
 
+/** A copy of a record of the product file, which the demo diaries do not open. */
+const CEREAL: Product = {
+  id: 'b-2517161',
+  fdcId: 2517161,
+  brand: 'Cheerios',
+  name: 'Cereal',
+  category: 'Grains & cereal',
+  servingText: '3/4 cup, for toddlers (20 g)',
+  servingSize: 20,
+  sodiumMgPer100: 487,
+  labelYear: 2019,
+};
+
+const HOME_SOUP_FIELDS = createRecipeFields('Chicken soup', 'Soups', {
+  servingCount: 6,
+  ingredients: (
+    [
+      ['salt', '¼', '1 tsp'],
+      ['lowSodiumBroth', '8', '1 cup'],
+      ['chickenMeat', '16', '1 oz'],
+      ['carrots', '3', '1 regular carrot'],
+      ['celery', '2', '1 stalk'],
+    ] as const
+  ).map(([key, quantityText, unitText]) =>
+    createIngredient(createAmountDraft(getBundledFood(key), quantityText, unitText)),
+  ),
+});
+
 /** Foods that a demo user typed in. Their values are examples, not USDA's. */
 const USER_FOODS = {
+  homeSoup: createUserFood('demo-home-soup', HOME_SOUP_FIELDS, new Date(CREATED_AT)),
   lentilSoup: buildUserFood('lentil-soup', "Mom's lentil soup", 'Soups', '1 bowl', 340),
   saltTablet: buildUserFood('salt-tablet', 'Salt tablet', 'Salt & spices', '1 tablet (1 g)', 400),
   electrolytes: buildUserFood('electrolytes', 'Electrolyte drink', 'Drinks', '1 sachet', 1000),
@@ -66,21 +102,40 @@ const USER_FOODS = {
   ),
 };
 
-type FoodKey = keyof typeof FDC_IDS | keyof typeof USER_FOODS;
+type FoodKey = keyof typeof FDC_IDS | keyof typeof USER_FOODS | 'cereal';
 
-/** A food at its default serving, with a multiplier if it is not 1. */
-export type Portion = FoodKey | [FoodKey, Multiplier];
+/** A food at its default serving, with a multiplier, or with a quantity and a unit. */
+export type Portion =
+  FoodKey | [FoodKey, Multiplier] | [FoodKey, quantityText: string, unitText: string];
 
 export const DEMO_USER_FOODS = Object.values(USER_FOODS);
 
 export function createPortionDraft(portion: Portion): EntryDraft {
-  const [key, multiplier] = typeof portion === 'string' ? ([portion, 1] as const) : portion;
-  const food = isUserFoodKey(key)
-    ? USER_FOODS[key]
-    : findBundledFood(loadFoodCatalog(), FDC_IDS[key]);
-  if (!food) throw new Error(`The catalog has no food for key=${key}`);
+  const amount: Exclude<Portion, string> = typeof portion === 'string' ? [portion, 1] : portion;
+  const [key] = amount;
+  const food =
+    key === 'cereal' ? CEREAL : isUserFoodKey(key) ? USER_FOODS[key] : getBundledFood(key);
+  if (amount.length === 3) return createAmountDraft(food, amount[1], amount[2]);
   const [form] = listFoodForms(food);
-  return createServingDraft(form, form.servings[0], multiplier);
+  return createServingDraft(form, form.servings[0], amount[1]);
+}
+
+function getBundledFood(key: keyof typeof FDC_IDS): Food {
+  const food = findBundledFood(loadFoodCatalog(), FDC_IDS[key]);
+  if (!food) throw new Error(`The catalog has no food for key=${key}`);
+  return food;
+}
+
+function createAmountDraft(food: Food, quantityText: string, unitText: string): EntryDraft {
+  const result = parseAmountInput(listFoodForms(food), {
+    foodId: food.id,
+    quantityText,
+    unitText,
+    multiplier: 1,
+  });
+  if (!result.isValid)
+    throw new Error(`quantityText=${quantityText} is not valid for foodId=${food.id}`);
+  return result.draft;
 }
 
 function isUserFoodKey(key: FoodKey): key is keyof typeof USER_FOODS {

@@ -1,4 +1,4 @@
-import { calculateEntrySodiumMg, type EntryDraft } from '@/domain/entry';
+import { sumEntryMg, type EntryDraft } from '@/domain/entry';
 
 import { createPortionDraft, type Portion } from './demoFoods';
 import type { Random } from './random';
@@ -25,6 +25,7 @@ export const EVERYDAY_MENU: MealOptions[] = [
       ['oatmeal', ['blueberries', 0.5], 'tea'],
       ['yogurt', ['granola', 0.5], 'coffee'],
       [['egg', 2], 'toast', 'coffee'],
+      [['cereal', '40', '1 g'], ['milk', '150', '1 g'], 'coffee'],
       [['toast', 2], 'peanutButter', 'milk'],
       ['bagel', ['creamCheese', 2], 'coffee'],
       [['egg', 2], ['bacon', 2], 'coffee'],
@@ -38,13 +39,21 @@ export const EVERYDAY_MENU: MealOptions[] = [
       ['hamSandwich', 'pickle', 'apple'],
       ['chickenSoup', 'saltines', 'orange'],
       ['lentilSoup', 'whiteBread', 'apple'],
+      ['homeSoup', ['whiteBread', 2], 'orange'],
       [['greens', 2], ['chickenBreast', 0.5], 'italianDressing'],
       ['hummus', ['whiteBread', 2], 'carrots'],
     ],
   },
   {
     earliestHour: 15,
-    dishes: [['almonds'], ['apple'], ['yogurt'], ['cookie'], ['pretzels'], ['cheddar']],
+    dishes: [
+      ['almonds'],
+      ['apple'],
+      ['yogurt'],
+      ['cookie'],
+      ['pretzels'],
+      [['cheddar', '40', '1 g']],
+    ],
   },
   {
     earliestHour: 18,
@@ -79,9 +88,7 @@ export function createMeal(hour: number, minute: number, portions: Portion[]): M
 }
 
 export function calculateMealsSodiumMg(meals: Meal[]): number {
-  return meals
-    .flatMap((meal) => meal.drafts)
-    .reduce((sum, draft) => sum + calculateEntrySodiumMg(draft.baseMg, draft.multiplier), 0);
+  return sumEntryMg(meals.flatMap((meal) => meal.drafts));
 }
 
 export function pickMeals(menu: MealOptions[], random: Random): Meal[] {

@@ -46,6 +46,24 @@ export const SCENES: Record<string, Scene> = {
   'database-unopenable': { url: '/?storage=unopenable' },
   'database-newer': { url: '/?storage=newer' },
   'day-detail': { url: '/day/2027-01-05?demo=under' },
+
+  'today-empty-yesterday': { url: '/?demo=empty-yesterday' },
+  'meal-menu': { url: '/?demo=under', prepare: pressButton('Afternoon options') },
+  'picker-past-day': { url: '/serving-picker?foodId=b-2707598&date=2027-01-05&demo=under' },
+  'recipe-new': {
+    url: '/recipe/new',
+    prepare: runSteps(fillField('Name', 'Chili'), pressButton('Save recipe')),
+  },
+  'recipe-editor': { url: '/food/demo-home-soup?demo=under' },
+  'recipe-ingredient': {
+    url: '/food/demo-home-soup?demo=under',
+    prepare: runSteps(pressButton(/^Salt, table/), scrollBy(240)),
+  },
+  'recipe-search': {
+    url: '/food/demo-home-soup?demo=under',
+    prepare: runSteps(pressButton('Add ingredient'), searchFoods('2 cups rice')),
+  },
+  'food-editor-new': { url: '/food/new' },
   'day-detail-empty': { url: '/day/2025-03-14?demo=under' },
   'not-found': { url: '/unknown' },
   'search-recent': { url: '/search?demo=under' },

@@ -3,7 +3,7 @@ import { formatCount } from './amountText';
 import type { CalendarDate } from './calendarDate';
 import { formatMealName } from './dayParts';
 import type { EntryDraft } from './entry';
-import { abbreviateAmong } from './foodNames';
+import { abbreviateAmong, splitEntryName } from './foodNames';
 import type { RecentFood, RepeatableMeal } from './recentFoods';
 import { createIngredient } from './recipe';
 
@@ -24,11 +24,16 @@ export function listRepeatTiles(
   usualMeal: RepeatableMeal | null,
   today: CalendarDate,
 ): RepeatTile[] {
-  const names = recentFoods.map(({ draft }) => draft.nameSnapshot);
-  const foodTiles = recentFoods.map(({ key, draft }) => ({
+  const titles = recentFoods.map(({ draft }) => splitEntryName(draft).title);
+  const names = titles.map((title, index) =>
+    titles.indexOf(title) === titles.lastIndexOf(title)
+      ? title
+      : recentFoods[index]!.draft.nameSnapshot,
+  );
+  const foodTiles = recentFoods.map(({ key, draft }, index) => ({
     key,
     name: draft.nameSnapshot,
-    shortName: abbreviateAmong(draft.nameSnapshot, names),
+    shortName: abbreviateAmong(names[index]!, names),
     amountText: formatShortAmount(draft),
     drafts: [draft],
   }));

@@ -17,12 +17,9 @@ const SLOW_READ_MS = 3000;
 
 test('a write reads nothing for the hidden tabs', async () => {
   const repository = createInMemoryDiaryRepository();
-  const hiddenReads = [
-    'getLoggedDateRange',
-    'listLatestDayTotals',
-    'listSodiumSources',
-    'countEntries',
-  ].map((name) => jest.spyOn(repository, name));
+  const hiddenReads = ['getLoggedDateRange', 'listSodiumSources', 'countEntries'].map((name) =>
+    jest.spyOn(repository, name),
+  );
   const listEntries = jest.spyOn(repository, 'listEntries');
   await renderApp({ repository, entries: [buildEntry()] });
   for (const tabName of ['History', 'Trends', 'My Foods', 'Settings', 'Today'])

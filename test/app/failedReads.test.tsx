@@ -4,7 +4,7 @@ import { NewerDatabaseError } from '@/db/errors';
 
 import { createStorageFaults } from '../fakes/fakeServices';
 import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
-import { buildEntry, buildUserFood } from '../support/factories';
+import { buildBundledEntry, buildEntry, buildUserFood } from '../support/factories';
 import { renderApp, YESTERDAY } from '../support/renderApp';
 import {
   getAlert,
@@ -38,7 +38,7 @@ function renderWithFault(methodPattern, { error, ...options } = {}) {
 
 test.each([
   ['/', /^listEntries/, 'Nothing logged today'],
-  [`/day/${YESTERDAY}`, /^listDayTotals/, 'Entries'],
+  [`/day/${YESTERDAY}`, /^listDayTotals/, 'Log again'],
   ['/history', /^getLoggedDateRange/, 'May 2026'],
   ['/history', /^listDayTotals/, /^avg 100 mg/],
   ['/trends', /^listSodiumSources/, 'Top sources'],
@@ -107,7 +107,7 @@ describe('the error boundary', () => {
     const repository = createInMemoryDiaryRepository();
     let isCorrupt = false;
     const listEntries = async (range) =>
-      isCorrupt ? [{ id: 'corrupt' }] : repository.listEntries(range);
+      isCorrupt ? [buildBundledEntry({ nameSnapshot: null })] : repository.listEntries(range);
     await renderApp({ ...DIARY, repository: { ...repository, listEntries } });
     isCorrupt = true;
     await pressButton(/^Log again: Tea/);

@@ -87,6 +87,13 @@ const FORM_WRITES = [
     expected: hasFood({ name: 'Miso', sodiumMgPerServing: 640 }),
   },
   {
+    name: 'a new recipe',
+    url: `/recipe/new?mealDate=${TODAY}&mealPart=Afternoon`,
+    prepare: () => fillFields({ Name: 'Lunch', Servings: '2' }),
+    write: () => pressButton('Save recipe'),
+    expected: hasFood({ name: 'Lunch', sodiumMgPerServing: 50 }),
+  },
+  {
     name: 'a deletion in the Food Editor',
     message: DELETE_ERROR,
     url: '/food/soup',
@@ -112,8 +119,14 @@ const FORM_WRITES = [
 
 const TOAST_WRITES = [
   {
-    name: 'a Log again chip',
+    name: 'a Log again tile',
     write: () => pressButton(/^Log again: Tea/),
+    expected: { entries: [{ nameSnapshot: 'Tea' }, { nameSnapshot: 'Tea' }] },
+  },
+  {
+    name: 'a repeated meal',
+    prepare: () => pressButton('Afternoon options'),
+    write: () => pressButton('Log again today'),
     expected: { entries: [{ nameSnapshot: 'Tea' }, { nameSnapshot: 'Tea' }] },
   },
   {

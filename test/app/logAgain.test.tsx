@@ -106,7 +106,9 @@ test.each([
   ['the screen is left', () => openTab('Settings').then(() => openTab('Today'))],
   ['the app resumes', () => resumeAppAt(`${TODAY}T14:35`)],
 ])('the chips keep their order after a tap, until %s', async (_event, leaveAndReturn) => {
-  await renderApp({ entries: ['Tea', 'Toast'].map(buildLabelledEntry) });
+  await renderApp({
+    entries: [buildLabelledEntry('Tea'), buildEntry({ nameSnapshot: 'Toast', date: '2026-05-04' })],
+  });
   const initialLabels = listChipLabels();
 
   await pressButton(initialLabels[1]);

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { createEntry } from '@/domain/entry';
 
 import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
-import { buildUserFood } from '../support/factories';
+import { buildRecipeFood, buildUserFood, SOUP_INGREDIENTS } from '../support/factories';
 import { createSqlJsRepository } from './repositoryFactories';
 
 const SEQUENCE_COUNT = 40;
@@ -59,9 +59,18 @@ const userFood = fc
   )
   .map(buildUserFood);
 
+const recipeFood = fc
+  .tuple(foodId, name, fc.nat(2), fc.constantFrom(0, 1, 6, 101))
+  .map(([id, name, ingredientCount, servingCount]) =>
+    buildRecipeFood(
+      { id, name },
+      { ingredients: SOUP_INGREDIENTS.slice(0, ingredientCount), servingCount },
+    ),
+  );
+
 const records = fc.record({
   entries: fc.array(entry, { maxLength: 3 }),
-  userFoods: fc.array(userFood, { maxLength: 1 }),
+  userFoods: fc.array(fc.oneof(userFood, recipeFood), { maxLength: 1 }),
 });
 const change = fc.record({ before: records, after: records });
 const target = fc
@@ -78,13 +87,14 @@ const settings = fc.record(
     isTargetBannerDismissed: fc.boolean(),
     lastBackupDate: fc.option(date),
     backupPromptDismissedDate: fc.option(date),
+    dismissedEmptyDate: fc.option(date),
   },
   { requiredKeys: [] },
 );
 
 const snapshot = fc.record({
   entries: fc.array(entry, { maxLength: 5 }),
-  userFoods: fc.array(userFood, { maxLength: 2 }),
+  userFoods: fc.array(fc.oneof(userFood, recipeFood), { maxLength: 2 }),
   targets: fc.array(target, { maxLength: 2 }),
   settings,
 });

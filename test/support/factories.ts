@@ -8,6 +8,7 @@ import {
 import { createLoggedAt } from '@/domain/entryTime';
 import type { Target } from '@/domain/target';
 import type { UserFood } from '@/domain/userFood';
+import { createRecipeFields } from '@/domain/recipe';
 
 const DEFAULT_DATE = '2026-05-06';
 const DEFAULT_TIMESTAMP = '2026-05-01T12:00:00.000Z';
@@ -56,6 +57,27 @@ export function buildUserFood(overrides: Partial<UserFood> = {}): UserFood {
     updatedAt: DEFAULT_TIMESTAMP,
     ...overrides,
   };
+}
+
+const buildIngredient = (name, quantity, text, sodiumMg, size) => ({
+  name,
+  category: null,
+  amount: { quantity, unit: { text, sodiumMg, size } },
+});
+
+/** 1,760 mg in all. */
+export const SOUP_INGREDIENTS = [
+  buildIngredient('Salt, table', 0.25, '1 tsp (6 g)', 2325.48, 6),
+  buildIngredient('Broth', 8, '1 cup (240 g)', 72, 240),
+  buildIngredient('Chicken', 16, '1 oz (28.3 g)', 24.38, 28.35),
+  buildIngredient('Carrots, raw', 3, '1 carrot (60 g)', 45, 60),
+  buildIngredient('Celery, raw', 2, '1 stalk (40 g)', 38.8, 40),
+];
+
+/** Returns a soup of six servings. */
+export function buildRecipeFood(overrides = {}, recipeOverrides = {}): UserFood {
+  const recipe = { ingredients: SOUP_INGREDIENTS, servingCount: 6, ...recipeOverrides };
+  return buildUserFood({ ...createRecipeFields('Chicken soup', 'Soups', recipe), ...overrides });
 }
 
 export function buildTarget(overrides: Partial<Target> = {}): Target {

@@ -12,6 +12,8 @@ import { createFakeServices, createStorageFaults, NO_PRODUCTS } from '../fakes/f
 import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
 import { addEntries } from './diaryWrites';
 import { buildSnapshot } from './factories';
+import { useBackfillStore } from '@/stores/backfillStore';
+import { useRecipeDraftStore } from '@/stores/recipeDraftStore';
 
 /** A Wednesday, and the default date of `buildEntry`. */
 export const TODAY = '2026-05-06';
@@ -34,7 +36,14 @@ export async function renderApp({
 } = {}) {
   await cleanup();
   jest.useFakeTimers({ now: new Date(now) });
-  for (const store of [useFailedWriteStore, useTargetStore, useToastStore, useUndoStore])
+  for (const store of [
+    useBackfillStore,
+    useRecipeDraftStore,
+    useFailedWriteStore,
+    useTargetStore,
+    useToastStore,
+    useUndoStore,
+  ])
     store.setState(store.getInitialState(), true);
   // Entries that are added as a change count as not yet backed up.
   await addEntries(repository, diary.entries ?? []);

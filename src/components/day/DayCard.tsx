@@ -14,6 +14,9 @@ import { formatDayCaption, formatTarget, TARGET_MODE_LABELS } from '@/domain/tar
 import { SodiumRing } from './SodiumRing';
 import { WeekStrip } from './WeekStrip';
 
+/** A longer caption is set smaller, so that it stays on one line. */
+const MAX_TITLE_LENGTH = 14;
+
 interface DayCardProps {
   day: DaySummary;
   week: DaySummary[];
@@ -62,7 +65,10 @@ function TargetFigures({
       </View>
       {caption && (
         <View style={styles.remainder}>
-          <Text variant="title" color={DAY_STATE_COLORS[day.state].text}>
+          <Text
+            variant={caption.length > MAX_TITLE_LENGTH ? 'amount' : 'title'}
+            color={DAY_STATE_COLORS[day.state].text}
+          >
             {caption}
           </Text>
           {day.date === today && (

@@ -5,7 +5,11 @@ import { openScene } from './preview';
 export const LOADED_TEXT_BY_SCENE = {
   'today-first-launch': 'Nothing logged today',
   'today-extremes': '12,345',
-  'day-detail': 'Entries',
+  'day-detail': 'Log again',
+  'recipe-editor': 'mg a serving',
+  'recipe-ingredient': 'Remove ingredient',
+  'meal-menu': 'Save as a recipe',
+  'picker-past-day': 'Evening',
   'search-results': 'Everyday foods',
   'picker-salt-choice': /over by/,
   'picker-product': 'My label differs',
@@ -27,7 +31,13 @@ export const LOADED_TEXT_BY_SCENE = {
 };
 
 /** The extremes diary has no foods of the user's own, and the first launch has no diary. */
-const SCENES_WITH_FIXED_DIARY = ['today-first-launch', 'my-foods', 'food-editor'];
+const SCENES_WITH_FIXED_DIARY = [
+  'today-first-launch',
+  'my-foods',
+  'food-editor',
+  'recipe-editor',
+  'recipe-ingredient',
+];
 
 /** Opens a scene on the diary with the longest names and a total of 12,345 mg. */
 export async function openScreen(page, sceneName, fontScale) {

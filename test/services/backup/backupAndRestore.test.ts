@@ -3,7 +3,7 @@ import { createBackupFile, readBackupFile } from '@/services/backup';
 import { createDemoDiary } from '../../../dev/demo/demoDiaries';
 import { VERSION_1_DIARY } from '../../fixtures/version1/diary';
 import { createSqlJsRepository } from '../../repositories/repositoryFactories';
-import { buildEntry, buildSnapshot } from '../../support/factories';
+import { buildEntry, buildRecipeFood, buildSnapshot } from '../../support/factories';
 import { createPickedFile } from '../../support/pickedFile';
 
 const NOW = new Date('2026-05-06T23:30:00-04:00');
@@ -68,4 +68,11 @@ test('yields to the event loop between progress reports', async () => {
     setTimeout(() => events.push('timer'), 0);
   });
   expect(events).toEqual([0.4, 'timer', 0.8, 'timer', 1]);
+});
+
+test('a recipe keeps its ingredients through backup and restore', async () => {
+  const userFoods = [buildRecipeFood({}, { cookedGrams: 2400 })];
+  const newPhone = createSqlJsRepository();
+  await restoreBackup(newPhone, await createBackupOf(buildSnapshot({ userFoods })));
+  expect(await newPhone.listUserFoods()).toEqual(userFoods);
 });

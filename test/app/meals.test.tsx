@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildEntry } from '../support/factories';
+import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
+import { getButton, getHeading, listEntryLabels, queryButton } from '../support/screenQueries';
+import {
+  addQuickEntry,
+  enterText,
+  pressButton,
+  selectOption,
+  submitSheet,
+} from '../support/userActions';
+
+const buildMealEntry = (nameSnapshot, date, time) =>
+  buildEntry({ nameSnapshot, loggedAt: `${date}T${time}:00.000-04:00` });
+const BREAKFAST = [
+  buildMealEntry('Oats', YESTERDAY, '07:30'),
+  buildMealEntry('Tea', YESTERDAY, '07:31'),
+];
+const MEAL_TILE = 'Log again: Yesterday morning, 200 mg';
+const renderMorning = (entries = BREAKFAST) => renderApp({ entries, now: `${TODAY}T08:00` });
+
+test.each([
+  ['03:59', 'Night'],
+  ['04:00', 'Morning'],
+  ['10:59', 'Morning'],
+  ['11:00', 'Afternoon'],
+  ['16:59', 'Afternoon'],
+  ['17:00', 'Evening'],
+])('an entry at %s is listed under %s', async (time, part) => {
+  await renderApp({ url: `/day/${YESTERDAY}`, entries: [buildMealEntry('Tea', YESTERDAY, time)] });
+  expect(getButton(`${part} options`)).toBeOnTheScreen();
+});
+
+test('a meal shows its subtotal', async () => {
+  await renderApp({
+    url: `/day/${YESTERDAY}`,
+    entries: [...BREAKFAST, buildMealEntry('Stew', YESTERDAY, '19:00')],
+  });
+  expect(getHeading(/^Morning/)).toHaveTextContent('Morning200 mg');
+});
+
+test('"Log again today" copies a meal in its order', async () => {
+  const { repository } = await renderApp({ url: `/day/${YESTERDAY}`, entries: BREAKFAST });
+  await pressButton('Morning options');
+
+  await pressButton('Log again today');
+
+  expect(await repository.listEntries({ startDate: TODAY, endDate: TODAY })).toMatchObject([
+    { nameSnapshot: 'Oats' },
+    { nameSnapshot: 'Tea' },
+  ]);
+});
+
+test('one tap repeats the usual meal, whose tile then goes', async () => {
+  await renderMorning();
+
+  await pressButton(MEAL_TILE);
+
+  expect(listEntryLabels()).toHaveLength(2);
+  expect(queryButton(MEAL_TILE)).toBeNull();
+});
+
+test('one Undo removes a repeated meal', async () => {
+  await renderMorning();
+  await pressButton(MEAL_TILE);
+
+  await pressButton('Undo');
+
+  expect(listEntryLabels()).toEqual([]);
+});
+
+test.each([
+  ['this part of today has an entry', [...BREAKFAST, buildMealEntry('Egg', TODAY, '06:00')]],
+  ['the earlier meal has one food', BREAKFAST.slice(1)],
+])('no meal is offered when %s', async (_name, entries) => {
+  await renderMorning(entries);
+  expect(queryButton(/^Log again: Yesterday/)).toBeNull();
+});
+
+test('"Save as a recipe" starts from the foods of the meal', async () => {
+  await renderApp({ url: `/day/${YESTERDAY}`, entries: BREAKFAST });
+  await pressButton('Morning options');
+
+  await pressButton('Save as a recipe');
+
+  expect(screen.getByText('200 mg in the whole recipe')).toBeOnTheScreen();
+});
+
+test('the part chosen for a past day is kept for the next food', async () => {
+  await renderApp({ url: `/day/${YESTERDAY}` });
+  await pressButton('Quick add');
+  await enterText('Sodium in mg', '200');
+  await selectOption('Evening');
+  await submitSheet();
+
+  await addQuickEntry('300');
+
+  expect(listEntryLabels().sort()).toEqual([
+    'Quick add, 200 mg, 7:00 PM',
+    'Quick add, 300 mg, 7:00 PM',
+  ]);
+});
+
+test('a tile on a past day logs to the chosen part', async () => {
+  await renderApp({ url: '/day/2026-05-03', entries: BREAKFAST });
+  await selectOption('Morning');
+
+  await pressButton(/^Log again: Tea/);
+
+  expect(listEntryLabels()).toEqual(['Tea, 100 mg, 8:00 AM']);
+});
+
+describe('the line about an empty yesterday', () => {
+  const LINE = 'Nothing logged yesterday';
+  const renderAfter = (date) => renderApp({ entries: [buildEntry({ date })] });
+
+  test('opens yesterday', async () => {
+    const app = await renderAfter('2026-04-28');
+    await pressButton(LINE);
+    expect(app.getPathname()).toBe(`/day/${YESTERDAY}`);
+  });
+
+  test.each([YESTERDAY, '2026-04-27'])('is absent if the last entry is on %s', async (date) => {
+    await renderAfter(date);
+    expect(queryButton(LINE)).toBeNull();
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const { repository } = await renderAfter('2026-05-04');
+    await pressButton('Dismiss the note about yesterday');
+
+    await renderApp({ repository });
+
+    expect(queryButton(LINE)).toBeNull();
+  });
+});
