@@ -1,6 +1,7 @@
 import { min } from 'date-fns/min';
 
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from '@/domain/calendarDate';
+import type { DayNote } from '@/domain/dayNote';
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
 import { createEntry } from '@/domain/entry';
 import { formatLoggedAt } from '@/domain/entryTime';
@@ -17,6 +18,8 @@ export interface DemoPlan {
   todayMeals: Meal[];
   /** Oldest first. */
   targets: (TargetValue & { age: number })[];
+  /** Oldest first. */
+  dayNotes?: (Omit<DayNote, 'date'> & { age: number })[];
   lastBackupAge?: number;
 }
 
@@ -46,6 +49,7 @@ export function buildDemoDiary(plan: DemoPlan, now: Date): DiarySnapshot {
     entries,
     userFoods: DEMO_USER_FOODS.filter((food) => foodRefs.has(food.id)),
     targets: plan.targets.map(({ age, ...value }) => ({ ...value, effectiveFrom: getDate(age) })),
+    dayNotes: (plan.dayNotes ?? []).map(({ age, ...note }) => ({ ...note, date: getDate(age) })),
     settings: plan.lastBackupAge ? { lastBackupDate: getDate(plan.lastBackupAge) } : {},
   };
 }

@@ -15,15 +15,23 @@ const DAILY_SPREAD_MG = 900;
 /** Ages that are a multiple of this are left unlogged. */
 const UNLOGGED_DAY_INTERVAL = 13;
 
+/** Only breakfast is logged on these days, and only the first of them is marked. */
+const PARTIAL_DAY_AGES = [5, 9];
+const DAY_NOTES = [
+  { age: 5, isPartial: true, text: 'Away from home, and logged only breakfast.' },
+  { age: 2, isPartial: false, text: 'Lunch was at a restaurant, so it is an estimate.' },
+];
+
 /** Returns past days whose totals scatter around a line from `firstMg` to `lastMg`. */
 function createTrend(menu: MealOptions[], firstMg: number, lastMg: number) {
   const getPastMeals: DemoPlan['getPastMeals'] = (age, random) => {
+    if (PARTIAL_DAY_AGES.includes(age)) return [createMeal(7, 40, ['coffee', 'oatmeal'])];
     if (age % UNLOGGED_DAY_INTERVAL === 0 && age !== TREND_DAY_COUNT) return [];
     const trendMg = lastMg + ((firstMg - lastMg) * age) / TREND_DAY_COUNT;
     const totalMg = trendMg + (random.getFraction() - 0.5) * DAILY_SPREAD_MG;
     return pickMealsNearTotal(menu, totalMg, random);
   };
-  return { pastDayCount: TREND_DAY_COUNT, getPastMeals, lastBackupAge: 12 };
+  return { pastDayCount: TREND_DAY_COUNT, getPastMeals, dayNotes: DAY_NOTES, lastBackupAge: 12 };
 }
 
 function createEverydayTodayMeals(): Meal[] {

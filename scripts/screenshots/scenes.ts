@@ -48,6 +48,8 @@ export const SCENES: Record<string, Scene> = {
   'day-detail': { url: '/day/2027-01-05?demo=under' },
 
   'today-empty-yesterday': { url: '/?demo=empty-yesterday' },
+  'day-partial': { url: '/day/2027-01-02?demo=under', prepare: scrollBy(600) },
+  'day-note': { url: '/day-note?date=2027-01-02&demo=under' },
   'meal-menu': { url: '/?demo=under', prepare: pressButton('Afternoon options') },
   'picker-past-day': { url: '/serving-picker?foodId=b-2707598&date=2027-01-05&demo=under' },
   'recipe-new': {

@@ -2,6 +2,7 @@ import { toLoggableUserFood } from './amounts/loggableFood';
 import { formatCount, formatMg } from './amountText';
 import { formatGtin } from './barcode';
 import { formatDate, formatTimeOfDay } from './dateText';
+import { PARTIAL_DAY_LABEL } from './dayNote';
 import type { Conflict, MergeSummary } from './diaryMerge';
 import { formatServing, type Entry } from './entry';
 import { getEntryTime } from './entryTime';
@@ -13,7 +14,7 @@ export interface ConflictDescription extends Conflict<string> {
 }
 
 export function describeConflicts(
-  { targets, entries, userFoods }: MergeSummary['conflicts'],
+  { targets, entries, userFoods, dayNotes }: MergeSummary['conflicts'],
   uses24HourClock: boolean,
 ): ConflictDescription[] {
   const listEntryParts = (entry: Entry) => [
@@ -49,6 +50,16 @@ export function describeConflicts(
     ),
     ...userFoods.map((conflict) =>
       describeConflict(`${conflict.device.name}, in My Foods`, conflict, listFoodParts),
+    ),
+    ...dayNotes.map((conflict) =>
+      describeConflict(
+        `Note, ${formatDate(conflict.device.date, 'monthDayYear')}`,
+        conflict,
+        ({ isPartial, text }) => [
+          isPartial ? PARTIAL_DAY_LABEL : 'Fully logged',
+          text || 'no note',
+        ],
+      ),
     ),
   ];
 }

@@ -1,4 +1,5 @@
 import { listDates, type CalendarDate, type DateRange } from './calendarDate';
+import type { DayNote } from './dayNote';
 import { getTargetForDate, isTargetMet, type ActiveTarget, type Target } from './target';
 
 export interface DayTotal {
@@ -12,6 +13,8 @@ export type DayState = 'met' | 'notMet' | 'noTarget' | 'empty';
 export interface DaySummary extends DayTotal {
   target: ActiveTarget | null;
   state: DayState;
+  /** It changes neither `state` nor any average. */
+  note?: DayNote;
 }
 
 export function summarizeDay(dayTotal: DayTotal, targets: Target[]): DaySummary {
@@ -24,11 +27,14 @@ export function summarizeDays(
   range: DateRange,
   dayTotals: DayTotal[],
   targets: Target[],
+  dayNotes: DayNote[] = [],
 ): DaySummary[] {
   const totalByDate = new Map(dayTotals.map((dayTotal) => [dayTotal.date, dayTotal]));
-  return listDates(range).map((date) =>
-    summarizeDay(totalByDate.get(date) ?? { date, totalMg: 0, entryCount: 0 }, targets),
-  );
+  const noteByDate = new Map(dayNotes.map((note) => [note.date, note]));
+  return listDates(range).map((date) => ({
+    ...summarizeDay(totalByDate.get(date) ?? { date, totalMg: 0, entryCount: 0 }, targets),
+    note: noteByDate.get(date),
+  }));
 }
 
 /** Returns the filled fraction of the ring, from 0 to 1. It is 0 without a target. */

@@ -1,6 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 
 import type { DateRange } from './calendarDate';
+import type { DayNote } from './dayNote';
 import type { DiaryChange } from './diaryChange';
 import type { DiarySnapshot } from './diarySnapshot';
 import type { Entry } from './entry';
@@ -23,12 +24,14 @@ export interface MergeSummary {
   /** The dates of those entries; null if `entryCount` is 0. */
   entryDateRange: DateRange | null;
   userFoodCount: number;
+  dayNoteCount: number;
   settingCount: number;
   addedTargets: Target[];
   conflicts: {
     targets: Conflict<Target>[];
     entries: Conflict<Entry>[];
     userFoods: Conflict<UserFood>[];
+    dayNotes: Conflict<DayNote>[];
   };
 }
 
@@ -37,6 +40,8 @@ export interface MergePlan {
   change: DiaryChange;
   /** The whole target history after the merge. */
   targets: Target[];
+  /** The notes to write. */
+  dayNotes: DayNote[];
   settings: Partial<Settings>;
 }
 
@@ -50,6 +55,7 @@ export function planMerge(
   const foods = compareRecords(
     device.userFoods,
     file.userFoods.map((food) => ({ ...food, id: deviceFoodIds.get(food.id) ?? food.id })),
+    getId,
     (left, right) =>
       isDeepEqual({ ...left, createdAt: right.createdAt, updatedAt: right.updatedAt }, right),
   );
@@ -59,8 +65,10 @@ export function planMerge(
       const foodRef = entry.foodRef && deviceFoodIds.get(entry.foodRef);
       return foodRef ? { ...entry, foodRef } : entry;
     }),
+    getId,
     isDeepEqual,
   );
+  const dayNotes = compareRecords(device.dayNotes, file.dayNotes, ({ date }) => date, isDeepEqual);
   const targets = mergeTargets(device.targets, file.targets, winner);
   const settings = Object.fromEntries(
     Object.entries(file.settings).filter(([name]) => !(name in device.settings)),
@@ -72,6 +80,7 @@ export function planMerge(
   return {
     settings,
     targets: targets.merged,
+    dayNotes: [...listOverwritten(dayNotes.conflicts, 'file'), ...dayNotes.added],
     change: {
       before: {
         entries: listOverwritten(entries.conflicts, 'device'),
@@ -86,6 +95,7 @@ export function planMerge(
       entryCount: entries.added.length,
       entryDateRange: dates.length > 0 ? { startDate: dates[0]!, endDate: dates.at(-1)! } : null,
       userFoodCount: foods.added.length,
+      dayNoteCount: dayNotes.added.length,
       // Every file has a lastBackupDate, and it is no choice of the user's.
       settingCount: Object.keys(settings).filter((name) => name !== 'lastBackupDate').length,
       addedTargets: targets.added,
@@ -93,6 +103,7 @@ export function planMerge(
         targets: targets.conflicts,
         entries: entries.conflicts,
         userFoods: foods.conflicts,
+        dayNotes: dayNotes.conflicts,
       },
     },
   };
@@ -102,16 +113,19 @@ export function countConflicts({ conflicts }: MergeSummary): number {
   return Object.values(conflicts).flat().length;
 }
 
-function compareRecords<Value extends { id: string }>(
+const getId = ({ id }: { id: string }) => id;
+
+function compareRecords<Value>(
   deviceRecords: Value[],
   fileRecords: Value[],
+  getKey: (record: NoInfer<Value>) => string,
   isSame: (left: Value, right: Value) => boolean,
 ) {
-  const deviceRecordById = new Map(deviceRecords.map((record) => [record.id, record]));
+  const deviceRecordByKey = new Map(deviceRecords.map((record) => [getKey(record), record]));
   return {
-    added: fileRecords.filter(({ id }) => !deviceRecordById.has(id)),
+    added: fileRecords.filter((file) => !deviceRecordByKey.has(getKey(file))),
     conflicts: fileRecords.flatMap((file) => {
-      const device = deviceRecordById.get(file.id);
+      const device = deviceRecordByKey.get(getKey(file));
       return device && !isSame(device, file) ? [{ device, file }] : [];
     }),
   };

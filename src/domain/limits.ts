@@ -6,3 +6,4 @@ export const MAX_SERVING_TEXT_LENGTH = 40;
 export const MAX_QUANTITY = 100_000;
 export const MAX_INGREDIENT_COUNT = 60;
 export const MAX_RECIPE_SERVING_COUNT = 100;
+export const MAX_NOTE_LENGTH = 500;

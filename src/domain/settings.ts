@@ -6,6 +6,8 @@ export interface Settings {
   /** The unit that amount fields open on. */
   sodiumUnit: SodiumUnit;
   cooksWithoutSalt: boolean;
+  /** The name printed on the report, or an empty string. */
+  reportName: string;
   isTargetBannerDismissed: boolean;
   /** The date on which a backup file was last kept. */
   lastBackupDate: CalendarDate | null;
@@ -18,6 +20,7 @@ export const DEFAULT_SETTINGS: Settings = {
   weekStart: 'mon',
   sodiumUnit: 'mgSodium',
   cooksWithoutSalt: false,
+  reportName: '',
   isTargetBannerDismissed: false,
   lastBackupDate: null,
   backupPromptDismissedDate: null,

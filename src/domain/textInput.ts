@@ -1,5 +1,5 @@
 import { DEFAULT_QUICK_ADD_NAME } from './entry';
-import { MAX_NAME_LENGTH, MAX_SERVING_TEXT_LENGTH } from './limits';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SERVING_TEXT_LENGTH } from './limits';
 
 export type TextParseResult = { isValid: true; text: string } | { isValid: false; message: string };
 
@@ -14,6 +14,11 @@ export function parseServingText(text: string): TextParseResult {
 /** The label of a quick add is optional. */
 export function parseLabel(text: string): TextParseResult {
   return parseName(text.trim() || DEFAULT_QUICK_ADD_NAME);
+}
+
+/** A note keeps its line breaks, and may be empty. */
+export function parseNote(input: string): TextParseResult {
+  return checkLength(input.replace(/\r\n?/g, '\n').replaceAll('\0', ' ').trim(), MAX_NOTE_LENGTH);
 }
 
 /** Returns a key that is equal for names that differ only in case, spacing or Unicode form. */
@@ -34,9 +39,12 @@ function parseRequiredText(
   emptyMessage: string,
 ): TextParseResult {
   const text = input.replace(/[\s\0]+/g, ' ').trim();
+  return text === '' ? { isValid: false, message: emptyMessage } : checkLength(text, maxLength);
+}
+
+function checkLength(text: string, maxLength: number): TextParseResult {
   // The limit counts code points, as SQLite's length() does.
   const length = Array.from(text).length;
-  if (length === 0) return { isValid: false, message: emptyMessage };
   if (length > maxLength) {
     return { isValid: false, message: `Use at most ${maxLength} characters (this has ${length})` };
   }

@@ -1,6 +1,7 @@
 import { NewerDatabaseError } from '@/db/errors';
 import type { Gtin } from '@/domain/barcode';
 import type { CalendarDate, DateRange } from '@/domain/calendarDate';
+import type { DayNote } from '@/domain/dayNote';
 import type { DayTotal } from '@/domain/daySummary';
 import type { DiaryChange } from '@/domain/diaryChange';
 import type { ConflictWinner, MergeSummary } from '@/domain/diaryMerge';
@@ -64,6 +65,11 @@ export interface DiaryRepository {
   /** Changes the history as `applyTarget` does. */
   setTarget(target: Target): Promise<void>;
   deleteTarget(effectiveFrom: CalendarDate): Promise<void>;
+
+  /** Ascending by date. */
+  listDayNotes(range: DateRange): Promise<DayNote[]>;
+  /** Replaces the note of its date. A blank note removes it. */
+  setDayNote(note: DayNote): Promise<void>;
 
   getSettings(): Promise<Settings>;
   updateSettings(changes: Partial<Settings>): Promise<void>;

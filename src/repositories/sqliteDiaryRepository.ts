@@ -5,6 +5,7 @@ import { planMerge } from '@/domain/diaryMerge';
 import { applyTarget, type Target } from '@/domain/target';
 
 import type { DiaryRepository } from './diaryRepository';
+import { selectDayNotes, writeDayNote } from './sqlite/dayNotes';
 import { selectEntries, selectEntry, selectFoodUsage, selectRecentEntries } from './sqlite/entries';
 import {
   countEntries,
@@ -61,6 +62,13 @@ export function createSqliteDiaryRepository(
     setTarget: (target) => changeTargets((targets) => applyTarget(targets, target)),
     deleteTarget: (date) =>
       changeTargets((targets) => targets.filter(({ effectiveFrom }) => effectiveFrom !== date)),
+
+    listDayNotes: (range) => read((db) => selectDayNotes(db, range)),
+    setDayNote: (note) =>
+      write(async (db) => {
+        await writeDayNote(db, note);
+        await recordUnsavedChanges(db, [note.date]);
+      }),
 
     getSettings: () => read(selectSettings),
     updateSettings: (changes) => write((db) => writeSettings(db, changes)),

@@ -2,7 +2,7 @@ import { listChangedIds, type DiaryChange } from '@/domain/diaryChange';
 import type { EntryDraft } from '@/domain/entry';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 
-export type DiaryResource = 'entries' | 'userFoods' | 'targets' | 'settings';
+export type DiaryResource = 'entries' | 'userFoods' | 'targets' | 'dayNotes' | 'settings';
 
 export type WriteAction = 'save' | 'delete' | 'undo' | 'restore';
 

@@ -101,6 +101,12 @@ const FORM_WRITES = [
     expected: { userFoods: [] },
   },
   {
+    name: 'a note',
+    url: `/day-note?date=${TODAY}`,
+    prepare: () => enterText('Note (optional)', 'Ate out'),
+    expected: { dayNotes: [{ text: 'Ate out' }] },
+  },
+  {
     name: 'a target',
     url: '/settings',
     prepare: () => selectOption('Stay under').then(() => enterText('Daily target in mg', '1500')),

@@ -6,6 +6,7 @@ import { readBackupFile } from '@/services/backup';
 
 import { VERSION_1_DIARY } from '../fixtures/version1/diary';
 import { createSqlJsRepository } from '../repositories/repositoryFactories';
+import { buildSnapshot } from '../support/factories';
 import { dumpDatabase } from '../support/interceptedDatabase';
 import { createPickedFile } from '../support/pickedFile';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase';
@@ -17,7 +18,7 @@ function readFixture(fileName) {
 
 test('opens a version 1 database with all of its records', async () => {
   const repository = createSqlJsRepository(readFixture('sodiary.db'));
-  expect(await repository.readSnapshot()).toEqual(VERSION_1_DIARY);
+  expect(await repository.readSnapshot()).toEqual(buildSnapshot(VERSION_1_DIARY));
 });
 
 test('migrates a version 1 database to the schema of a new one', async () => {
@@ -31,7 +32,7 @@ test('restores a version 1 backup with all of its records', async () => {
   const result = await readBackupFile(createPickedFile(readFixture('backup.json').toString()));
   const repository = createSqlJsRepository();
   await repository.mergeSnapshot(result.snapshot);
-  expect(await repository.readSnapshot()).toEqual(VERSION_1_DIARY);
+  expect(await repository.readSnapshot()).toEqual(buildSnapshot(VERSION_1_DIARY));
 });
 
 describe('a version 1 food entry without a food', () => {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { isDateInRange, type DateRange } from '@/domain/calendarDate';
+import { isBlankNote } from '@/domain/dayNote';
 import { listUnsavedKeys } from '@/domain/diaryChange';
 import { planMerge } from '@/domain/diaryMerge';
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
@@ -8,6 +9,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { applyTarget } from '@/domain/target';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import {
+  dayNoteSchema,
   entrySchema,
   settingsSchema,
   targetSchema,
@@ -25,11 +27,17 @@ import {
 
 /** Refuses the same records as the database's constraints, by way of the backup schemas. */
 export function createInMemoryDiaryRepository(): DiaryRepository {
-  let diary: DiarySnapshot = { entries: [], userFoods: [], targets: [], settings: {} };
+  let diary: DiarySnapshot = {
+    entries: [],
+    userFoods: [],
+    targets: [],
+    dayNotes: [],
+    settings: {},
+  };
 
   /** Replaces `diary` in one assignment, after every check, so a write that throws has no effect. */
   function commitChanges(changes: Partial<DiarySnapshot>) {
-    const { entries, userFoods, targets, settings } = { ...diary, ...changes };
+    const { entries, userFoods, targets, dayNotes, settings } = { ...diary, ...changes };
     assertUnique(entries.map((entry) => entry.id));
     assertUnique(userFoods.map((food) => food.id));
     assertUnique(targets.map((target) => target.effectiveFrom));
@@ -37,6 +45,7 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
       entries,
       userFoods: sortUserFoods(userFoods),
       targets: [...targets].sort((a, b) => a.effectiveFrom.localeCompare(b.effectiveFrom)),
+      dayNotes: [...dayNotes].sort((a, b) => a.date.localeCompare(b.date)),
       settings,
     };
   }
@@ -66,6 +75,16 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
   }
   const commitTargets = (targets) =>
     commitUnsavedChanges({ targets: v.parse(v.array(targetSchema), targets) }, ['targets']);
+  const replaceNotes = (notes) => ({
+    dayNotes: [
+      ...new Map(
+        [...diary.dayNotes, ...v.parse(v.array(dayNoteSchema), notes)].map((note) => [
+          note.date,
+          note,
+        ]),
+      ).values(),
+    ].filter((note) => !isBlankNote(note)),
+  });
   const mergeSettings = (changes) => ({
     settings: { ...diary.settings, ...copyValue(v.parse(settingsSchema, changes)) },
   });
@@ -116,6 +135,10 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
     deleteTarget: async (date) =>
       commitTargets(diary.targets.filter(({ effectiveFrom }) => effectiveFrom !== date)),
 
+    listDayNotes: async (range) =>
+      copyValue(diary.dayNotes.filter(({ date }) => isDateInRange(date, range))),
+    setDayNote: async (note) => commitUnsavedChanges(replaceNotes([note]), [note.date]),
+
     getSettings: async () => ({ ...DEFAULT_SETTINGS, ...diary.settings }),
     updateSettings: async (changes) => commitChanges(mergeSettings(changes)),
 
@@ -132,10 +155,11 @@ export function createInMemoryDiaryRepository(): DiaryRepository {
     readSnapshot: async () => copyValue(diary),
     previewMerge: async (snapshot) => planMerge(diary, snapshot, 'device').summary,
     async mergeSnapshot(snapshot, { winner = 'device', onProgress } = {}) {
-      const { change, targets, settings, summary } = planMerge(diary, snapshot, winner);
+      const { change, targets, dayNotes, settings, summary } = planMerge(diary, snapshot, winner);
       commitChanges({
         ...replaceChanged(change),
         ...mergeSettings(settings),
+        ...replaceNotes(dayNotes),
         targets: v.parse(v.array(targetSchema), targets),
       });
       onProgress?.(1);

@@ -92,10 +92,17 @@ const settings = fc.record(
   { requiredKeys: [] },
 );
 
+const dayNote = fc.record({
+  date,
+  isPartial: fc.boolean(),
+  text: fc.constantFrom('', 'Ate out', '🧂'.repeat(500), 'x'.repeat(501)),
+});
+
 const snapshot = fc.record({
   entries: fc.array(entry, { maxLength: 5 }),
   userFoods: fc.array(fc.oneof(userFood, recipeFood), { maxLength: 2 }),
   targets: fc.array(target, { maxLength: 2 }),
+  dayNotes: fc.uniqueArray(dayNote, { maxLength: 2, selector: (note) => note.date }),
   settings,
 });
 
@@ -117,6 +124,8 @@ const PARAMETERS_BY_METHOD = {
   listTargets: [],
   setTarget: [target],
   deleteTarget: [date],
+  listDayNotes: [range],
+  setDayNote: [dayNote],
   getSettings: [],
   updateSettings: [settings],
   getUnsavedChanges: [],

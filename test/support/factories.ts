@@ -86,5 +86,5 @@ export function buildTarget(overrides: Partial<Target> = {}): Target {
 }
 
 export function buildSnapshot(overrides: Partial<DiarySnapshot> = {}): DiarySnapshot {
-  return { entries: [], userFoods: [], targets: [], settings: {}, ...overrides };
+  return { entries: [], userFoods: [], targets: [], dayNotes: [], settings: {}, ...overrides };
 }

@@ -16,6 +16,7 @@ import type { Day } from '@/services/diaryQueries/readDay';
 
 import { AddButtons } from './AddButtons';
 import { DayCard } from './DayCard';
+import { DayNoteRow } from './DayNoteRow';
 import { LogAgainTiles } from './LogAgainTiles';
 import { MealSection } from './MealSection';
 import { TodayBanners } from './TodayBanners';
@@ -85,6 +86,7 @@ function DayList({ day, fixedDate, today }: DayListProps) {
           message="Search everyday foods, or type the sodium from a label."
         />
       )}
+      {summary.date <= today && <DayNoteRow day={summary} />}
     </ScrollView>
   );
 }

@@ -40,6 +40,7 @@ export function CalendarCell({ day, today }: { day: DaySummary; today: CalendarD
           styles.tile,
           { backgroundColor: colors[stateColors.tint] },
           isEnabled && day.state === 'empty' && styles.emptyTile,
+          day.note?.isPartial && styles.partialTile,
           day.date === today && styles.todayTile,
           !isEnabled && styles.futureTile,
         ]}
@@ -76,6 +77,7 @@ const useStyles = createStylesHook((colors) => ({
   cell: { minWidth: 0, height: CELL_HEIGHT, padding: 2 },
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tile },
   emptyTile: { borderWidth: 1, borderColor: colors.border },
+  partialTile: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.textMuted },
   todayTile: {
     outlineWidth: 2,
     outlineOffset: -1,

@@ -4,11 +4,14 @@ import { DAY_STATE_ICONS, DayStateBadge } from '@/components/day/DayStateBadge';
 import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
+import { useTheme } from '@/contexts/theme';
+import { PARTIAL_DAY_LABEL } from '@/domain/dayNote';
 import type { DayState } from '@/domain/daySummary';
 import { ACTIVE_TARGET_MODES } from '@/domain/target';
 import { useTargets } from '@/hooks/queries/targets';
 
 export function Legend() {
+  const { colors } = useTheme();
   const targets = useTargets();
   const usedModes = ACTIVE_TARGET_MODES.filter((mode) =>
     targets.some((target) => target.mode === mode),
@@ -22,6 +25,12 @@ export function Legend() {
       <LegendItem label="Not met" state="notMet" icons={notMetIcons} />
       <LegendItem label="No target" state="noTarget" icons={[DAY_STATE_ICONS.noTarget]} />
       <LegendItem label="No entries" state="empty" icons={[null]} />
+      <View style={styles.item}>
+        <View style={[styles.partialMark, { borderColor: colors.textMuted }]} />
+        <Text variant="caption" color="textMuted">
+          {PARTIAL_DAY_LABEL}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -49,10 +58,17 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: 6,
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     paddingHorizontal: 2,
     paddingBottom: SPACING.md,
+  },
+  partialMark: {
+    width: 14,
+    height: 14,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderRadius: SPACING.xs,
   },
   item: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

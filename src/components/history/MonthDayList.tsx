@@ -9,6 +9,7 @@ import { SPACING } from '@/constants/spacing';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
+import { PARTIAL_DAY_LABEL } from '@/domain/dayNote';
 import { canOpenDay, type DaySummary } from '@/domain/daySummary';
 import { openDay } from '@/hooks/ui/navigation';
 
@@ -22,6 +23,7 @@ export function MonthDayList({ days, today }: { days: DaySummary[]; today: Calen
           key={day.date}
           label={describeDay(day, today)}
           title={formatDate(day.date, 'shortWeekdayMonthDay')}
+          subtitle={day.note?.isPartial ? PARTIAL_DAY_LABEL : undefined}
           detail={
             <View style={styles.result}>
               <DayStateBadge state={day.state} icon={getDayStateIcon(day)} size={24} />

@@ -43,8 +43,10 @@ export function RestoreDialog({ snapshot, createdDate, onClose }: RestoreDialogP
     );
   }
 
-  const { entryCount, entryDateRange, userFoodCount, addedTargets, settingCount } = summary;
-  const hasAdditions = entryCount + userFoodCount + addedTargets.length + settingCount > 0;
+  const { entryCount, entryDateRange, userFoodCount, dayNoteCount, addedTargets, settingCount } =
+    summary;
+  const hasAdditions =
+    entryCount + userFoodCount + dayNoteCount + addedTargets.length + settingCount > 0;
   const hasConflicts = countConflicts(summary) > 0;
   const createdText = formatDate(createdDate, 'monthDayYear');
 
@@ -64,6 +66,7 @@ export function RestoreDialog({ snapshot, createdDate, onClose }: RestoreDialogP
       {entryCount > 0 && <KeyValueRow name="Entries" value={formatInteger(entryCount)} />}
       {entryDateRange && <KeyValueRow name="Dates" value={formatFullDateRange(entryDateRange)} />}
       {userFoodCount > 0 && <KeyValueRow name="My foods" value={formatInteger(userFoodCount)} />}
+      {dayNoteCount > 0 && <KeyValueRow name="Day notes" value={formatInteger(dayNoteCount)} />}
       {addedTargets.map((target) => (
         <KeyValueRow
           key={target.effectiveFrom}

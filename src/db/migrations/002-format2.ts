@@ -21,6 +21,11 @@ export const FORMAT_2 = [
   `ALTER TABLE user_foods ADD COLUMN barcode TEXT
    CHECK (length(barcode) = 14 AND barcode NOT GLOB '*[^0-9]*')`,
   'CREATE INDEX user_foods_by_barcode ON user_foods (barcode) WHERE barcode IS NOT NULL',
+  `CREATE TABLE day_notes (
+    date TEXT PRIMARY KEY CHECK (date IS date(date)),
+    is_partial INTEGER NOT NULL CHECK (is_partial IN (0, 1)),
+    text TEXT NOT NULL CHECK (length(text) <= 500)
+  ) STRICT, WITHOUT ROWID`,
   // Format 1 accepted a food entry without a food from an edited backup file.
   "UPDATE entries SET food_ref = 'unknown' WHERE food_ref IS NULL AND source <> 'quick'",
   'DROP INDEX entries_by_food',

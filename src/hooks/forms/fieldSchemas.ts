@@ -4,7 +4,7 @@ import { parseAmountInput, type AmountInput } from '@/domain/amounts/amountInput
 import type { FoodForms } from '@/domain/amounts/loggableFood';
 import { parseQuantity } from '@/domain/quantityInput';
 import { parseSodiumInput } from '@/domain/sodiumInput';
-import { parseLabel, parseName, parseServingText } from '@/domain/textInput';
+import { parseLabel, parseName, parseNote, parseServingText } from '@/domain/textInput';
 
 type ParseResult<Valid> = (Valid & { isValid: true }) | { isValid: false; message: string };
 
@@ -29,6 +29,7 @@ export const selectSodiumMg = ({ sodiumMg }: { sodiumMg: number }) => sodiumMg;
 
 export const nameFieldSchema = createFieldSchema(parseName, selectText);
 export const optionalNameFieldSchema = createFieldSchema(parseLabel, selectText);
+export const noteFieldSchema = createFieldSchema(parseNote, selectText);
 export const servingTextFieldSchema = createFieldSchema(parseServingText, selectText);
 export const sodiumFieldSchema = createFieldSchema(parseSodiumInput, selectSodiumMg);
 export const quantityFieldSchema = createFieldSchema(parseQuantity, ({ quantity }) => quantity);

@@ -111,7 +111,7 @@ export function createRestoreWrite(
     action: 'restore',
     subject: 'Backup',
     execute: (repository) => repository.mergeSnapshot(snapshot, options),
-    resources: ['entries', 'userFoods', 'targets', 'settings'],
+    resources: ['entries', 'userFoods', 'targets', 'dayNotes', 'settings'],
     recordKeys: listChangedIds(createChange({}, snapshot)),
     onSuccess: () =>
       showToast(`Backup restored: ${formatEntryCount(summary.entryCount)} added${replacedText}`),

@@ -1,8 +1,9 @@
 import { useClock } from '@/contexts/clock';
 import type { CalendarDate, DateRange } from '@/domain/calendarDate';
-import { summarizeDays, type DaySummary } from '@/domain/daySummary';
+import type { DaySummary } from '@/domain/daySummary';
 import { getHour } from '@/domain/entryTime';
 import { readDay } from '@/services/diaryQueries/readDay';
+import { readDaySummaries } from '@/services/diaryQueries/readDaySummaries';
 
 import { useScreenQuery } from './screenQuery';
 
@@ -11,19 +12,15 @@ export function useDay(date: CalendarDate) {
   const hour = getHour(timeOfDay);
   return useScreenQuery(
     ['day', date, today, hour],
-    ['entries', 'userFoods', 'targets', 'settings'],
+    ['entries', 'userFoods', 'targets', 'dayNotes', 'settings'],
     (repository) => readDay(repository, date, today, hour),
   );
 }
 
 export function useDaySummaries(range: DateRange) {
-  return useScreenQuery(['daySummaries', range], ['entries', 'targets'], async (repository) => {
-    const [dayTotals, targets] = await Promise.all([
-      repository.listDayTotals(range),
-      repository.listTargets(),
-    ]);
-    return summarizeDays(range, dayTotals, targets);
-  });
+  return useScreenQuery(['daySummaries', range], ['entries', 'targets', 'dayNotes'], (repository) =>
+    readDaySummaries(repository, range),
+  );
 }
 
 export function useDaySummary(date: CalendarDate): { day?: DaySummary; errorCount: number } {

@@ -5,6 +5,7 @@ import { planMerge, type MergeSummary } from '@/domain/diaryMerge';
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
 import type { MergeOptions, ProgressListener } from '@/repositories/diaryRepository';
 
+import { selectDayNotes, writeDayNote } from './dayNotes';
 import { ENTRIES_TABLE, selectEntriesInInsertionOrder } from './entries';
 import { selectWrittenSettings, writeSettings } from './settings';
 import { replaceTargets, selectTargets } from './targets';
@@ -16,6 +17,7 @@ export async function selectSnapshot(database: SqlDatabase): Promise<DiarySnapsh
     entries: await selectEntriesInInsertionOrder(database),
     userFoods: await selectUserFoods(database),
     targets: await selectTargets(database),
+    dayNotes: await selectDayNotes(database),
     settings: await selectWrittenSettings(database),
   };
 }
@@ -40,6 +42,7 @@ export async function mergeSnapshot(
   const plan = planMerge(await selectSnapshot(database), snapshot, winner);
   await replaceTargets(database, plan.targets);
   await writeSettings(database, plan.settings);
+  for (const note of plan.dayNotes) await writeDayNote(database, note);
   await writeChange(database, plan.change, onProgress);
   onProgress?.(1);
   return plan.summary;

@@ -16,6 +16,7 @@ export function createBackupFile(snapshot: DiarySnapshot, now: Date): TextFile {
     settings: { ...snapshot.settings, lastBackupDate: today },
     targets: snapshot.targets,
     userFoods: snapshot.userFoods,
+    dayNotes: snapshot.dayNotes,
     entries: snapshot.entries,
   };
   return {

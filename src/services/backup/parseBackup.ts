@@ -11,6 +11,7 @@ import { BACKUP_MESSAGES } from './backupMessages';
 import { InvalidBackupError } from './invalidBackupError';
 import { parseRecords, parseValue } from './parseRecords';
 import {
+  dayNoteSchema,
   entrySchema,
   settingsSchema,
   targetSchema,
@@ -26,6 +27,7 @@ const contentsSchema = v.object({
   targets: v.array(v.unknown()),
   userFoods: v.array(v.unknown()),
   entries: v.array(v.unknown()),
+  dayNotes: v.optional(v.array(v.unknown()), []),
 });
 
 const entryWithoutFoodSchema = v.object({
@@ -35,6 +37,7 @@ const entryWithoutFoodSchema = v.object({
 
 const TARGET = { label: 'target', schema: targetSchema, uniqueField: 'effectiveFrom' } as const;
 const USER_FOOD = { label: 'food', schema: userFoodSchema, uniqueField: 'id' } as const;
+const DAY_NOTE = { label: 'note', schema: dayNoteSchema, uniqueField: 'date' } as const;
 const ENTRY = { label: 'entry', schema: entrySchema, uniqueField: 'id' } as const;
 
 /** Matches the export's header, also with the delimiters and quotes that a spreadsheet saves. */
@@ -57,6 +60,7 @@ export async function parseBackup(
     settings: contents.settings,
     targets: await parseRecords(contents.targets, TARGET),
     userFoods: await parseRecords(contents.userFoods, USER_FOOD),
+    dayNotes: await parseRecords(contents.dayNotes, DAY_NOTE),
     entries: await parseRecords(entries, ENTRY, onProgress),
   };
   return { snapshot, createdDate: getEntryTime(contents.createdAt).date };

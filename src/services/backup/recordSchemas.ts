@@ -8,6 +8,7 @@ import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import {
   MAX_INGREDIENT_COUNT,
   MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
   MAX_RECIPE_SERVING_COUNT,
   MAX_SERVING_MG,
   MAX_SERVING_TEXT_LENGTH,
@@ -150,6 +151,12 @@ export const targetSchema = v.variant('mode', [
   }),
 ]);
 
+export const dayNoteSchema = v.object({
+  date: dateSchema,
+  isPartial: v.boolean(),
+  text: v.union([v.literal(''), createTextSchema(MAX_NOTE_LENGTH)]),
+});
+
 export const settingsSchema = v.partial(
   v.object({
     weekStart: v.picklist(WEEK_STARTS),
@@ -159,5 +166,6 @@ export const settingsSchema = v.partial(
     lastBackupDate: v.nullable(dateSchema),
     backupPromptDismissedDate: v.nullable(dateSchema),
     dismissedEmptyDate: v.nullable(dateSchema),
+    reportName: v.union([v.literal(''), createTextSchema(MAX_NAME_LENGTH)]),
   }),
 );

@@ -5,7 +5,7 @@ import {
   type CalendarDate,
 } from '@/domain/calendarDate';
 import { getDayPart, groupMeals, type Meal } from '@/domain/dayParts';
-import { summarizeDays, type DaySummary } from '@/domain/daySummary';
+import type { DaySummary } from '@/domain/daySummary';
 import type { Entry } from '@/domain/entry';
 import {
   findUsualMeal,
@@ -16,6 +16,8 @@ import {
   type UserFoodById,
 } from '@/domain/recentFoods';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
+
+import { readDaySummaries } from './readDaySummaries';
 
 export interface Day {
   summary: DaySummary;
@@ -42,19 +44,18 @@ export async function readDay(
   currentHour: number,
 ): Promise<Day> {
   const settings = await repository.getSettings();
-  const weekRange = getWeekRange(date, settings.weekStart);
+
   const yesterday = addCalendarDays(today, -1);
-  const [targets, entries, weekTotals, recentEntries, [lastTotal], unsavedChanges] =
-    await Promise.all([
-      repository.listTargets(),
-      repository.listEntries({ startDate: date, endDate: date }),
-      repository.listDayTotals(weekRange),
-      repository.listRecentEntries(getLatestTravelDate(today), RECENT_ENTRY_LIMIT),
-      repository.listLatestDayTotals(yesterday, 1),
-      repository.getUnsavedChanges(),
-    ]);
+  const [week, entries, recentEntries, [lastTotal], unsavedChanges] = await Promise.all([
+    readDaySummaries(repository, getWeekRange(date, settings.weekStart)),
+    repository.listEntries({ startDate: date, endDate: date }),
+
+    repository.listRecentEntries(getLatestTravelDate(today), RECENT_ENTRY_LIMIT),
+    repository.listLatestDayTotals(yesterday, 1),
+    repository.getUnsavedChanges(),
+  ]);
   const userFoodById = await readReferencedFoods(repository, [...entries, ...recentEntries]);
-  const week = summarizeDays(weekRange, weekTotals, targets);
+
   const usualMeal =
     date === today && findUsualMeal(listWholeMeals(recentEntries), today, getDayPart(currentHour));
   const isYesterdayMissed =

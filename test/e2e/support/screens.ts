@@ -8,6 +8,7 @@ export const LOADED_TEXT_BY_SCENE = {
   'day-detail': 'Log again',
   'recipe-editor': 'mg a serving',
   'recipe-ingredient': 'Remove ingredient',
+  'day-note': 'Note (optional)',
   'meal-menu': 'Save as a recipe',
   'picker-past-day': 'Evening',
   'search-results': 'Everyday foods',

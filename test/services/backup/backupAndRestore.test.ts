@@ -41,11 +41,11 @@ test('gives a restored phone the date of the file as its last backup', async () 
 
 test('a new phone gets the same diary, and a second restore adds nothing', async () => {
   const newPhone = createSqlJsRepository();
-  const file = await createBackupOf(VERSION_1_DIARY);
+  const file = await createBackupOf(buildSnapshot(VERSION_1_DIARY));
   await restoreBackup(newPhone, file);
   const summary = await restoreBackup(newPhone, file);
   expect(summary).toMatchObject({ entryCount: 0, userFoodCount: 0, addedTargets: [] });
-  expect(await newPhone.readSnapshot()).toEqual(VERSION_1_DIARY);
+  expect(await newPhone.readSnapshot()).toEqual(buildSnapshot(VERSION_1_DIARY));
 });
 
 test('a ten-year diary is identical after backup, wipe and restore', async () => {

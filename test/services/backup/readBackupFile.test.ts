@@ -2,9 +2,13 @@ import { createBackupFile, readBackupFile } from '@/services/backup';
 import { createCsvFile } from '@/services/csvExport';
 
 import { VERSION_1_DIARY } from '../../fixtures/version1/diary';
+import { buildSnapshot } from '../../support/factories';
 import { createPickedFile } from '../../support/pickedFile';
 
-const BACKUP_TEXT = createBackupFile(VERSION_1_DIARY, new Date('2026-05-06T12:00:00Z')).text;
+const BACKUP_TEXT = createBackupFile(
+  buildSnapshot(VERSION_1_DIARY),
+  new Date('2026-05-06T12:00:00Z'),
+).text;
 const INDENTED_TEXT = JSON.stringify(JSON.parse(BACKUP_TEXT), null, '\t');
 const CSV_TEXT = createCsvFile(VERSION_1_DIARY.entries, '2026-05-06').text;
 const MAX_BYTES = 128 * 1024 * 1024;
@@ -27,7 +31,9 @@ test.each([
   ['CR line ends', INDENTED_TEXT.replaceAll('\n', '\r')],
   ['unknown fields', editBackup((backup) => (backup.entries[0].note = backup.settings.theme = 1))],
 ])('reads the same diary from a file with %s', async (_, text) => {
-  expect((await readBackupFile(createPickedFile(text))).snapshot).toEqual(VERSION_1_DIARY);
+  expect((await readBackupFile(createPickedFile(text))).snapshot).toEqual(
+    buildSnapshot(VERSION_1_DIARY),
+  );
 });
 
 describe('refuses', () => {
