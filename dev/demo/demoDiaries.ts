@@ -9,6 +9,7 @@ import {
   createUninterruptedPlan,
 } from './demoPlans';
 import { createExtremesPlan } from './extremesPlan';
+import { createManyUserFoods } from './manyFoods';
 
 export const DEMO_DIARY_NAMES = [
   'under',
@@ -17,6 +18,8 @@ export const DEMO_DIARY_NAMES = [
   'at-least-reached',
   'no-target',
   'ten-years',
+  'many-foods',
+
   'extremes',
   'first-week',
   'empty-yesterday',
@@ -56,6 +59,10 @@ export function createDemoDiary(name: DemoDiaryName, now: Date): DiarySnapshot {
     }
     case 'ten-years':
       return createUninterruptedDiary(3650, now);
+    case 'many-foods': {
+      const diary = createUninterruptedDiary(3650, now);
+      return { ...diary, userFoods: [...diary.userFoods, ...createManyUserFoods()] };
+    }
     case 'extremes':
       return buildDemoDiary(createExtremesPlan(), now);
     case 'first-week':

@@ -10,29 +10,40 @@ import { buildSnapshot } from '../support/factories';
 import { dumpDatabase } from '../support/interceptedDatabase';
 import { createPickedFile } from '../support/pickedFile';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase';
+import { VERSION_2_DIARY } from '../fixtures/version2/diary';
 
 // The fixtures stand for files on users' phones. They are never regenerated.
-function readFixture(fileName) {
-  return readFileSync(path.join(__dirname, '../fixtures/version1', fileName));
+function readFixture(fileName, version = 1) {
+  return readFileSync(path.join(__dirname, `../fixtures/version${version}`, fileName));
 }
 
-test('opens a version 1 database with all of its records', async () => {
-  const repository = createSqlJsRepository(readFixture('sodiary.db'));
-  expect(await repository.readSnapshot()).toEqual(buildSnapshot(VERSION_1_DIARY));
-});
+describe.each([
+  [1, VERSION_1_DIARY],
+  [2, VERSION_2_DIARY],
+])('version %i', (version, diary) => {
+  test('its database opens with all of its records', async () => {
+    const repository = createSqlJsRepository(readFixture('sodiary.db', version));
+    expect(await repository.readSnapshot()).toEqual(buildSnapshot(diary));
+  });
 
-test('migrates a version 1 database to the schema of a new one', async () => {
-  const databases = [await openSqlJsDatabase(readFixture('sodiary.db')), await openSqlJsDatabase()];
-  await Promise.all(databases.map((database) => applyMigrations(database)));
-  const [migrated, created] = await Promise.all(databases.map(dumpDatabase));
-  expect(migrated.schema).toEqual(created.schema);
-});
+  test('its database gets the schema of a new one', async () => {
+    const databases = [
+      await openSqlJsDatabase(readFixture('sodiary.db', version)),
+      await openSqlJsDatabase(),
+    ];
+    await Promise.all(databases.map((database) => applyMigrations(database)));
+    const [migrated, created] = await Promise.all(databases.map(dumpDatabase));
+    expect(migrated.schema).toEqual(created.schema);
+  });
 
-test('restores a version 1 backup with all of its records', async () => {
-  const result = await readBackupFile(createPickedFile(readFixture('backup.json').toString()));
-  const repository = createSqlJsRepository();
-  await repository.mergeSnapshot(result.snapshot);
-  expect(await repository.readSnapshot()).toEqual(buildSnapshot(VERSION_1_DIARY));
+  test('its backup restores with all of its records', async () => {
+    const result = await readBackupFile(
+      createPickedFile(readFixture('backup.json', version).toString()),
+    );
+    const repository = createSqlJsRepository();
+    await repository.mergeSnapshot(result.snapshot);
+    expect(await repository.readSnapshot()).toEqual(buildSnapshot(diary));
+  });
 });
 
 describe('a version 1 food entry without a food', () => {

@@ -4,7 +4,9 @@ import { createDemoDiary, DEMO_DIARY_NAMES } from '../../dev/demo/demoDiaries';
 import { createSqlJsRepository } from '../repositories/repositoryFactories';
 
 const NOW = new Date('2026-05-06T13:05:00-04:00');
-const SHORT_DIARY_NAMES = DEMO_DIARY_NAMES.filter((name) => name !== 'ten-years');
+const SHORT_DIARY_NAMES = DEMO_DIARY_NAMES.filter(
+  (name) => !['ten-years', 'many-foods'].includes(name),
+);
 
 test.each([
   ['under', { state: 'met' }],

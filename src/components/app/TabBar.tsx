@@ -63,5 +63,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     borderTopWidth: 1,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6, paddingBottom: SPACING.xs },
+  tab: { flex: 1, alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 }));

@@ -152,7 +152,7 @@ function ValueButton({ name, text, onPress }: { name: string; text: string; onPr
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { gap: 6 },
+  container: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   caption: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   values: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -104,7 +104,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1.5,
     borderRadius: RADIUS.card,
   },
-  narrowButton: { flex: 1, paddingHorizontal: 2 },
+  narrowButton: { flex: 1, paddingHorizontal: SPACING.xs },
   wideButton: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.md },
   tintedButton: { backgroundColor: colors.accentTint, borderColor: colors.accentTint },
   selectedButton: { borderColor: colors.accent },

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
-import { RADIUS } from '@/constants/spacing';
+import { RADIUS, SPACING } from '@/constants/spacing';
 import { createStylesHook, useTheme } from '@/contexts/theme';
 import { formatInteger } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
@@ -74,7 +74,7 @@ export function CalendarCell({ day, today }: { day: DaySummary; today: CalendarD
 }
 
 const useStyles = createStylesHook((colors) => ({
-  cell: { minWidth: 0, height: CELL_HEIGHT, padding: 2 },
+  cell: { minWidth: 0, height: CELL_HEIGHT, padding: SPACING.xs / 2 },
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tile },
   emptyTile: { borderWidth: 1, borderColor: colors.border },
   partialTile: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.textMuted },
@@ -85,5 +85,5 @@ const useStyles = createStylesHook((colors) => ({
     outlineColor: colors.text,
   },
   futureTile: { opacity: 0.6 },
-  dayRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  dayRow: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
     paddingBottom: SPACING.md,
   },
   partialMark: {
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: SPACING.xs,
   },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

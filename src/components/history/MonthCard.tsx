@@ -58,7 +58,7 @@ function formatMonthSummary(days: DaySummary[], today: CalendarDate): string {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, marginBottom: SPACING.md, padding: 6, paddingTop: SPACING.md },
+  card: { gap: SPACING.sm, marginBottom: SPACING.md, padding: SPACING.xs, paddingTop: SPACING.md },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -51,6 +51,11 @@ export function WeekRow({ week, today }: { week: WeeklyAverage; today: CalendarD
 
 const styles = StyleSheet.create({
   detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  dots: { flexDirection: 'row', gap: 3, marginRight: SPACING.xs, paddingVertical: SPACING.xs },
+  dots: {
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    marginRight: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
   dot: { width: 7, height: 7, borderRadius: RADIUS.pill },
 });

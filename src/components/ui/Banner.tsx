@@ -63,7 +63,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingLeft: 14,
+    paddingLeft: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   message: { flex: 1 },

@@ -25,6 +25,6 @@ export function InlineError({ message, attemptCount }: InlineErrorProps) {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.xs },
+  error: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
   message: { flex: 1 },
 });

@@ -64,7 +64,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const THUMB_INSET = 3;
+const THUMB_INSET = SPACING.xs;
 
 const useStyles = createStylesHook((colors) => ({
   group: {
@@ -78,7 +78,7 @@ const useStyles = createStylesHook((colors) => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.field - THUMB_INSET,
   },

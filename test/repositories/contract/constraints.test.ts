@@ -102,6 +102,9 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
         buildTarget({ effectiveFrom: '2024-02-29', valueMg: limits.MIN_TARGET_MG }),
         buildTarget({ mode: 'atLeast', valueMg: limits.MAX_TARGET_MG }),
       ],
+      dayNotes: [
+        { date: '2024-02-29', isPartial: true, text: '🧂'.repeat(limits.MAX_NOTE_LENGTH) },
+      ],
       settings: {},
     });
     await expect(merge).resolves.toBeDefined();

@@ -15,7 +15,8 @@ const EMPTY_SUMMARY = {
   entryDateRange: null,
   userFoodCount: 0,
   addedTargets: [],
-  conflicts: { targets: [], entries: [], userFoods: [] },
+  conflicts: { dayNotes: [], targets: [], entries: [], userFoods: [] },
+  dayNoteCount: 0,
   settingCount: 0,
 };
 
@@ -38,6 +39,7 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
       userFoodCount: 1,
       addedTargets: SNAPSHOT.targets,
       conflicts: EMPTY_SUMMARY.conflicts,
+      dayNoteCount: 0,
       settingCount: 2,
     });
   });

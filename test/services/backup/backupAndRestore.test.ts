@@ -1,4 +1,5 @@
 import { createBackupFile, readBackupFile } from '@/services/backup';
+import { MAX_BACKUP_BYTES } from '@/services/backup/backupFormat';
 
 import { createDemoDiary } from '../../../dev/demo/demoDiaries';
 import { VERSION_1_DIARY } from '../../fixtures/version1/diary';
@@ -75,4 +76,11 @@ test('a recipe keeps its ingredients through backup and restore', async () => {
   const newPhone = createSqlJsRepository();
   await restoreBackup(newPhone, await createBackupOf(buildSnapshot({ userFoods })));
   expect(await newPhone.listUserFoods()).toEqual(userFoods);
+});
+
+test('a backup of 40 years with 5,500 own foods fits the restore limit', () => {
+  const diary = createDemoDiary('many-foods', NOW);
+  const entries = Array(4).fill(diary.entries).flat();
+  const { text } = createBackupFile({ ...diary, entries }, NOW);
+  expect(Buffer.byteLength(text)).toBeLessThan(MAX_BACKUP_BYTES / 2);
 });
