@@ -30,7 +30,7 @@ export default function SearchRoute() {
           subtitle={date && formatRelativeDate(date, today)}
           trailing={
             <Button
-              label={into ? 'From a label' : 'Quick add'}
+              label={into ? 'Label' : 'Quick add'}
               variant="plain"
               onPress={() => openQuickAdd(destination, getQuickAddName(textRef.current))}
             />

@@ -33,7 +33,8 @@ export function parseSaltGrams(text: string): SodiumParseResult {
 
 function parseSaltInRange(text: string, minimumMg: number, maximumMg: number): SodiumParseResult {
   const [minimumGrams, maximumGrams] = [toSaltGrams(minimumMg), toSaltGrams(maximumMg)];
-  const numberText = removeUnit(text, /g$/i);
+  // A label's "<0.01 g" is read as its upper bound.
+  const numberText = removeUnit(text, /^<|g$/gi);
   if (THOUSANDS_OR_DECIMAL.test(numberText)) {
     return {
       isValid: false,

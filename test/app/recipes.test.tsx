@@ -35,7 +35,7 @@ test('a soup that is built from Search is 293 mg a serving, and logs nothing', a
     '2 stalks raw celery',
   ])
     await addSearchRow(text);
-  await pressButton('From a label');
+  await pressButton('Label');
   await fillFields({ 'Sodium in mg': '390', 'Label (optional)': 'Chicken' });
   await submitSheet();
   await pressButton('Done');

@@ -1,6 +1,7 @@
 import { getInitialAmountInput } from '@/domain/amounts/amountInput';
 import { getRowAmount } from '@/domain/amounts/rowAmount';
 import { splitSearchText } from '@/domain/amounts/typedAmount';
+import { isBundledFood } from '@/domain/food';
 import { findBundledFood, listFoodForms, loadFoodCatalog } from '@/services/foodSearch';
 
 import { buildUserFood } from '../support/factories';
@@ -55,12 +56,18 @@ test.each([
 });
 
 test("the name of a user's food keeps its number", () => {
-  expect(splitSearchText('2 egg omelette', () => true).amount).toBeNull();
+  expect(
+    splitSearchText('2 egg omelette', [buildUserFood({ name: '2 egg omelette' })]).amount,
+  ).toBeNull();
 });
 
 function getRow(text, food) {
   const forms = listFoodForms(food);
-  return getRowAmount(forms, getInitialAmountInput(forms, undefined, false), splitSearchText(text));
+  return getRowAmount(
+    forms,
+    getInitialAmountInput(forms, undefined, false),
+    splitSearchText(text, isBundledFood(food) ? [] : [food]),
+  );
 }
 
 test.each([
@@ -68,6 +75,8 @@ test.each([
   ['12 oz coffee', 2710375, '12 fl oz (360 g)'],
   ['two eggs', 2707154, '2 × egg (100 g)'],
   ['2 large slices bread', 2707598, '2 × large or thick slice (86 g)'],
+  ['1 onion', 2709795, '1 whole (148 g)'],
+  ['2 cloves garlic', 2709786, '2 × clove (6 g)'],
   ['10 almonds', 2707489, '10 × nut (12 g)'],
   ['2 servings rice', 2708408, '2 cups, cooked (316 g)'],
 ])('"%s" of food %d is "%s"', (text, fdcId, servingText) => {
@@ -85,3 +94,13 @@ test.each(['20 olives', '2 cans olives', '30 cups olives'])(
     });
   },
 );
+
+test.each([
+  ['3 soup x', '2 capsules', 1200],
+  ['3 capsules soup x', '2 capsules', 1200],
+  ['1 biscuit soup x', '2 biscuits', 400],
+  ['1 can soup x', 'half can', 1600],
+  ['2 soup x', '11 chips', 1600],
+])('"%s" of a food with 800 mg in "%s" is %d mg', (text, servingText, baseMg) => {
+  expect(getRow(text, buildUserFood({ servingText })).draft.baseMg).toBe(baseMg);
+});

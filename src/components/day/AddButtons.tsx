@@ -3,21 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { Button, BUTTON_HEIGHT } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { useTheme } from '@/contexts/theme';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { openQuickAdd, openScan, openSearch } from '@/hooks/ui/navigation';
 
 export function AddButtons({ date }: { date: CalendarDate | undefined }) {
+  // A narrow screen has no room for both the icons and the labels.
+  const { showsIconTiles } = useTheme();
   return (
     <View style={styles.row}>
       <Button
         label="Add food"
-        icon="search"
+        icon={showsIconTiles ? 'search' : undefined}
         onPress={() => openSearch({ date })}
         style={styles.button}
       />
       <Button
         label="Quick add"
-        icon="flash"
+        icon={showsIconTiles ? 'flash' : undefined}
         variant="secondary"
         onPress={() => openQuickAdd({ date })}
         style={styles.button}

@@ -53,7 +53,7 @@ function TargetFigures({
   today: CalendarDate;
 }) {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText, showsIconTiles } = useTheme();
   const caption = formatDayCaption(day, today);
   return (
     <View style={[styles.figures, isLargeText ? styles.stackedFigures : styles.sideFigures]}>
@@ -66,7 +66,7 @@ function TargetFigures({
       {caption && (
         <View style={styles.remainder}>
           <Text
-            variant={caption.length > MAX_TITLE_LENGTH ? 'amount' : 'title'}
+            variant={showsIconTiles && caption.length <= MAX_TITLE_LENGTH ? 'title' : 'control'}
             color={DAY_STATE_COLORS[day.state].text}
           >
             {caption}

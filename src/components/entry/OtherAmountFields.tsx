@@ -12,7 +12,7 @@ import type { FoodUnit } from '@/domain/amounts/amount';
 import { getSelection, type AmountInput } from '@/domain/amounts/amountInput';
 import { getUnitMeasure } from '@/domain/amounts/derivedUnits';
 import type { FoodForms } from '@/domain/amounts/loggableFood';
-import { listUnitChoices, toServingInput } from '@/domain/amounts/unitChoices';
+import { isMetricUnit, listUnitChoices, toServingInput } from '@/domain/amounts/unitChoices';
 import { parseUnitText } from '@/domain/amounts/unitText';
 import { formatSize } from '@/domain/amountText';
 import { parseQuantity } from '@/domain/quantityInput';
@@ -63,25 +63,27 @@ export function OtherAmountFields({ forms, field }: OtherAmountFieldsProps) {
         accessibilityHint={`Counts ${unit.text}`}
         unit={formatUnitSuffix(unit, quantityText)}
       />
-      <View style={styles.presets}>
-        {QUANTITY_PRESETS.map((preset) => {
-          const isSelected = preset === quantityText;
-          return (
-            <Pressable
-              key={preset}
-              role="radio"
-              label={preset}
-              aria-checked={isSelected}
-              onPress={() => selectPreset(preset)}
-              style={[styles.preset, isSelected && styles.selectedPreset]}
-            >
-              <Text variant="control" color={isSelected ? 'accent' : 'text'}>
-                {preset}
-              </Text>
-            </Pressable>
-          );
-        })}
-      </View>
+      {!isMetricUnit(unit) && (
+        <View style={styles.presets}>
+          {QUANTITY_PRESETS.map((preset) => {
+            const isSelected = preset === quantityText;
+            return (
+              <Pressable
+                key={preset}
+                role="radio"
+                label={preset}
+                aria-checked={isSelected}
+                onPress={() => selectPreset(preset)}
+                style={[styles.preset, isSelected && styles.selectedPreset]}
+              >
+                <Text variant="control" color={isSelected ? 'accent' : 'text'}>
+                  {preset}
+                </Text>
+              </Pressable>
+            );
+          })}
+        </View>
+      )}
       <UnitChips label="Of" choices={listUnitChoices(food)} field={field} />
     </>
   );

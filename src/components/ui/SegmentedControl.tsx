@@ -25,7 +25,7 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   return (
     // Without the outer view, Yoga stretches the growing segments across a parent row.
-    <View>
+    <View style={styles.container}>
       <View
         role="radiogroup"
         aria-label={label}
@@ -67,6 +67,7 @@ export function SegmentedControl<Value>({
 const THUMB_INSET = SPACING.xs;
 
 const useStyles = createStylesHook((colors) => ({
+  container: { maxWidth: '100%' },
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',

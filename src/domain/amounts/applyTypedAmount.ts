@@ -1,15 +1,22 @@
+import type { FoodCategory } from '@/domain/foodCategory';
 import { formatQuantity } from '@/domain/quantityInput';
 import { listInflections, splitWords } from '@/domain/words';
 
 import type { FoodUnit } from './amount';
 import { getSelection, parseAmountInput, type AmountInput } from './amountInput';
-import { getUnitMeasure, listUnits } from './derivedUnits';
+import { deriveSinglePiece, getUnitMeasure, listUnits } from './derivedUnits';
 import type { FoodForms, LoggableFood } from './loggableFood';
 import type { SearchText } from './typedAmount';
 import { MILLILITRES_PER_MEASURE, parseUnitText } from './unitText';
 
 /** A serving with such a name holds many pieces. */
 const BULK_PATTERN = /typical|serving|bag|package|container|bowl|inch|pot\b/i;
+
+/** A count of a food that is served as "2 capsules" counts capsules. One of "11 chips" counts servings. */
+const MAX_FEW_PIECE_COUNT = 4;
+/** "1 onion" is a whole one, although its usual serving is a slice. */
+const PRODUCE_CATEGORIES: (FoodCategory | null)[] = ['Vegetables', 'Fruit'];
+const SLICE_PATTERN = /slice|ring|wedge/;
 
 /** Returns `input` at the typed amount, or null if the food has no such unit or the result is too large. */
 export function applyTypedAmount(
@@ -60,7 +67,7 @@ function listMatchingUnits(
     );
   const pieces = countableUnits.filter(({ text }) => !BULK_PATTERN.test(text));
   if (unitName !== null)
-    return [...selectNamed([unitName]), ...(unitName === 'piece' ? pieces : [])];
+    return [...selectNamed(listInflections(unitName)), ...(unitName === 'piece' ? pieces : [])];
 
   // "20 grapes" counts pieces and must never become 20 cups, whereas "2 coffee" counts servings.
   const foodWords = splitWords(foodText);
@@ -69,7 +76,13 @@ function listMatchingUnits(
   );
   const countsPieces = /[^s]s$/.test(foodWords.at(-1) ?? '') && category !== 'Drinks';
   const defaultServings = countsPieces && !pieces.includes(servings[0]) ? [] : [servings[0]];
+  const { count, measure } = parseUnitText(servings[0].text);
+  const isFewPieces = measure === null && count > 1 && count <= MAX_FEW_PIECE_COUNT;
   return [
+    ...(PRODUCE_CATEGORIES.includes(category) && SLICE_PATTERN.test(servings[0].text)
+      ? selectNamed(['whole'])
+      : []),
+    ...(isFewPieces ? deriveSinglePiece(servings[0]) : []),
     ...(pieces.includes(servings[0]) ? [servings[0]] : []),
     ...namedPieces,
     ...(countsPieces ? pieces : []),

@@ -86,9 +86,10 @@ function scaleUnit(
   };
 }
 
-/** "2 slices (57 g)" gives "1 slice (28.5 g)". */
-function deriveSinglePiece(serving: FoodUnit): FoodUnit[] {
+/** "2 slices (57 g)" gives "1 slice (28.5 g)", and "½ can" gives "1 can". */
+export function deriveSinglePiece(serving: FoodUnit): FoodUnit[] {
   const { count, name, measure, sizeUnit } = parseUnitText(serving.text);
+  if (measure === null && count < 1) return [scaleUnit(serving, 1 / count, name, sizeUnit)];
   const plural = /^[^,]*/.exec(name)![0];
   if (measure !== null || count <= 1 || !/[^s]s$/.test(plural) || /s\W/.test(plural)) return [];
   const [pattern, ending] = SINGULAR_ENDINGS.find(([candidate]) => candidate.test(plural))!;

@@ -1,5 +1,7 @@
 import { normalizeNumberText } from '@/domain/numberText';
 import { parseQuantity } from '@/domain/quantityInput';
+import type { UserFood } from '@/domain/userFood';
+import { listInflections, splitWords } from '@/domain/words';
 
 import type { Measure } from './unitText';
 
@@ -29,7 +31,7 @@ const MEASURE_SPELLINGS: [pattern: string, measure: Measure, factor?: number][] 
   ['cups?', 'cup'],
 ];
 const PIECE_WORDS =
-  'slice piece strip stick link scoop can bottle glass mug bowl plate bag packet container serving portion pinch dash handful'.split(
+  'slice piece strip stick link clove capsule tablet sachet scoop can bottle glass mug bowl plate bag packet container serving portion pinch dash handful'.split(
     ' ',
   );
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -60,18 +62,34 @@ const TRAILING_COUNT = new RegExp(`(?: [x×] ?|(?<=s) )(${NUMBER})$`, 'i');
 const NAME_CONTINUATION =
   /^(up|grain|bean(?!s)|cheese (pizza|blend)|hour|island|inch|percent|layer|musketeers|pounder|spice|minute|calorie|proof|and half|[&n] half|1)\b/i;
 
-/** `isFoodName` tells whether the whole text starts the name of one of the user's foods. */
-export function splitSearchText(
-  input: string,
-  isFoodName: (text: string) => boolean = () => false,
-): SearchText {
+/** The names and servings of `userFoods` decide what is a name and what is a unit. */
+export function splitSearchText(input: string, userFoods: UserFood[] = []): SearchText {
   const text = normalizeNumberText(input);
   const match = [LEADING_AMOUNT, LEADING_UNIT, TRAILING_AMOUNT, TRAILING_COUNT]
     .map((pattern) => pattern.exec(text))
     .find((candidate) => candidate && !isPartOfName(candidate, text));
   const amount = match && toTypedAmount(match);
-  if (!match || !amount || isFoodName(text)) return { foodText: input, amount: null };
-  return { foodText: text.replace(match[0], '').trim(), amount };
+  const startsName = ({ name }: UserFood) => name.toLowerCase().startsWith(text.toLowerCase());
+  if (!match || !amount || userFoods.some(startsName)) return { foodText: input, amount: null };
+
+  const foodText = text.replace(match[0], '').trim();
+  const [firstWord = '', ...nameWords] = foodText.toLowerCase().split(' ');
+  return amount.unitName === null && isOwnUnit(firstWord, nameWords.join(' '), userFoods)
+    ? { foodText: nameWords.join(' '), amount: { ...amount, unitName: firstWord } }
+    : { foodText, amount };
+}
+
+/** In "2 biscuits weetabix", biscuits is a unit if the user's Weetabix is served in biscuits. */
+function isOwnUnit(word: string, nameText: string, userFoods: UserFood[]): boolean {
+  const forms = listInflections(word);
+  return (
+    nameText !== '' &&
+    userFoods.some(
+      ({ name, servingText }) =>
+        name.toLowerCase().includes(nameText) &&
+        splitWords(servingText).some((servingWord) => forms.includes(servingWord)),
+    )
+  );
 }
 
 function isPartOfName(

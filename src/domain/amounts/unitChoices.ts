@@ -49,7 +49,7 @@ export function listUnitChoices({ servings, category }: LoggableFood): UnitChoic
   return [...markCommonServings(units.filter((unit) => !isMeasure(unit))), ...measureChoices];
 }
 
-function isMetricUnit(unit: FoodUnit): boolean {
+export function isMetricUnit(unit: FoodUnit): boolean {
   return ['g', 'ml', 'g or ml'].includes(getUnitMeasure(unit) ?? '');
 }
 

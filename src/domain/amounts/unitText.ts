@@ -39,7 +39,9 @@ const CONTAINER_PATTERN = /^[^,]* (package|serving|glass|can|bottle|container|yi
 
 export function parseUnitText(text: string): UnitText {
   const sizeMatch = SIZE_PATTERN.exec(text);
-  const body = text.replace(SIZE_PATTERN, (suffix) => (suffix.startsWith(',') ? ')' : ''));
+  const body = text
+    .replace(/^half (an? )?(?!and|&)/i, '½ ')
+    .replace(SIZE_PATTERN, (suffix) => (suffix.startsWith(',') ? ')' : ''));
   const count = parseQuantity(COUNT_PATTERN.exec(body)?.[1] ?? '');
   const name = (count.isValid ? body.replace(COUNT_PATTERN, '') : body).replace(NOTE_PATTERN, '');
   const size = parseQuantity(sizeMatch?.[1]!.replace(/,(?=\d{3})/g, '') ?? '');

@@ -66,9 +66,7 @@ export function useFoodSearch(
         meta: { resources: SEARCH_RESOURCES },
         structuralSharing: false,
       });
-      const { foodText: text, amount } = splitSearchText(typedText, (name) =>
-        context.userFoods.some((food) => food.name.toLowerCase().startsWith(name.toLowerCase())),
-      );
+      const { foodText: text, amount } = splitSearchText(typedText, context.userFoods);
       const query = { ...context, text, category };
       const everyday = queryFoodCatalog(loadFoodCatalog(), query);
       const results = {

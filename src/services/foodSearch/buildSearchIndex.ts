@@ -28,6 +28,7 @@ export type SearchableFood = Pick<
   | 'category'
   | 'servingText'
   | 'sodiumMgPerServing'
+  | 'hasAddedSalt'
   | 'synonyms'
   | 'reportCount'
   | 'ingredientReportCount'
@@ -41,7 +42,7 @@ const MIN_INCIDENTAL_USAGE = 50;
 const INCIDENTAL_ROLES: WordRole[] = ['ingredient', 'negated', 'flavor'];
 
 function isUncooked({ name, category }: SearchableFood): boolean {
-  return ANIMAL_CATEGORIES.includes(category) && /\braw\b/.test(name);
+  return ANIMAL_CATEGORIES.includes(category) && /(?<!from )\braw\b/.test(name);
 }
 
 /** Returns the words that say what a food is. Of the synonym "pizza sauce", that is only sauce. */
@@ -104,7 +105,12 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex 
   const countVariantReports = createVariantReportCounter(foods);
   const duplicates = findDuplicateRecords(foods);
   const analyses = foods.map((food) => {
-    const nameWords = assignWordRoles(food.name);
+    // A food that is cooked "from raw" is no match for "raw".
+    const nameWords = assignWordRoles(food.name.replace(/,? from raw\b/, ''));
+    const pointsByNameWord = scoreNameWords(nameWords);
+    // Whoever types "raw" wants the plain ingredient, and not USDA's salted raw dish.
+    if (isUncooked(food) && !food.hasAddedSalt)
+      pointsByNameWord.set('raw', (pointsByNameWord.get('raw') ?? 0) + 2 * UNCOOKED_PENALTY);
     return {
       headNouns: listHeadNouns(nameWords),
       subjectWords: listSubjectWords(nameWords, food.synonyms ?? []),
@@ -115,7 +121,7 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex 
         (isUncooked(food) ? UNCOOKED_PENALTY : 0) -
         (duplicates.has(food) ? DUPLICATE_RECORD_PENALTY : 0) -
         sumOmissionPenalties(nameWords.filter(({ isAlternative }) => !isAlternative)),
-      pointsByNameWord: scoreNameWords(nameWords),
+      pointsByNameWord,
     };
   });
 

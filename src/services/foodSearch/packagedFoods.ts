@@ -200,6 +200,14 @@ export async function searchPackagedFoods(
       : found.products.filter((item) => isNamedAs(item, mainPhrase));
 
   const loggedProducts = filterLoggedProducts(query, everyday.terms);
+  // A logged peanut butter must not lead for "butter".
+  const bestFood = everyday.bundledMatches[0]?.food;
+  const isBestFoodNamed =
+    bestFood !== undefined &&
+    joinFoodStems(parseQuery(bestFood.name.split(',')[0]!)) === mainPhrase;
+  const hasLoggedMatch = loggedProducts.some(
+    ({ category }) => !isBestFoodNamed || category === bestFood.category,
+  );
   const loggedNames = loggedProducts.map(formatProductName);
   const foundProducts = [...new Set([...namedProducts, ...found.products])].filter(
     (product) => !loggedNames.includes(formatProductName(product)),
@@ -207,8 +215,7 @@ export async function searchPackagedFoods(
   return {
     ...found,
     products: [...loggedProducts, ...foundProducts].slice(0, MAX_PRODUCT_COUNT),
-    isLeading:
-      loggedProducts.length > 0 || isBetterMatch(everyday, found, brand, namedProducts.length > 0),
+    isLeading: hasLoggedMatch || isBetterMatch(everyday, found, brand, namedProducts.length > 0),
     everyday: everyday === typedEveryday ? undefined : everyday,
   };
 }

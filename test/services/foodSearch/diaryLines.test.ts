@@ -124,3 +124,32 @@ test('meets the relevance target on the model-written lines', async () => {
   }
   expect(hitCount / modelLines.length).toBeGreaterThanOrEqual(0.85);
 }, 60_000);
+
+test.each(['raw ground beef', 'raw chicken breast'])(
+  '"%s" leads with the unsalted raw meat',
+  async (text) => {
+    const [{ matches }] = await searchSections(text);
+    expect(matches[0].food.name).toMatch(/, raw$/);
+    expect(matches[0].food.sodiumMgPer100g).toBeLessThan(100);
+  },
+);
+
+test('a logged peanut butter does not lead for "butter"', async () => {
+  const loggedProducts = await products.searchProducts({
+    text: 'skippy creamy peanut butter',
+    category: null,
+    limit: 1,
+  });
+  const query = { ...createQuery('butter'), loggedProducts };
+
+  const results = await searchPackagedFoods(
+    products,
+    query,
+    queryFoodCatalog(loadFoodCatalog(), query),
+  );
+
+  expect(results).toMatchObject({
+    isLeading: false,
+    products: expect.arrayContaining(loggedProducts),
+  });
+});
