@@ -216,6 +216,27 @@ export const SCENES: Record<string, Scene> = {
   'target-history': { url: '/target-history?demo=under' },
   report: { url: '/report?demo=under' },
   'report-empty': { url: '/report' },
+  'report-marked-day': {
+    url: '/report?demo=under',
+    prepare: pressSwitch('Dec 29, 2026: 2 entries, 259 mg'),
+  },
+  'report-options': {
+    url: '/report?demo=under',
+    prepare: runSteps(
+      fillField('Name (optional)', 'Margaret O’Neill'),
+      pressSwitch('Include day notes'),
+    ),
+  },
+  'report-custom-range': { url: '/report?demo=at-least', prepare: pressRadio('Custom') },
+  'report-range-error': {
+    url: '/report?demo=under',
+    prepare: runSteps(
+      pressRadio('Custom'),
+      pressButton(/^Start: /),
+      fillField('Date', '2025-01-01'),
+      pressButton('Set'),
+    ),
+  },
   backup: { url: '/backup?demo=under' },
   'restore-preview': { url: '/backup', prepare: chooseBackupFile(BACKUP_FIXTURE_PATH) },
   'restore-refused': { url: '/backup', prepare: chooseBackupFile(FOREIGN_FILE_PATH) },

@@ -1,50 +1,63 @@
 import { useState } from 'react';
 
-import { ReportSummary } from '@/components/settings/ReportSummary';
+import { PeriodCard } from '@/components/report/PeriodCard';
+import { ReportSummary } from '@/components/report/ReportSummary';
+import { SparseDaysCard } from '@/components/report/SparseDaysCard';
+import { useReportForm } from '@/components/report/useReportForm';
+import { useReportPeriod } from '@/components/report/useReportPeriod';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { LabelledProgress } from '@/components/ui/LabelledProgress';
 import { InlineReadError } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Spinner } from '@/components/ui/Spinner';
 import { SubmissionError } from '@/components/ui/SubmitButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { VerticalStack } from '@/components/ui/VerticalStack';
 import { useClock } from '@/contexts/clock';
-import { formatFullDateRange } from '@/domain/dateText';
-import { summarizePeriod } from '@/domain/periodSummary';
-import { useDaySummaries } from '@/hooks/queries/days';
-import { useReportExport } from '@/hooks/queries/exports';
-import { getReportRange, REPORT_DAY_COUNTS } from '@/services/report';
-
-const DEFAULT_DAY_COUNT = 30;
-const PERIOD_OPTIONS = REPORT_DAY_COUNTS.map((dayCount) => ({
-  value: dayCount,
-  label: `${dayCount} days`,
-}));
+import { useReportExport, useReportPreview } from '@/hooks/queries/exports';
 
 export default function ReportRoute() {
   const { today, uses24HourClock } = useClock();
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const period = useReportPeriod();
+  const { range } = period;
+  const { form, hasChanges, submitForm } = useReportForm();
   const [includesEntries, setIncludesEntries] = useState(false);
-  const range = getReportRange(today, dayCount);
-  const { data: days, errorCount } = useDaySummaries(range);
-  const summary = days && summarizePeriod(days);
+  const [includesNotes, setIncludesNotes] = useState(false);
+  const { data: preview, errorCount } = useReportPreview(period.error ? null : range);
   const reportExport = useReportExport();
+
+  function shareReport(personName: string) {
+    reportExport.submit({
+      today,
+      range,
+      personName,
+      includesEntries,
+      includesNotes,
+      uses24HourClock,
+    });
+  }
+
   const footer = (
     <VerticalStack>
       <SubmissionError submission={reportExport} message="Couldn't create the report — try again" />
-      <Button
-        label="Share PDF"
-        icon="share-outline"
-        isDisabled={!summary?.loggedDayCount}
-        isBusy={reportExport.isLocked}
-        onPress={() => reportExport.submit({ today, dayCount, includesEntries, uses24HourClock })}
-      />
+      {reportExport.progress === null ? (
+        <Button
+          label="Share PDF"
+          icon="share-outline"
+          isDisabled={!preview?.period.withPartialDays.loggedDayCount}
+          isBusy={reportExport.isLocked}
+          onPress={() => submitForm(shareReport)}
+        />
+      ) : (
+        <LabelledProgress label="Preparing the report…" fraction={reportExport.progress} />
+      )}
     </VerticalStack>
   );
 
@@ -52,37 +65,45 @@ export default function ReportRoute() {
     <Screen header={<StackHeader title="Report for your clinician" />} footer={footer}>
       <ScreenScrollView>
         <VerticalStack>
-          <Card>
-            <CardHeading
-              icon="calendar-outline"
-              title={formatFullDateRange(range)}
-              subtitle="Complete days, ending yesterday"
-            />
-            <SegmentedControl<number>
-              label="Period"
-              options={PERIOD_OPTIONS}
-              value={dayCount}
-              onChange={setDayCount}
-            />
-            {summary && <ReportSummary summary={summary} dayCount={dayCount} />}
-            {!summary && errorCount === 0 && <Spinner />}
+          <PeriodCard period={period}>
+            {preview && <ReportSummary preview={preview} />}
+            {!preview && errorCount === 0 && <Spinner />}
             <InlineReadError errorCount={errorCount} />
-          </Card>
+          </PeriodCard>
+          {preview && <SparseDaysCard preview={preview} />}
           <Card>
             <CardHeading icon="document-text-outline" title="In the report" />
             <Text color="textMuted">
-              Your average, your targets, a chart, the top sources and each day’s total. The PDF is
-              made on this phone and goes only where you send it.
+              Your average, your targets, a chart, where the sodium came from and each day’s total.
+              The PDF is made on this phone and goes only where you send it.
             </Text>
+            <FormTextField
+              form={form}
+              name="personName"
+              label="Name (optional)"
+              autoCapitalize="words"
+              autoComplete="name"
+              autoCorrect={false}
+              hint="Left empty, the report has a line to write it on"
+            />
             <SwitchRow
               label="Include each entry"
               icon="list-outline"
               isOn={includesEntries}
               onChange={setIncludesEntries}
             />
+            {preview?.hasNoteText && (
+              <SwitchRow
+                label="Include day notes"
+                icon="create-outline"
+                isOn={includesNotes}
+                onChange={setIncludesNotes}
+              />
+            )}
           </Card>
         </VerticalStack>
       </ScreenScrollView>
+      <UnsavedChangesGuard hasChanges={hasChanges} />
     </Screen>
   );
 }

@@ -27,3 +27,22 @@ export function summarizePeriod(days: DaySummary[]): PeriodSummary {
 export function includesLoggedDay(days: DaySummary[], date: CalendarDate): boolean {
   return days.some((day) => day.date === date && day.state !== 'empty');
 }
+
+/** A marked day without entries counts as not logged. */
+export function isPartlyLogged(day: DaySummary): boolean {
+  return day.state !== 'empty' && day.note?.isPartial === true;
+}
+
+export interface ReportPeriodSummary {
+  withPartialDays: PeriodSummary;
+  withoutPartialDays: PeriodSummary;
+  partialDayCount: number;
+}
+
+export function summarizeReportPeriod(days: DaySummary[]): ReportPeriodSummary {
+  return {
+    withPartialDays: summarizePeriod(days),
+    withoutPartialDays: summarizePeriod(days.filter((day) => !isPartlyLogged(day))),
+    partialDayCount: days.filter(isPartlyLogged).length,
+  };
+}

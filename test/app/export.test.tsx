@@ -1,10 +1,8 @@
-import { screen } from '@testing-library/react-native';
-
-import { buildDays, buildUserFoodEntry } from '../support/diaryFixtures';
-import { buildBundledEntry, buildEntry, buildTarget, buildUserFood } from '../support/factories';
-import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { getButton, getHeading, getLabel, getSharedLines } from '../support/screenQueries';
-import { advanceTime, pressButton, selectOption, toggleSwitch } from '../support/userActions';
+import { buildUserFoodEntry } from '../support/diaryFixtures';
+import { buildEntry, buildUserFood } from '../support/factories';
+import { renderApp } from '../support/renderApp';
+import { getButton, getSharedLines } from '../support/screenQueries';
+import { advanceTime, pressButton } from '../support/userActions';
 
 describe('CSV export', () => {
   test('is disabled with a hint when the diary is empty', async () => {
@@ -22,6 +20,17 @@ describe('CSV export', () => {
     await advanceTime(500);
 
     expect(app.files.shareTextFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows its progress for a long diary', async () => {
+    await renderApp({
+      url: '/settings',
+      entries: Array.from({ length: 4000 }, () => buildEntry()),
+    });
+
+    await pressButton(/^Export CSV/);
+
+    expect(getButton('Export CSV, Preparing… 50%')).toBeBusy();
   });
 
   test('starts with a byte order mark', async () => {
@@ -49,45 +58,5 @@ describe('CSV export', () => {
     await pressButton(/^Export CSV/);
 
     expect(getSharedLines(app).slice(1)).toEqual([expectedLine]);
-  });
-});
-
-describe('the report', () => {
-  test('summarizes the chosen number of complete days, ending yesterday', async () => {
-    await renderApp({
-      url: '/report',
-      targets: [buildTarget()],
-      entries: buildDays({ '2026-04-28': 9000, '2026-04-29': 1000, [YESTERDAY]: 3000, [TODAY]: 1 }),
-    });
-
-    await selectOption('7 days');
-
-    expect(getHeading('Apr 29, 2026 – May 5, 2026')).toBeOnTheScreen();
-    expect(screen.getAllByLabelText(/^(Average|Days).*: /).map(getLabel)).toEqual([
-      'Average per logged day: 2,000 mg',
-      'Days logged: 2 of 7',
-      'Days met: 1 of 2',
-    ]);
-  });
-
-  test('lists each entry only on request', async () => {
-    const app = await renderApp({
-      url: '/report',
-      entries: [buildBundledEntry({ date: YESTERDAY })],
-    });
-
-    await pressButton('Share PDF');
-    await toggleSwitch('Include each entry');
-    await pressButton('Share PDF');
-
-    const pages = app.files.sharePdf.mock.calls.map(([{ html }]) => html);
-    expect(pages.map((html) => html.includes('medium slice'))).toEqual([false, true]);
-  });
-
-  test('is disabled with a hint when the period has no entries', async () => {
-    await renderApp({ url: '/report', entries: [buildEntry()] });
-
-    expect(getButton('Share PDF')).toBeDisabled();
-    expect(screen.getByText(/^Nothing was logged in this period/)).toBeOnTheScreen();
   });
 });

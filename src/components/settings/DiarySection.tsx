@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SubmissionError } from '@/components/ui/SubmitButton';
 import { SPACING } from '@/constants/spacing';
-import { formatEntryCount } from '@/domain/amountText';
+import { formatEntryCount, formatShare } from '@/domain/amountText';
 import { useLastBackupText } from '@/hooks/queries/backup';
 import { useEntryCount } from '@/hooks/queries/entries';
 import { useCsvExport } from '@/hooks/queries/exports';
@@ -54,7 +54,9 @@ function CsvExportRow() {
         icon="share-outline"
         title="Export CSV"
         isBusy={csvExport.isLocked}
-        subtitle={csvExport.isLocked ? 'Preparing…' : formatExportHint(entryCount)}
+        subtitle={
+          csvExport.isLocked ? formatProgress(csvExport.progress) : formatExportHint(entryCount)
+        }
         isDisabled={!entryCount}
         onPress={csvExport.submit}
       />
@@ -66,6 +68,10 @@ function CsvExportRow() {
       )}
     </>
   );
+}
+
+function formatProgress(fraction: number | null): string {
+  return fraction === null ? 'Preparing…' : `Preparing… ${formatShare(fraction)}`;
 }
 
 function formatExportHint(entryCount: number | undefined): string | undefined {

@@ -3,6 +3,9 @@ import { unparse } from 'papaparse';
 import { parseFdcId } from '@/domain/bundledFood';
 import type { Entry } from '@/domain/entry';
 import { getEntryTime } from '@/domain/entryTime';
+import type { ProgressListener } from '@/repositories/diaryRepository';
+
+import { mapInChunks } from '../mapInChunks';
 
 export const CSV_COLUMNS = [
   'date',
@@ -21,14 +24,29 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** papaparse's own pattern does not match a formula that contains a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
+const LINE_END = '\r\n';
+const ENTRIES_PER_CHUNK = 2000;
+
 /** Returns a header and one row for each entry, ordered by the instant of `loggedAt`. */
-export function buildDiaryCsv(entries: Entry[]): string {
-  const rows = entries
+export async function buildDiaryCsv(
+  entries: Entry[],
+  onProgress?: ProgressListener,
+): Promise<string> {
+  const sortedEntries = entries
     .map((entry) => ({ entry, instant: Date.parse(entry.loggedAt) }))
     .sort((left, right) => left.instant - right.instant)
-    .map(({ entry }) => buildRow(entry));
-  const csv = unparse([CSV_COLUMNS, ...rows], { newline: '\r\n', escapeFormulae: FORMULA_PATTERN });
-  return BYTE_ORDER_MARK + csv;
+    .map(({ entry }) => entry);
+  const chunks = await mapInChunks(
+    sortedEntries,
+    ENTRIES_PER_CHUNK,
+    (chunk) => formatRows(chunk.map(buildRow)),
+    onProgress,
+  );
+  return BYTE_ORDER_MARK + [formatRows([CSV_COLUMNS]), ...chunks].join(LINE_END);
+}
+
+function formatRows(rows: unknown[][]): string {
+  return unparse(rows, { newline: LINE_END, escapeFormulae: FORMULA_PATTERN });
 }
 
 function buildRow(entry: Entry) {

@@ -1,25 +1,28 @@
 import { formatInteger } from '@/domain/amountText';
 import { countDaysBetween, DAYS_PER_WEEK } from '@/domain/calendarDate';
 import { formatDate } from '@/domain/dateText';
-import type { DayState, DaySummary } from '@/domain/daySummary';
+import type { DaySummary } from '@/domain/daySummary';
 import { ACTIVE_TARGET_MODES, type ActiveTargetMode, type TargetSpan } from '@/domain/target';
 import { TARGET_MODE_LABELS } from '@/domain/targetText';
 import { calculateChartAxis } from '@/services/chartAxis';
 
-import { DAY_STATE_LABELS } from './dayStateLabels';
+import { listDailyBars, listWeeklyBars, type BarState, type ChartBar } from './chartBars';
 import { html, type Html } from './html';
 import type { ReportData } from './reportData';
+import { DAY_STATE_LABELS } from './reportDayState';
+import { isLongRange } from './reportRange';
 
 const WIDTH = 700;
-const HEIGHT = 236;
-const TOTAL_LABEL_HEIGHT = 17;
-const PLOT = { left: 46, right: WIDTH - 14, top: 8, bottom: HEIGHT - 22 };
+const HEIGHT = 176;
+const TOTAL_LABEL_HEIGHT = 15;
+const PLOT = { left: 52, right: WIDTH - 14, top: 8, bottom: HEIGHT - 22 };
 const DATE_LABEL_Y = HEIGHT - 5;
 const BAR_WIDTH_FRACTION = 0.64;
 /** Keeps a logged day of 0 mg visible. */
 const MIN_BAR_HEIGHT = 1.5;
 const MAX_DATE_LABEL_COUNT = 7;
-const DAY_STATES: DayState[] = ['met', 'notMet', 'noTarget', 'empty'];
+const BAR_LABELS: Record<BarState, string> = { average: 'average', ...DAY_STATE_LABELS };
+const BAR_STATES = Object.keys(BAR_LABELS) as BarState[];
 
 interface Scale {
   dayWidth: number;
@@ -28,8 +31,11 @@ interface Scale {
   getY(valueMg: number): number;
 }
 
-export function renderChart({ range, days, targetSpans }: ReportData): Html {
-  const valuesMg = [...days.map((day) => day.totalMg), ...targetSpans.map((span) => span.valueMg)];
+export function renderChart({ range, days, weekStart, targetSpans }: ReportData): Html {
+  const isWeekly = isLongRange(days.length);
+  const bars = isWeekly ? listWeeklyBars(days, weekStart) : listDailyBars(days);
+  const title = isWeekly ? 'Weekly average' : 'Sodium per day';
+  const valuesMg = [...bars, ...targetSpans].map(({ valueMg }) => valueMg);
   const { maximum, ticks } = calculateChartAxis([0, ...valuesMg]);
   const dayWidth = (PLOT.right - PLOT.left) / days.length;
   const scale: Scale = {
@@ -52,12 +58,12 @@ export function renderChart({ range, days, targetSpans }: ReportData): Html {
   const height = HEIGHT + (isOneWeek ? TOTAL_LABEL_HEIGHT : 0);
   return html`<section class="chart">
     <div class="heading">
-      <h2>Sodium per day <span class="muted">(mg)</span></h2>
-      ${renderLegend(days, modes)}
+      <h2>${title} <span class="muted">(${isWeekly ? 'mg a day' : 'mg'})</span></h2>
+      ${renderLegend(bars, modes)}
     </div>
-    <svg viewBox="0 0 ${WIDTH} ${height}" role="img" aria-label="Bar chart of daily totals">
+    <svg viewBox="0 0 ${WIDTH} ${height}" role="img" aria-label="Bar chart: ${title}">
       ${ticks.map((tick) => renderGridLine(tick, scale))}
-      ${days.map((day, index) => renderDay(day, index, scale))} ${targetLines}
+      ${bars.map((bar) => renderBar(bar, scale))} ${targetLines}
       ${isOneWeek ? renderDailyLabels(days, scale) : renderWeeklyLabels(days, scale)}
     </svg>
   </section>`;
@@ -72,14 +78,14 @@ function renderGridLine(valueMg: number, { getY }: Scale): Html {
     <text x="${PLOT.left - 7}" y="${y + 4}" text-anchor="end">${formatInteger(valueMg)}</text>`;
 }
 
-function renderDay({ state, totalMg }: DaySummary, index: number, scale: Scale): Html {
-  const width = scale.dayWidth * BAR_WIDTH_FRACTION;
-  const height = Math.max(PLOT.bottom - scale.getY(totalMg), MIN_BAR_HEIGHT);
-  return renderMark(state, scale.getX(index + 0.5), PLOT.bottom, width, height);
+function renderBar({ state, valueMg, firstDayIndex, dayCount }: ChartBar, scale: Scale): Html {
+  const width = scale.dayWidth * dayCount * BAR_WIDTH_FRACTION;
+  const height = Math.max(PLOT.bottom - scale.getY(valueMg), MIN_BAR_HEIGHT);
+  return renderMark(state, scale.getX(firstDayIndex + dayCount / 2), PLOT.bottom, width, height);
 }
 
-/** A day that is not logged gets a cross, because a missing bar would read as 0 mg. */
-function renderMark(state: DayState, x: number, bottom: number, width: number, height: number) {
+/** A day or week that is not logged gets a cross, because a missing bar would read as 0 mg. */
+function renderMark(state: BarState, x: number, bottom: number, width: number, height: number) {
   if (state === 'empty') {
     const size = Math.min(width, 7);
     const path = `M${x - size / 2} ${bottom - 3}l${size} ${-size}m${-size} 0l${size} ${size}`;
@@ -129,11 +135,11 @@ function buildTargetPath(spans: TargetSpan[], firstDate: string, { getX, getY }:
   return segments.join('');
 }
 
-function renderLegend(days: DaySummary[], modes: ActiveTargetMode[]): Html {
+function renderLegend(bars: ChartBar[], modes: ActiveTargetMode[]): Html {
   const renderItem = (mark: Html, label: string) =>
     html`<span><svg viewBox="0 0 16 12">${mark}</svg>${label}</span>`;
-  const stateItems = DAY_STATES.filter((state) => days.some((day) => day.state === state)).map(
-    (state) => renderItem(renderMark(state, 10, 11.5, 10, 10), DAY_STATE_LABELS[state]),
+  const stateItems = BAR_STATES.filter((state) => bars.some((bar) => bar.state === state)).map(
+    (state) => renderItem(renderMark(state, 10, 11.5, 10, 10), BAR_LABELS[state]),
   );
   const targetItems = modes.map((mode) =>
     renderItem(

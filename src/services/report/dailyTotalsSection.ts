@@ -1,16 +1,23 @@
 import { formatMg } from '@/domain/amountText';
 import { formatDate } from '@/domain/dateText';
 import type { DaySummary } from '@/domain/daySummary';
+import { isPartlyLogged } from '@/domain/periodSummary';
 import { formatTarget } from '@/domain/targetText';
 
-import { DAY_STATE_LABELS } from './dayStateLabels';
 import { html, type Html } from './html';
+import { DAY_STATE_LABELS, getReportDayState } from './reportDayState';
+import { isLongRange } from './reportRange';
 
 export function renderDailyTotals(days: DaySummary[]): Html {
   const hasTarget = days.some((day) => day.target !== null);
   const targetHeaders = html`<th class="inset">Target</th>
     <th class="number">Difference</th>
     <th class="inset">Result</th>`;
+  const rows = days.map((day, index) => {
+    const startsMonth = index === 0 || day.date.endsWith('-01');
+    const hasMonthRow = startsMonth && isLongRange(days.length);
+    return html`${hasMonthRow && renderMonthRow(day, hasTarget)}${renderDayRow(day, hasTarget)}`;
+  });
   return html`<section class="daily-totals">
     <h2>Daily totals</h2>
     <table>
@@ -19,12 +26,18 @@ export function renderDailyTotals(days: DaySummary[]): Html {
           <th>Date</th>
           <th class="number">Entries</th>
           <th class="number">Sodium</th>
-          ${hasTarget && targetHeaders}
+          ${hasTarget ? targetHeaders : html`<th></th>`}
         </tr>
       </thead>
-      ${days.map((day) => renderDayRow(day, hasTarget))}
+      ${rows}
     </table>
   </section>`;
+}
+
+function renderMonthRow({ date }: DaySummary, hasTarget: boolean): Html {
+  return html`<tr class="month">
+    <th colspan="${hasTarget ? 6 : 4}">${formatDate(date, 'monthYear')}</th>
+  </tr>`;
 }
 
 function renderDayRow(day: DaySummary, hasTarget: boolean): Html {
@@ -35,17 +48,23 @@ function renderDayRow(day: DaySummary, hasTarget: boolean): Html {
     <td class="number">${isLogged && day.entryCount}</td>
     <td class="number">${total}</td>
     ${hasTarget && renderTargetCells(day)}
+    <td class="inset">${renderResult(day)}</td>
   </tr>`;
 }
 
-function renderTargetCells({ target, totalMg, state }: DaySummary): Html {
-  const hasResult = target !== null && state !== 'empty';
-  const label = DAY_STATE_LABELS[state];
+function renderTargetCells(day: DaySummary): Html {
+  const { target, totalMg, state } = day;
+  const isCompared = target !== null && state !== 'empty' && !isPartlyLogged(day);
   return html`<td class="inset">${target ? formatTarget(target) : DAY_STATE_LABELS.noTarget}</td>
-    <td class="number">${hasResult && formatDifference(totalMg - target.valueMg)}</td>
-    <td class="inset">
-      ${hasResult && (state === 'met' ? label : html`<strong>${label}</strong>`)}
-    </td>`;
+    <td class="number">${isCompared && formatDifference(totalMg - target.valueMg)}</td>`;
+}
+
+function renderResult(day: DaySummary): Html | string {
+  const state = getReportDayState(day);
+  if (state === 'empty' || state === 'noTarget') return '';
+  const label = DAY_STATE_LABELS[state];
+  if (state === 'partial') return html`<em>${label}</em>`;
+  return state === 'notMet' ? html`<strong>${label}</strong>` : label;
 }
 
 function formatDifference(differenceMg: number): string {

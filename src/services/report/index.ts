@@ -1,3 +1,9 @@
 export { createReportDocument } from './createReportDocument';
-export { getReportRange, REPORT_DAY_COUNTS } from './reportRange';
+export { readReportPreview, type ReportPreview } from './readReportPreview';
 export type { ReportOptions } from './reportData';
+export {
+  getLastReportDate,
+  getReportRange,
+  REPORT_DAY_COUNTS,
+  validateReportRange,
+} from './reportRange';

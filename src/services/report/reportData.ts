@@ -1,47 +1,51 @@
-import type { CalendarDate, DateRange } from '@/domain/calendarDate';
+import type { CalendarDate, DateRange, WeekStart } from '@/domain/calendarDate';
 import { summarizeDays, type DaySummary } from '@/domain/daySummary';
 import type { Entry } from '@/domain/entry';
-import { summarizePeriod, type PeriodSummary } from '@/domain/periodSummary';
+import { summarizeReportPeriod, type ReportPeriodSummary } from '@/domain/periodSummary';
 import { selectTopSources, type TopSource } from '@/domain/sodiumSources';
 import { listTargetSpans, type TargetSpan } from '@/domain/target';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 
-import { getReportRange } from './reportRange';
-
 export interface ReportOptions {
   today: CalendarDate;
-  dayCount: number;
+  range: DateRange;
+  /** An empty string prints a line to write a name on. */
+  personName: string;
   includesEntries: boolean;
+  includesNotes: boolean;
   uses24HourClock: boolean;
 }
 
 export interface ReportData {
   range: DateRange;
+  weekStart: WeekStart;
   days: DaySummary[];
-  period: PeriodSummary;
+  period: ReportPeriodSummary;
   targetSpans: TargetSpan[];
   topSources: TopSource[];
-  /** Oldest first. Empty unless `includesEntries` is set. */
+  /** Oldest first. */
   entries: Entry[];
 }
 
 export async function loadReportData(
   repository: DiaryRepository,
-  { today, dayCount, includesEntries }: ReportOptions,
+  range: DateRange,
 ): Promise<ReportData> {
-  const range = getReportRange(today, dayCount);
   // The reads are queued together, so no write comes between them.
-  const [dayTotals, targets, sources, entries] = await Promise.all([
+  const [dayTotals, targets, dayNotes, sources, entries, { weekStart }] = await Promise.all([
     repository.listDayTotals(range),
     repository.listTargets(),
+    repository.listDayNotes(range),
     repository.listSodiumSources(range),
-    includesEntries ? repository.listEntries(range) : [],
+    repository.listEntries(range),
+    repository.getSettings(),
   ]);
-  const days = summarizeDays(range, dayTotals, targets);
+  const days = summarizeDays(range, dayTotals, targets, dayNotes);
   return {
     range,
+    weekStart,
     days,
-    period: summarizePeriod(days),
+    period: summarizeReportPeriod(days),
     targetSpans: listTargetSpans(targets, range),
     topSources: selectTopSources(sources),
     entries,

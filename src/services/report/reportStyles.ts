@@ -3,6 +3,7 @@ import { PAGE_MARGIN_POINTS } from './pageMargin';
 
 // The page has no fixed size, so that it fits A4 and Letter. Everything is drawn with text, borders
 // and SVG in grey, because print engines omit CSS backgrounds and many printers have no colour.
+// Every part of page one has a bounded height: fixed line heights, and rows that do not wrap.
 export const REPORT_STYLES = html`<style>
   @page {
     margin: ${PAGE_MARGIN_POINTS}pt;
@@ -19,7 +20,7 @@ export const REPORT_STYLES = html`<style>
   body {
     margin: 0;
     font:
-      13px/1.35 -apple-system,
+      12px/16px -apple-system,
       Roboto,
       Helvetica,
       Arial,
@@ -34,70 +35,105 @@ export const REPORT_STYLES = html`<style>
     margin: 0;
   }
   h1 {
-    font-size: 30px;
-    line-height: 1.15;
+    font-size: 26px;
+    line-height: 30px;
     letter-spacing: -0.5px;
   }
   h2 {
-    margin-bottom: 5px;
-    font-size: 15px;
+    margin-bottom: 3px;
+    font-size: 13px;
     break-after: avoid;
   }
   section {
-    margin-top: 20px;
+    margin-top: 14px;
   }
   .muted {
     color: #555;
     font-weight: normal;
   }
 
-  header,
-  .heading {
+  .heading,
+  .subject {
     display: flex;
     justify-content: space-between;
-    align-items: flex-end;
+    align-items: baseline;
+    white-space: nowrap;
   }
   header {
-    padding-bottom: 12px;
-    border-bottom: 2.5px solid #111;
+    padding-bottom: 8px;
+    border-bottom: 2px solid #111;
   }
-  .period {
-    margin-top: 3px;
-    font-size: 16px;
+  .subject {
+    margin-top: 8px;
+    font-size: 13px;
   }
-  .origin {
-    text-align: right;
-    color: #555;
-    font-size: 12px;
+  .person,
+  .blank-line {
+    flex: 1;
+    min-width: 0;
+    margin: 0 24px 0 8px;
   }
-  .origin strong {
-    color: #111;
-    font-size: 16px;
+  .person {
+    max-height: 64px;
+    overflow: hidden;
+    font-weight: bold;
+    white-space: normal;
+    overflow-wrap: anywhere;
+  }
+  .blank-line {
+    align-self: flex-end;
+    height: 22px;
+    border-bottom: 1px solid #555;
   }
 
   .metrics {
     display: flex;
-    margin-top: 16px;
-    font-size: 12px;
+    margin-top: 12px;
+    white-space: nowrap;
   }
   .metrics div {
-    flex: 1;
+    flex: auto;
   }
   .metrics div + div {
-    padding-left: 20px;
+    padding-left: 16px;
     border-left: 1px solid #bbb;
   }
   .label {
-    font-size: 13px;
     font-weight: bold;
   }
   .value {
-    font-size: 15px;
+    font-size: 13px;
   }
   .value strong {
-    font-size: 34px;
-    line-height: 1.25;
+    font-size: 28px;
+    line-height: 34px;
     letter-spacing: -0.5px;
+  }
+  .note {
+    font-size: 11px;
+    line-height: 15px;
+    color: #333;
+  }
+  .inclusive-average {
+    margin-top: 6px;
+    white-space: nowrap;
+  }
+  .columns {
+    display: flex;
+  }
+  .columns section {
+    flex: 1;
+  }
+  .columns section + section {
+    margin-left: 28px;
+  }
+  .share-bar {
+    width: 64px;
+    height: 8px;
+    fill: #555;
+  }
+  .track {
+    fill: #e6e6e6;
   }
 
   table {
@@ -112,7 +148,7 @@ export const REPORT_STYLES = html`<style>
   }
   th,
   td {
-    padding: 4px 0 4px 14px;
+    padding: 2px 0 2px 14px;
     text-align: left;
     vertical-align: baseline;
     overflow-wrap: anywhere;
@@ -129,19 +165,21 @@ export const REPORT_STYLES = html`<style>
   }
   .list {
     border-top: 1px solid #111;
+    line-height: 15px;
+    white-space: nowrap;
   }
   .name {
     width: 100%;
+    max-width: 0;
+    overflow: hidden;
+    text-overflow: ellipsis;
   }
   .number {
     text-align: right;
     white-space: nowrap;
   }
-  .list .number {
-    padding-left: 22px;
-  }
   .inset {
-    padding-left: 36px;
+    padding-left: 28px;
   }
 
   .chart > svg {
@@ -150,17 +188,20 @@ export const REPORT_STYLES = html`<style>
     font-size: 11px;
   }
   .legend {
-    margin-bottom: 6px;
-    font-size: 12px;
+    font-size: 10px;
+    line-height: 14px;
+    text-align: right;
+    white-space: normal;
   }
   .legend span {
-    margin-left: 10px;
+    display: inline-block;
+    margin-left: 8px;
   }
   .legend svg {
     width: 16px;
     height: 12px;
-    margin-right: 5px;
-    vertical-align: -1px;
+    margin-right: 3px;
+    vertical-align: top;
   }
   path {
     fill: none;
@@ -174,6 +215,7 @@ export const REPORT_STYLES = html`<style>
     stroke-width: 0.6;
   }
   .met,
+  .average,
   .noTarget {
     fill: #bdbdbd;
     stroke: #666;
@@ -183,6 +225,10 @@ export const REPORT_STYLES = html`<style>
     fill: #f2f2f2;
     stroke: #333;
     stroke-width: 0.8;
+  }
+  .partial {
+    fill: #fff;
+    stroke-dasharray: 2 1.5;
   }
   .notMet {
     fill: #444;
@@ -203,18 +249,19 @@ export const REPORT_STYLES = html`<style>
     text-anchor: middle;
   }
   .total {
-    font-size: 13px;
+    font-size: 12px;
     font-weight: bold;
     fill: #111;
   }
 
   footer {
-    margin-top: 20px;
-    font-size: 11px;
+    margin-top: 14px;
+    font-size: 9.5px;
+    line-height: 12px;
     color: #444;
   }
   footer p + p {
-    margin-top: 4px;
+    margin-top: 2px;
   }
 
   .daily-totals {
@@ -222,21 +269,31 @@ export const REPORT_STYLES = html`<style>
     break-before: page;
   }
   .daily-totals h2,
+  .notes h2,
   .entries h2 {
-    font-size: 20px;
+    margin-bottom: 8px;
+    font-size: 18px;
+    line-height: 24px;
   }
-  .daily-totals table,
-  .entries table {
-    font-size: 12px;
-    line-height: 15px;
+  .month {
+    break-after: avoid;
   }
-  .daily-totals td,
-  .entries td {
-    padding-top: 2px;
-    padding-bottom: 2px;
+  .month th {
+    padding-top: 10px;
   }
+  .notes,
   .entries {
     margin-top: 28px;
+  }
+  .notes table {
+    border-top: 1px solid #111;
+  }
+  .note-date {
+    width: 96px;
+    white-space: nowrap;
+  }
+  .note-text {
+    white-space: pre-line;
   }
   .entries table {
     margin-bottom: 12px;
@@ -250,12 +307,12 @@ export const REPORT_STYLES = html`<style>
     font-weight: normal;
   }
   .time {
-    width: 62px;
+    width: 66px;
   }
   .serving {
     width: 35%;
   }
   .amount {
-    width: 84px;
+    width: 100px;
   }
 </style>`;

@@ -1,5 +1,5 @@
 import { createBackupFile, readBackupFile } from '@/services/backup';
-import { createCsvFile } from '@/services/csvExport';
+import { CSV_COLUMNS } from '@/services/csvExport';
 
 import { VERSION_1_DIARY } from '../../fixtures/version1/diary';
 import { buildSnapshot } from '../../support/factories';
@@ -10,7 +10,7 @@ const BACKUP_TEXT = createBackupFile(
   new Date('2026-05-06T12:00:00Z'),
 ).text;
 const INDENTED_TEXT = JSON.stringify(JSON.parse(BACKUP_TEXT), null, '\t');
-const CSV_TEXT = createCsvFile(VERSION_1_DIARY.entries, '2026-05-06').text;
+const CSV_TEXT = `\uFEFF${CSV_COLUMNS.join(',')}\r\n2026-05-06,12:00,Quick add,,1,100,quick,`;
 const MAX_BYTES = 128 * 1024 * 1024;
 
 function editBackup(edit) {
