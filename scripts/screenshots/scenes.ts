@@ -218,7 +218,7 @@ export const SCENES: Record<string, Scene> = {
   'report-empty': { url: '/report' },
   'report-marked-day': {
     url: '/report?demo=under',
-    prepare: pressSwitch('Dec 29, 2026: 2 entries, 259 mg'),
+    prepare: pressSwitch('Dec 29, 2026 2 entries, 259 mg'),
   },
   'report-options': {
     url: '/report?demo=under',
@@ -227,11 +227,11 @@ export const SCENES: Record<string, Scene> = {
       pressSwitch('Include day notes'),
     ),
   },
-  'report-custom-range': { url: '/report?demo=at-least', prepare: pressRadio('Custom') },
+  'report-custom-range': { url: '/report?demo=at-least', prepare: pressRadio('Other') },
   'report-range-error': {
     url: '/report?demo=under',
     prepare: runSteps(
-      pressRadio('Custom'),
+      pressRadio('Other'),
       pressButton(/^Start: /),
       fillField('Date', '2025-01-01'),
       pressButton('Set'),

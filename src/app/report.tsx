@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { InlineError } from '@/components/ui/InlineError';
 import { LabelledProgress } from '@/components/ui/LabelledProgress';
 import { InlineReadError } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -47,6 +48,7 @@ export default function ReportRoute() {
   const footer = (
     <VerticalStack>
       <SubmissionError submission={reportExport} message="Couldn't create the report — try again" />
+      {period.error && <InlineError message={period.error} attemptCount={1} />}
       {reportExport.progress === null ? (
         <Button
           label="Share PDF"

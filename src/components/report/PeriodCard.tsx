@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
-import { InlineError } from '@/components/ui/InlineError';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useClock } from '@/contexts/clock';
 import { formatFullDateRange } from '@/domain/dateText';
@@ -13,7 +12,7 @@ import type { PeriodChoice, ReportPeriod } from './useReportPeriod';
 
 const PERIOD_OPTIONS: { value: PeriodChoice; label: string }[] = [
   ...REPORT_DAY_COUNTS.map((dayCount) => ({ value: dayCount, label: `${dayCount} days` })),
-  { value: 'custom', label: 'Custom' },
+  { value: 'custom', label: 'Other' },
 ];
 
 /** Shows `children` only while the range is valid. */
@@ -41,7 +40,7 @@ export function PeriodCard({ period, children }: { period: ReportPeriod; childre
           onChange={period.setCustomRange}
         />
       )}
-      {error ? <InlineError message={error} attemptCount={1} /> : children}
+      {!error && children}
     </Card>
   );
 }

@@ -17,10 +17,7 @@ export function ReportSummary({ preview }: { preview: ReportPreview }) {
     <>
       <KeyValueRow name="Average per logged day" value={formatMg(withPartialDays.averageMg)} />
       {partialDayCount > 0 && withoutPartialDays.loggedDayCount > 0 && (
-        <KeyValueRow
-          name="Without partly logged days"
-          value={formatMg(withoutPartialDays.averageMg)}
-        />
+        <KeyValueRow name="Without partly logged" value={formatMg(withoutPartialDays.averageMg)} />
       )}
       <KeyValueRow
         name="Days logged"

@@ -51,7 +51,7 @@ function SparseDayRow({ day }: { day: DaySummary }) {
   const submitWrite = useControlWrite();
   return (
     <SwitchRow
-      label={`${formatRelativeDate(date, today)}: ${formatEntryCount(entryCount)}, ${formatMg(totalMg)}`}
+      label={`${formatRelativeDate(date, today)}\n${formatEntryCount(entryCount)}, ${formatMg(totalMg)}`}
       icon="remove-circle-outline"
       isOn={note.isPartial}
       isBusy={useIsWritePending([getDayNoteKey(date)])}

@@ -313,6 +313,6 @@ export const REPORT_STYLES = html`<style>
     width: 35%;
   }
   .amount {
-    width: 100px;
+    width: 108px;
   }
 </style>`;
