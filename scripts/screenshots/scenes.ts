@@ -223,7 +223,7 @@ export const SCENES: Record<string, Scene> = {
   'report-options': {
     url: '/report?demo=under',
     prepare: runSteps(
-      fillField('Name (optional)', 'Margaret O’Neill'),
+      fillField('Name (optional)', 'Sample name'),
       pressSwitch('Include day notes'),
     ),
   },

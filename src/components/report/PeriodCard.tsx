@@ -8,7 +8,7 @@ import { formatFullDateRange } from '@/domain/dateText';
 import { getLastReportDate, REPORT_DAY_COUNTS } from '@/services/report';
 
 import { DateRangeFields } from './DateRangeFields';
-import type { PeriodChoice, ReportPeriod } from './useReportPeriod';
+import type { PeriodChoice, ReportPeriod } from '@/hooks/ui/useReportPeriod';
 
 const PERIOD_OPTIONS: { value: PeriodChoice; label: string }[] = [
   ...REPORT_DAY_COUNTS.map((dayCount) => ({ value: dayCount, label: `${dayCount} days` })),

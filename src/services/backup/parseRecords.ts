@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { formatInteger } from '@/domain/amountText';
 import type { ProgressListener } from '@/repositories/diaryRepository';
+import { mapInChunks } from '@/services/mapInChunks';
 
 import { describeDuplicateRecord, describeInvalidField } from './backupMessages';
 import { InvalidBackupError } from './invalidBackupError';
@@ -26,25 +27,21 @@ export function parseValue<Output>(
   throw new InvalidBackupError(describeInvalidField(subject, result.issues[0].path?.[0].key));
 }
 
-/** Yields to the event loop between chunks, so that the screen can show the progress. */
 export async function parseRecords<Output>(
   values: unknown[],
   { label, schema, uniqueField }: RecordKind<Output>,
   onProgress?: ProgressListener,
 ): Promise<Output[]> {
   const recordByKey = new Map<unknown, Output>();
-  for (const [index, value] of values.entries()) {
-    if (index > 0 && index % RECORDS_PER_CHUNK === 0) {
-      onProgress?.(index / values.length);
-      await new Promise((resolve) => setTimeout(resolve, 0));
-    }
-    const subject = `${label} ${formatInteger(index + 1)}`;
+  function addRecord(value: unknown) {
+    const subject = `${label} ${formatInteger(recordByKey.size + 1)}`;
     const record = parseValue(schema, value, subject);
     if (recordByKey.has(record[uniqueField])) {
       throw new InvalidBackupError(describeDuplicateRecord(subject));
     }
     recordByKey.set(record[uniqueField], record);
   }
+  await mapInChunks(values, RECORDS_PER_CHUNK, (chunk) => chunk.forEach(addRecord), onProgress);
   onProgress?.(1);
   return [...recordByKey.values()];
 }
