@@ -29,7 +29,7 @@ export function isGtin(text: string): boolean {
   return /^\d{14}$/.test(text);
 }
 
-export function hasValidCheckDigit(gtin: Gtin): boolean {
+function hasValidCheckDigit(gtin: Gtin): boolean {
   const weightedSum = [...gtin].reduce(
     (sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 3 : 1),
     0,

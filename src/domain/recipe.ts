@@ -20,7 +20,7 @@ export interface Recipe {
   cookedGrams?: number;
 }
 
-export const RECIPE_SERVING_TEXT = '1 serving';
+const RECIPE_SERVING_TEXT = '1 serving';
 
 export function createIngredient(draft: EntryDraft): Ingredient {
   const { nameSnapshot, categorySnapshot, servingTextSnapshot, baseMg, multiplier } = draft;

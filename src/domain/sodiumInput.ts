@@ -27,10 +27,6 @@ export function parseSodiumMg(text: string): SodiumParseResult {
   return parseMgInRange(text, 0, MAX_SERVING_MG);
 }
 
-export function parseSaltGrams(text: string): SodiumParseResult {
-  return parseSaltInRange(text, 0, MAX_SERVING_MG);
-}
-
 function parseSaltInRange(text: string, minimumMg: number, maximumMg: number): SodiumParseResult {
   const [minimumGrams, maximumGrams] = [toSaltGrams(minimumMg), toSaltGrams(maximumMg)];
   // A label's "<0.01 g" is read as its upper bound.

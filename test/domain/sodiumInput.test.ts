@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import {
   formatSaltEquivalent,
-  parseSaltGrams,
   parseSodiumInput,
   parseSodiumMg,
   parseTargetInput,
@@ -11,6 +10,8 @@ import {
 } from '@/domain/sodiumInput';
 
 import { assertProperty } from '../support/propertyTesting';
+
+const parseSaltGrams = (text) => parseSodiumInput({ unit: 'gramsSalt', text });
 
 const separatorArbitrary = fc.constantFrom('.', ',');
 
@@ -107,4 +108,8 @@ test('a stored value survives a switch of unit exactly', () => {
       parseSodiumInput(switchSodiumUnit(toSodiumInput('mgSodium', storedMg), 'gramsSalt')).sodiumMg,
     ).toBe(storedMg);
   });
+});
+
+test('"<0.01" grams of salt is read as its upper bound', () => {
+  expect(parseSaltGrams('<0.01 g')).toEqual({ isValid: true, sodiumMg: 4 });
 });

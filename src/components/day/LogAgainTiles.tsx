@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { BackfillTimeControl } from '@/components/entry/DayPartControl';
+import { Amount } from '@/components/ui/Amount';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -10,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { useClock } from '@/contexts/clock';
 import { createStylesHook, useTheme } from '@/contexts/theme';
-import { formatInteger, formatMg } from '@/domain/amountText';
+import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { sumEntryMg } from '@/domain/entry';
 import { listRepeatTiles, MEAL_TILE_KEY, type RepeatTile } from '@/domain/repeatTiles';
@@ -76,12 +77,7 @@ function LogAgainTile({ tile, onPress }: { tile: RepeatTile; onPress(tile: Repea
         ) : (
           <Icon name={key === MEAL_TILE_KEY ? 'repeat' : 'add'} size={16} color="accent" />
         )}
-        <Text weight="semibold" isTabular>
-          {formatInteger(sodiumMg)}
-          <Text variant="caption" color="textMuted">
-            {' mg'}
-          </Text>
-        </Text>
+        <Amount sodiumMg={sodiumMg} />
       </View>
     </Pressable>
   );
