@@ -6,7 +6,7 @@ export const PRIVACY_POLICY_SECTIONS = [
   },
   {
     title: 'What is on your phone',
-    text: 'Your entries, foods, targets and settings are kept in the app’s private storage, protected by your phone’s own lock and encryption. So is a temporary copy of the last report, spreadsheet and backup that you shared or opened. Errors are noted in the phone’s system log, without anything from your diary.',
+    text: 'Your entries, foods, notes, targets, settings and the name on your report are kept in the app’s private storage, protected by your phone’s own lock and encryption. So is a temporary copy of the last report, spreadsheet and backup that you shared or opened. Errors are noted in the phone’s system log, without anything from your diary.',
   },
   {
     title: 'The camera',
