@@ -32,9 +32,9 @@ export default function AboutRoute() {
           <Card>
             <CardHeading icon="lock-closed-outline" title="Your diary stays here" />
             <Text color="textMuted">
-              Your entries, foods, targets and settings are stored only on this phone. There is no
-              account, server, advertising or tracking, and the diary is not in iCloud or Google
-              backups. To move to a new phone, use a backup file from Settings.
+              Your entries, foods, notes, targets and settings are stored only on this phone. There
+              is no account, server, advertising or tracking, and the diary is not in iCloud or
+              Google backups. To move to a new phone, use a backup file from Settings.
               {Platform.OS === 'android' &&
                 ' From Android 12, a direct transfer by cable or Wi-Fi can carry your diary too.'}
             </Text>

@@ -17,7 +17,7 @@ export function BackupCard() {
       <CardHeading icon="archive-outline" title="Back up" subtitle={lastBackupText} />
       <Text color="textMuted">
         Your diary is not in iCloud or Google backups. A backup file is the way to keep a copy. It
-        holds your entries, foods, targets and settings, and anyone who has it can read them.
+        holds your entries, foods, notes, targets and settings, and anyone who has it can read them.
       </Text>
       <SubmissionError submission={backupExport} message="Couldn't create the backup — try again" />
       <Button
