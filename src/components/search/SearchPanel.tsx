@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState, type ComponentRef } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { CategoryChips } from '@/components/food/CategoryChips';
@@ -29,10 +29,8 @@ export function SearchPanel({
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState('');
   const [category, setCategory] = useState<FoodCategory | null>(null);
-  // The field shows a keystroke first; the rows follow at once and yield to the next keystroke.
-  const deferredText = useDeferredValue(text);
 
-  const barcodeDigits = findBarcodeDigits(deferredText);
+  const barcodeDigits = findBarcodeDigits(text);
   const scheduleFocus = useFocusOnReturn(inputRef);
   useEffect(() => onChangeText(text), [text, onChangeText]);
 
@@ -68,7 +66,7 @@ export function SearchPanel({
       {barcodeDigits ? (
         <BarcodeResults digits={barcodeDigits} destination={destination} />
       ) : (
-        <TextResults text={deferredText} category={category} destination={destination} />
+        <TextResults text={text} category={category} destination={destination} />
       )}
     </>
   );

@@ -13,6 +13,7 @@ import { SPACING } from '@/constants/spacing';
 import type { Destination } from '@/domain/destination';
 import { useLatePackagedFoods, type SearchResults } from '@/hooks/queries/foodSearch';
 import { getNewFoodHref } from '@/hooks/ui/navigation';
+import { useStableCallback } from '@/hooks/ui/useStableCallback';
 import {
   buildSearchSections,
   countMatches,
@@ -37,7 +38,9 @@ export function SearchResultList({ results, destination }: SearchResultListProps
   };
   const rows = useSectionRows([...sections, otherSection], results, destination);
   const name = text.trim();
-  const openFoodEditor = () => router.navigate(getNewFoodHref({ name, category }, destination));
+  const openFoodEditor = useStableCallback(() =>
+    router.navigate(getNewFoodHref({ name, category }, destination)),
+  );
 
   const header = sections.length === 0 && (
     <View style={styles.spacedRow}>

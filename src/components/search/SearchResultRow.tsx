@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { FoodIcon } from '@/components/food/FoodIcon';
-import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +16,7 @@ import { getServingPickerHref } from '@/hooks/ui/navigation';
 import { listFoodForms, type FoodMatch } from '@/services/foodSearch';
 
 import { RowAddButton } from './RowAddButton';
+import { SEARCH_ROW_SLOTS, SearchRowContext } from './SearchRowContent';
 
 interface SearchResultRowProps extends FoodMatch {
   /** Null unless an amount was typed, so that other keystrokes leave an unchanged row alone. */
@@ -51,11 +50,13 @@ export function SearchResultRow({
   const { title, qualifiers } = product
     ? { title: product.name, qualifiers: '' }
     : splitEntryName(draft);
-  const subtitle = `${draft.servingTextSnapshot}${saltForm === 'salted' ? ' · includes salt' : ''}`;
+  const servingText = `${draft.servingTextSnapshot}${saltForm === 'salted' ? ' · includes salt' : ''}`;
   const detail = isTypedAmountIgnored
     ? 'Not the amount you typed'
-    : matchedSynonym && `Also: ${matchedSynonym}`;
-  const label = [draft.nameSnapshot, detail, subtitle, formatMg(draft.baseMg)]
+    : matchedSynonym
+      ? `Also: ${matchedSynonym}`
+      : null;
+  const label = [draft.nameSnapshot, detail, servingText, formatMg(draft.baseMg)]
     .filter(Boolean)
     .join(', ');
 
@@ -75,38 +76,34 @@ export function SearchResultRow({
 
   return (
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
-      <ListRow
-        label={label}
-        title={title}
-        qualifiers={qualifiers}
-        subtitle={
-          product?.brand ? (
-            <>
-              <Text variant="secondary" weight="semibold">
-                {product.brand}
+      <SearchRowContext
+        value={{
+          food,
+          title,
+          qualifiers,
+          brand: product?.brand,
+          servingText,
+          sodiumMg: draft.baseMg,
+        }}
+      >
+        <ListRow
+          {...SEARCH_ROW_SLOTS}
+          label={label}
+          detail={
+            detail && (
+              <Text
+                variant="secondary"
+                weight="medium"
+                color={isTypedAmountIgnored ? 'notMetText' : 'accent'}
+              >
+                {detail}
               </Text>
-              {` · ${subtitle}`}
-            </>
-          ) : (
-            subtitle
-          )
-        }
-        detail={
-          detail && (
-            <Text
-              variant="secondary"
-              weight="medium"
-              color={isTypedAmountIgnored ? 'notMetText' : 'accent'}
-            >
-              {detail}
-            </Text>
-          )
-        }
-        leading={<FoodIcon name={food.name} category={food.category} />}
-        trailing={<Amount sodiumMg={draft.baseMg} />}
-        onPress={openPicker}
-        style={styles.row}
-      />
+            )
+          }
+          onPress={openPicker}
+          style={styles.row}
+        />
+      </SearchRowContext>
       <RowAddButton draft={draft} destination={destination} />
     </RowGroupItem>
   );

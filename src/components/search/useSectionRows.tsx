@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Destination } from '@/domain/destination';
 import type { SearchResults } from '@/hooks/queries/foodSearch';
 import { usePrefersUnsalted } from '@/hooks/ui/useDestinationParams';
+import { useStableCallback } from '@/hooks/ui/useStableCallback';
 import {
   countMatches,
   listShownMatches,
@@ -61,13 +62,7 @@ export function useSectionRows(
           isLast={isLast && !expandLabel}
         />
         {isLast && expandLabel && (
-          <RowGroupItem isFirst={false} isLast>
-            <Button
-              label={expandLabel}
-              variant="plain"
-              onPress={() => setExpandedKeys([...expandedKeys, key])}
-            />
-          </RowGroupItem>
+          <ExpandRow label={expandLabel} onPress={() => setExpandedKeys([...expandedKeys, key])} />
         )}
         {isLast && isCut && (
           <ListNote
@@ -77,5 +72,14 @@ export function useSectionRows(
         )}
       </Fragment>
     ),
+  );
+}
+
+function ExpandRow({ label, onPress }: { label: string; onPress(): void }) {
+  const expandSection = useStableCallback(onPress);
+  return (
+    <RowGroupItem isFirst={false} isLast>
+      <Button label={label} variant="plain" onPress={expandSection} />
+    </RowGroupItem>
   );
 }

@@ -25,7 +25,7 @@ export function Chip({
   onPress,
   isSelected,
   children,
-  maxWidth = '100%',
+  maxWidth,
   isBusy,
   isCompact,
 }: ChipProps) {
@@ -42,7 +42,7 @@ export function Chip({
         styles.chip,
         isCompact && styles.compact,
         isSelected && styles.selected,
-        { maxWidth },
+        maxWidth !== undefined && { maxWidth },
       ]}
     >
       {children ?? (
@@ -65,6 +65,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
     backgroundColor: colors.surface,

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-// Inside a sheet, only Gesture Handler's scroll view receives horizontal drags on Android.
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
 
-/** Scrolls from edge to edge of a parent that has the screen padding. */
+/**
+ * Scrolls from edge to edge of a parent that has the screen padding. It is not for a sheet, which
+ * takes its horizontal drags on Android.
+ */
 export function ChipRow({ children }: { children: ReactNode }) {
   return (
     <ScrollView

@@ -18,6 +18,15 @@ export function SearchField({
   emptyAction,
   ...props
 }: SearchFieldProps) {
+  const clearButton = (
+    <IconButton
+      label="Clear search"
+      icon="close-circle"
+      size={20}
+      color="textMuted"
+      onPress={() => onChangeText('')}
+    />
+  );
   return (
     <TextField
       {...props}
@@ -33,19 +42,7 @@ export function SearchField({
       autoCorrect={false}
       returnKeyType="search"
       leading={<Icon name="search-outline" />}
-      trailing={
-        value === '' ? (
-          emptyAction
-        ) : (
-          <IconButton
-            label="Clear search"
-            icon="close-circle"
-            size={20}
-            color="textMuted"
-            onPress={() => onChangeText('')}
-          />
-        )
-      }
+      trailing={value === '' ? emptyAction : clearButton}
     />
   );
 }

@@ -50,7 +50,11 @@ export function TextField({
 
   return (
     <View
-      onLayout={({ nativeEvent: { layout } }) => setBottomY(layout.y + layout.height)}
+      onLayout={
+        reportFocus
+          ? ({ nativeEvent: { layout } }) => setBottomY(layout.y + layout.height)
+          : undefined
+      }
       style={styles.field}
     >
       {!isLabelHidden && <FieldLabel text={label} />}

@@ -79,13 +79,16 @@ export function useFoodSearch(
         everyday,
         otherCategoryFoods: listOtherCategoryFoods(query, everyday),
       };
-      return {
-        ...results,
-        packaged: await resolveWithin(
-          client.fetchQuery(getPackagedQueryOptions(services, results)),
-          PACKAGED_TIMEOUT_MS,
-        ),
-      };
+      const packagedSearch = searchPackagedFoods(services.products, query, everyday);
+      const packaged = await resolveWithin(packagedSearch, PACKAGED_TIMEOUT_MS);
+      // Only a late or failed search needs a cache entry, for useLatePackagedFoods.
+      if (packaged === null) {
+        void client.prefetchQuery({
+          ...getPackagedQueryOptions(services, results),
+          queryFn: () => packagedSearch,
+        });
+      }
+      return { ...results, packaged };
     },
   });
   const { data, placeholderData, errorCount } = toQueryState(result);
@@ -99,7 +102,7 @@ export function useLatePackagedFoods(results: SearchResults): QueryState<Package
   );
 }
 
-/** Resolves to null if `promise` is late or rejects. The query cache logs a rejection. */
+/** Resolves to null if `promise` is late or rejects. */
 function resolveWithin<Result>(
   promise: Promise<Result>,
   timeoutMs: number,
