@@ -90,7 +90,7 @@ function LatePackagedFoods({
   const { data, errorCount } = useLatePackagedFoods(results);
   const section = createPackagedSection(data?.products.slice(0, maxCount) ?? []);
   const rows = useSectionRows([section], results, destination);
-  if (data) return rows;
+  if (data) return rows.flat();
   return (
     <>
       <SectionHeader title={section.title} />

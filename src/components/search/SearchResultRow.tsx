@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,6 +12,7 @@ import type { SearchText } from '@/domain/amounts/typedAmount';
 import { formatMg } from '@/domain/amountText';
 import type { Destination } from '@/domain/destination';
 import type { Entry } from '@/domain/entry';
+import { isProduct } from '@/domain/food';
 import { splitEntryName } from '@/domain/foodNames';
 import { getServingPickerHref } from '@/hooks/ui/navigation';
 import { listFoodForms, type FoodMatch } from '@/services/foodSearch';
@@ -30,7 +32,17 @@ interface SearchResultRowProps extends FoodMatch {
 
 const NO_SEARCH_TEXT = { foodText: '', amount: null };
 
-export function SearchResultRow({
+export const SearchResultRow = memo(ResultRow, arePropsEqual);
+
+/** Each query returns new product objects, but the product of an id never changes. */
+function arePropsEqual(previous: SearchResultRowProps, next: SearchResultRowProps): boolean {
+  const isSameProduct = isProduct(next.food) && next.food.id === previous.food.id;
+  return (Object.keys(next) as (keyof SearchResultRowProps)[]).every(
+    (name) => previous[name] === next[name] || (name === 'food' && isSameProduct),
+  );
+}
+
+function ResultRow({
   food,
   matchedSynonym,
   searchText,

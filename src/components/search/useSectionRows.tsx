@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ListNote } from '@/components/ui/ListNote';
@@ -15,16 +15,18 @@ import {
   type SearchSection,
 } from '@/services/foodSearch';
 
+import { createKeyRecycler } from './keyRecycler';
 import { SearchResultRow } from './SearchResultRow';
 
-/** Returns one element for each row. With index keys, a keystroke updates rows instead of replacing them. */
+/** Returns the keyed elements of each row: the food, and the header, notes and button beside it. */
 export function useSectionRows(
   sections: SearchSection[],
   { text, amount, category, context }: SearchResults,
   destination: Destination,
-): ReactNode[] {
+): ReactNode[][] {
   const prefersUnsalted = usePrefersUnsalted(destination);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  const [assignKeys] = useState(createKeyRecycler);
   const searchText = amount && { foodText: text, amount };
   const cutSection =
     countMatches(sections) >= MAX_RESULT_COUNT &&
@@ -41,37 +43,45 @@ export function useSectionRows(
       key,
       expandLabel,
       isCut: section === cutSection && !expandLabel,
-      startedSection: index === 0 ? section : null,
+      section,
+      isFirst: index === 0,
       isLast: index === matches.length - 1,
     }));
   });
 
+  const rowKeys = assignKeys(rows.map(({ section, food }) => `${section.title}:${food.id}`));
+
   return rows.map(
-    ({ food, matchedSynonym, key, startedSection, isLast, expandLabel, isCut }, index) => (
-      <Fragment key={index}>
-        {startedSection && <SectionHeader title={startedSection.title} />}
-        {startedSection?.note && <ListNote text={startedSection.note} />}
+    ({ food, matchedSynonym, key, section, isFirst, isLast, expandLabel, isCut }, index) =>
+      [
+        isFirst && <SectionHeader key={`header:${section.title}`} title={section.title} />,
+        isFirst && section.note && <ListNote key={`note:${section.title}`} text={section.note} />,
         <SearchResultRow
+          key={rowKeys[index]}
           food={food}
           matchedSynonym={matchedSynonym}
           searchText={searchText}
           lastEntry={destination.into ? undefined : context.lastEntryByFoodId.get(food.id)}
           prefersUnsalted={prefersUnsalted}
           destination={destination}
-          isFirst={startedSection !== null}
+          isFirst={isFirst}
           isLast={isLast && !expandLabel}
-        />
-        {isLast && expandLabel && (
-          <ExpandRow label={expandLabel} onPress={() => setExpandedKeys([...expandedKeys, key])} />
-        )}
-        {isLast && isCut && (
+        />,
+        isLast && expandLabel && (
+          <ExpandRow
+            key={`expand:${section.title}`}
+            label={expandLabel}
+            onPress={() => setExpandedKeys([...expandedKeys, key])}
+          />
+        ),
+        isLast && isCut && (
           <ListNote
+            key="cut"
             text={`The list stops at ${MAX_RESULT_COUNT} foods. Type more to narrow it.`}
             isAfterRows
           />
-        )}
-      </Fragment>
-    ),
+        ),
+      ].filter(Boolean),
   );
 }
 

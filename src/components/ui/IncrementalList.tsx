@@ -14,6 +14,7 @@ interface IncrementalListProps {
   header?: ReactNode;
   /** Follows the last row, once that is mounted. */
   footer?: ReactNode;
+  /** Each row is one element or an array of them. All share one key space. */
   children: ReactNode[];
 }
 
@@ -50,7 +51,7 @@ export function IncrementalList({ resetKey, header, footer, children }: Incremen
       onScroll={({ nativeEvent }) => mountRowsAhead(nativeEvent.contentOffset.y)}
     >
       {header}
-      {children.slice(0, rowCount)}
+      {children.slice(0, rowCount).flat()}
       {/* The spacer keeps the list scrollable, also for a screen reader, while rows remain. */}
       {children.length > rowCount ? <View style={styles.spacer} /> : footer}
       <KeyboardSpacer />
