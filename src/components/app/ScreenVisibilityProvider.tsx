@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 
 import { ScreenVisibilityContext } from '@/contexts/screenVisibility';
 import { SHEET_ROUTE_NAMES } from '@/hooks/ui/navigation';
@@ -12,12 +12,6 @@ interface TransitionEmitter {
   ): () => void;
 }
 
-/**
- * React renders every consumer under a changed provider, also below a nested provider of the same
- * context. With a context of their own, the hidden tabs do not render when a screen covers them.
- */
-const TabsVisibilityContext = createContext(true);
-
 /** The `screenLayout` of both navigators. */
 export function renderScreenLayout({ children }: { children: ReactNode }) {
   return <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>;
@@ -25,8 +19,8 @@ export function renderScreenLayout({ children }: { children: ReactNode }) {
 
 function ScreenVisibilityProvider({ children }: { children: ReactNode }) {
   const navigation = useNavigation<TransitionEmitter>();
-  const { key, name: routeName } = useRoute();
-  const isParentVisible = use(TabsVisibilityContext);
+  const { key } = useRoute();
+  const isParentVisible = use(ScreenVisibilityContext);
   const isUncovered = useNavigationState(({ routes, index }) => {
     const topRoute = routes
       .slice(0, index + 1)
@@ -44,10 +38,9 @@ function ScreenVisibilityProvider({ children }: { children: ReactNode }) {
     [navigation],
   );
 
-  const isVisible = isParentVisible && (isUncovered || isAppearing);
-  return routeName === '(tabs)' ? (
-    <TabsVisibilityContext value={isVisible}>{children}</TabsVisibilityContext>
-  ) : (
-    <ScreenVisibilityContext value={isVisible}>{children}</ScreenVisibilityContext>
+  return (
+    <ScreenVisibilityContext value={isParentVisible && (isUncovered || isAppearing)}>
+      {children}
+    </ScreenVisibilityContext>
   );
 }

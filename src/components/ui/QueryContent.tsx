@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenVisibilityContext } from '@/contexts/screenVisibility';
@@ -23,7 +23,7 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
     <View style={styles.fill}>
       {data !== undefined && (
         <View aria-hidden={!isCurrent} style={[styles.fill, !isCurrent && styles.outdated]}>
-          {children(data)}
+          <FrozenWhileHidden isVisible={isVisible}>{children(data)}</FrozenWhileHidden>
         </View>
       )}
       {!isCurrent && isVisible && (
@@ -34,6 +34,14 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
     </View>
   );
 }
+
+/** A hidden screen keeps its last content, and renders the newest one when it is shown again. */
+const FrozenWhileHidden = memo(
+  function FrozenWhileHidden({ children }: { isVisible: boolean; children: ReactNode }) {
+    return children;
+  },
+  (previous, next) => !next.isVisible || previous.children === next.children,
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
