@@ -5,8 +5,11 @@ import { KeyboardSpacer } from './KeyboardSpacer';
 import { SCREEN_SCROLL_PROPS } from './ScreenScrollView';
 
 const ROW_HEIGHT = 62;
+/** The least height of a header, a note or a button beside a row. */
+const ROW_EXTRA_HEIGHT = 30;
 /** The height of the header, the search controls and the footer around the list. */
-const CHROME_HEIGHT = 280;
+const CHROME_HEIGHT = 236;
+const MIN_SCREEN_ROW_COUNT = 4;
 
 interface IncrementalListProps {
   /** A change returns the list to its top. */
@@ -14,8 +17,8 @@ interface IncrementalListProps {
   header?: ReactNode;
   /** Follows the last row, once that is mounted. */
   footer?: ReactNode;
-  /** Each row is one element or an array of them. All share one key space. */
-  children: ReactNode[];
+  /** The elements of each row. Their keys are unique in the whole list. */
+  children: ReactNode[][];
 }
 
 /**
@@ -24,10 +27,7 @@ interface IncrementalListProps {
  */
 export function IncrementalList({ resetKey, header, footer, children }: IncrementalListProps) {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const screenRowCount = Math.max(
-    Math.ceil((useWindowDimensions().height - CHROME_HEIGHT) / ROW_HEIGHT),
-    4,
-  );
+  const screenRowCount = countScreenRows(children, useWindowDimensions().height - CHROME_HEIGHT);
   const [scrolled, setScrolled] = useState({ resetKey, screenCount: 0 });
   const screenCount = scrolled.resetKey === resetKey ? scrolled.screenCount : 0;
 
@@ -57,6 +57,16 @@ export function IncrementalList({ resetKey, header, footer, children }: Incremen
       <KeyboardSpacer />
     </ScrollView>
   );
+}
+
+/** Returns how many of the first `rows` it takes to fill `height`. */
+function countScreenRows(rows: ReactNode[][], height: number): number {
+  let rowCount = 0;
+  for (let filledHeight = 0; filledHeight < height; rowCount++) {
+    const extraCount = (rows[rowCount]?.length ?? 1) - 1;
+    filledHeight += ROW_HEIGHT + extraCount * ROW_EXTRA_HEIGHT;
+  }
+  return Math.max(rowCount, MIN_SCREEN_ROW_COUNT);
 }
 
 const styles = StyleSheet.create({ spacer: { height: 4 * ROW_HEIGHT } });
