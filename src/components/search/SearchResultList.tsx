@@ -89,7 +89,7 @@ function LatePackagedFoods({
 }: SearchResultListProps & { maxCount: number }) {
   const { data, errorCount } = useLatePackagedFoods(results);
   const section = createPackagedSection(data?.products.slice(0, maxCount) ?? []);
-  const rows = useSectionRows([section], results, destination);
+  const rows = useSectionRows([section], results, destination, maxCount);
   if (data) return rows.flat();
   return (
     <>

@@ -23,13 +23,14 @@ export function useSectionRows(
   sections: SearchSection[],
   { text, amount, category, context }: SearchResults,
   destination: Destination,
+  maxCount = MAX_RESULT_COUNT,
 ): ReactNode[][] {
   const prefersUnsalted = usePrefersUnsalted(destination);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const [assignKeys] = useState(createKeyRecycler);
   const searchText = amount && { foodText: text, amount };
   const cutSection =
-    countMatches(sections) >= MAX_RESULT_COUNT &&
+    countMatches(sections) >= maxCount &&
     sections.reduce((longest, section) =>
       section.matches.length > longest.matches.length ? section : longest,
     );
