@@ -49,6 +49,14 @@ module.exports = defineConfig([
       ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'Property[key.name=/^(gap|rowGap|columnGap|padding|margin)/] > Literal[value>0]',
+          message: 'Use SPACING, which keeps the 4 pt grid.',
+        },
+      ],
       'no-restricted-globals': ['error', '__DEV__', 'fetch', 'XMLHttpRequest', 'WebSocket'],
     },
   },

@@ -7,8 +7,16 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { createStylesHook } from '@/contexts/theme';
+import { useStableCallback } from '@/hooks/ui/useStableCallback';
 
-export const TABS: { name: string; title: string; icon: IconName; activeIcon: IconName }[] = [
+interface Tab {
+  name: string;
+  title: string;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+export const TABS: Tab[] = [
   { name: 'index', title: 'Today', icon: 'today-outline', activeIcon: 'today' },
   { name: 'history', title: 'History', icon: 'calendar-outline', activeIcon: 'calendar' },
   { name: 'trends', title: 'Trends', icon: 'analytics-outline', activeIcon: 'analytics' },
@@ -31,28 +39,39 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
       {state.routes.map((route, index) => {
         const tab = TABS.find(({ name }) => name === route.name);
         if (!tab) return null;
-        const { title, icon, activeIcon } = tab;
-        const isActive = index === state.index;
-        const color = isActive ? 'accent' : 'textMuted';
         return (
-          <Pressable
+          <TabButton
             key={route.key}
-            role={IS_IOS ? 'button' : 'tab'}
-            label={title}
-            aria-selected={isActive}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={title}
+            tab={tab}
+            isActive={index === state.index}
             onPress={() => navigateToTab(route.key)}
-            style={styles.tab}
-          >
-            <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
-            <Text variant="caption" weight="medium" color={color} maxScale={1.1} numberOfLines={1}>
-              {title}
-            </Text>
-          </Pressable>
+          />
         );
       })}
     </View>
+  );
+}
+
+function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; onPress(): void }) {
+  const styles = useStyles();
+  const handlePress = useStableCallback(onPress);
+  const { title, icon, activeIcon } = tab;
+  const color = isActive ? 'accent' : 'textMuted';
+  return (
+    <Pressable
+      role={IS_IOS ? 'button' : 'tab'}
+      label={title}
+      aria-selected={isActive}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      onPress={handlePress}
+      style={styles.tab}
+    >
+      <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+      <Text variant="caption" weight="medium" color={color} maxScale={1.1} numberOfLines={1}>
+        {title}
+      </Text>
+    </Pressable>
   );
 }
 

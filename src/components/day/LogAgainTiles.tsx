@@ -17,6 +17,7 @@ import { sumEntryMg } from '@/domain/entry';
 import { listRepeatTiles, MEAL_TILE_KEY, type RepeatTile } from '@/domain/repeatTiles';
 import { useIsWritePending } from '@/hooks/queries/controlWrite';
 import { getLogAgainKey, useLogAgain } from '@/hooks/ui/useLogAgain';
+import { useStableCallback } from '@/hooks/ui/useStableCallback';
 import type { Day } from '@/services/diaryQueries/readDay';
 
 /** Three tiles and the edge of a fourth fit 390 pt. */
@@ -38,10 +39,12 @@ export function LogAgainTiles({ recentFoods, usualMeal, date }: LogAgainTilesPro
       {date !== undefined && date < today && (
         <BackfillTimeControl date={date} style={styles.backfill} />
       )}
-      <ChipRow>
-        {tiles.map((tile) => (
-          <LogAgainTile key={tile.key} tile={tile} onPress={logAgain} />
-        ))}
+      <ChipRow minChipWidth={TILE_WIDTH}>
+        {(maxCount) =>
+          tiles
+            .slice(0, maxCount)
+            .map((tile) => <LogAgainTile key={tile.key} tile={tile} onPress={logAgain} />)
+        }
       </ChipRow>
     </>
   );
@@ -52,6 +55,7 @@ function LogAgainTile({ tile, onPress }: { tile: RepeatTile; onPress(tile: Repea
   const { fontScale } = useTheme();
   const isPending = useIsWritePending([getLogAgainKey(tile.key)]);
   const { key, name, shortName, amountText, drafts } = tile;
+  const handlePress = useStableCallback(() => onPress(tile));
   const sodiumMg = sumEntryMg(drafts);
   return (
     <Pressable
@@ -59,7 +63,7 @@ function LogAgainTile({ tile, onPress }: { tile: RepeatTile; onPress(tile: Repea
       accessibilityHint={amountText}
       disabled={isPending}
       aria-busy={isPending}
-      onPress={() => onPress(tile)}
+      onPress={handlePress}
       style={[
         styles.tile,
         { width: TILE_WIDTH * Math.min(Math.max(fontScale, 1), MAX_TILE_SCALE) },

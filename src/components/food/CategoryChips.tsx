@@ -6,13 +6,19 @@ interface CategoryChipsProps {
   noCategoryLabel: string;
   value: FoodCategory | null;
   onChange(category: FoodCategory | null): void;
+  maxCount?: number;
 }
 
-export function CategoryChips({ noCategoryLabel, value, onChange }: CategoryChipsProps) {
+export function CategoryChips({
+  noCategoryLabel,
+  value,
+  onChange,
+  maxCount = Infinity,
+}: CategoryChipsProps) {
   return (
     <>
       <Chip label={noCategoryLabel} isSelected={value === null} onPress={() => onChange(null)} />
-      {FOOD_CATEGORIES.map((category) => (
+      {FOOD_CATEGORIES.slice(0, maxCount - 1).map((category) => (
         <Chip
           key={category}
           label={category}

@@ -56,7 +56,8 @@ export function RecipeSummary({ form, ingredients }: RecipeSummaryProps) {
           />
           <View style={styles.count}>
             <TextField
-              ref={inputProps.ref}
+              {...inputProps}
+              error={undefined}
               label="Servings"
               isLabelHidden
               inputMode="numeric"

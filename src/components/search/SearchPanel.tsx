@@ -18,6 +18,8 @@ import { useFocusOnReturn } from '@/hooks/ui/useFocusOnReturn';
 import { BarcodeResults } from './BarcodeResults';
 import { SearchResultList } from './SearchResultList';
 
+const MIN_CHIP_WIDTH = 80;
+
 /** Owns the search text, so that a keystroke renders only the field and the results. */
 export function SearchPanel({
   destination,
@@ -59,8 +61,15 @@ export function SearchPanel({
             />
           }
         />
-        <ChipRow>
-          <CategoryChips noCategoryLabel="All" value={category} onChange={setCategory} />
+        <ChipRow minChipWidth={MIN_CHIP_WIDTH}>
+          {(maxCount) => (
+            <CategoryChips
+              noCategoryLabel="All"
+              value={category}
+              onChange={setCategory}
+              maxCount={maxCount}
+            />
+          )}
         </ChipRow>
       </View>
       {barcodeDigits ? (

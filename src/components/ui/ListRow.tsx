@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: 60,
     paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
+    paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1, gap: 1 },
+  texts: { flex: 1 },
 });

@@ -101,13 +101,13 @@ export function TextField({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  field: { gap: 6 },
+  field: { gap: SPACING.xs },
   note: { paddingHorizontal: SPACING.xs },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     backgroundColor: colors.surfaceRaised,
     borderColor: colors.surfaceRaised,
     borderWidth: 1,

@@ -17,6 +17,7 @@ import {
 import { listOtherCategoryFoods } from '@/services/foodSearch/otherCategories';
 
 import { toQueryState, useScreenQueryOptions, type QueryState } from './screenQuery';
+import { getUserFoodsQueryOptions } from './userFoods';
 
 export interface SearchResults {
   /** The text without its amount. */
@@ -62,7 +63,9 @@ export function useFoodSearch(
     async queryFn({ client }): Promise<SearchResults> {
       const context = await client.fetchQuery({
         queryKey: ['searchContext'],
-        queryFn: () => readSearchContext(services),
+        // The user's foods and their index outlast an added entry.
+        queryFn: async () =>
+          readSearchContext(services, await client.fetchQuery(getUserFoodsQueryOptions(services))),
         meta: { resources: SEARCH_RESOURCES },
         structuralSharing: false,
       });

@@ -1,3 +1,5 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
 import { useServices } from '@/contexts/services';
 import { createChange } from '@/domain/diaryChange';
 import {
@@ -6,14 +8,24 @@ import {
   type UserFood,
   type UserFoodFields,
 } from '@/domain/userFood';
+import type { AppServices } from '@/services/appServices';
 import { createChangeWrite, type DiaryWrite } from '@/services/diaryWrite';
 import { showToast } from '@/stores/toastStore';
 
-import { useFormQuery, useScreenQuery } from './screenQuery';
+import { toQueryState, useFormQuery, useScreenQueryOptions } from './screenQuery';
 import { useFormWrite } from './submission';
 
+export function getUserFoodsQueryOptions({ repository }: AppServices) {
+  return queryOptions({
+    queryKey: ['userFoods'],
+    queryFn: () => repository.listUserFoods(),
+    meta: { resources: ['userFoods'] },
+  });
+}
+
 export function useUserFoods() {
-  return useScreenQuery(['userFoods'], ['userFoods'], (repository) => repository.listUserFoods());
+  const options = useScreenQueryOptions(['userFoods']);
+  return toQueryState(useQuery({ ...options, ...getUserFoodsQueryOptions(useServices()) }));
 }
 
 export function useEditedUserFood(id: string) {

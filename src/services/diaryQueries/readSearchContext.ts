@@ -1,5 +1,6 @@
 import { parseFdcId } from '@/domain/bundledFood';
 import { getOpenedFoodId, type Entry } from '@/domain/entry';
+import type { UserFood } from '@/domain/userFood';
 import type { AppServices } from '@/services/appServices';
 import { findBundledFood, loadFoodCatalog, type FoodQuery } from '@/services/foodSearch';
 
@@ -10,15 +11,11 @@ export interface SearchContext extends Omit<FoodQuery, 'text' | 'category'> {
   lastEntryByFoodId: ReadonlyMap<string, Entry>;
 }
 
-export async function readSearchContext({
-  repository,
-  products,
-  logError,
-}: Pick<AppServices, 'repository' | 'products' | 'logError'>): Promise<SearchContext> {
-  const [userFoods, usages] = await Promise.all([
-    repository.listUserFoods(),
-    repository.listFoodUsage(FOOD_USAGE_ENTRY_LIMIT),
-  ]);
+export async function readSearchContext(
+  { repository, products, logError }: Pick<AppServices, 'repository' | 'products' | 'logError'>,
+  userFoods: UserFood[],
+): Promise<SearchContext> {
+  const usages = await repository.listFoodUsage(FOOD_USAGE_ENTRY_LIMIT);
   const usageEntries = usages.map((usage) => [getOpenedFoodId(usage.lastEntry)!, usage] as const);
   const productIds = usageEntries
     .flatMap(([foodId]) => parseFdcId(foodId) ?? [])
