@@ -34,6 +34,19 @@ test('two repeat foods take 2 actions', async ({ page }) => {
   expect(user.actionCount).toBe(2);
 });
 
+test('a usual meal takes 1 action', async ({ page }) => {
+  await openPreview(page, '/', { now: '2027-01-06T13:00:00-05:00' });
+  await addQuickEntry(page, 'Granola', 120);
+  await addQuickEntry(page, 'Miso soup', 630);
+  await openPreview(page);
+  const user = createCountingUser(page);
+
+  await user.tap(getButton(page, 'Log again: Yesterday afternoon, 750 mg'));
+
+  await expectDay(page, '750 mg', ['Miso soup', 'Granola']);
+  expect(user.actionCount).toBe(1);
+});
+
 test('searching for and logging two foods takes at most 8 actions', async ({ page }) => {
   await openPreview(page);
   const user = createCountingUser(page);

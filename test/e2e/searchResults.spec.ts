@@ -19,3 +19,12 @@ test('the expanded sections scroll to 100 rows in all', async ({ page }) => {
   await expect(rows).toHaveCount(100);
   await expect(page.getByText(/^The list stops at 100 foods/)).toBeAttached();
 });
+
+test('the category row scrolls to its last chip', async ({ page }) => {
+  await openPreview(page, '/search');
+  await page.getByRole('radio', { name: 'Bakery' }).hover();
+
+  await page.mouse.wheel(200, 0);
+
+  await expect(page.getByRole('radio', { name: 'Salt & spices' })).toBeAttached();
+});

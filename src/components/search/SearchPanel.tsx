@@ -18,7 +18,7 @@ import { useFocusOnReturn } from '@/hooks/ui/useFocusOnReturn';
 import { BarcodeResults } from './BarcodeResults';
 import { SearchResultList } from './SearchResultList';
 
-const MIN_CHIP_WIDTH = 80;
+const MIN_CHIP_WIDTH = 78;
 
 /** Owns the search text, so that a keystroke renders only the field and the results. */
 export function SearchPanel({

@@ -38,12 +38,7 @@ export function Chip({
       disabled={isBusy}
       aria-busy={isBusy}
       onPress={onPress}
-      style={[
-        styles.chip,
-        isCompact && styles.compact,
-        isSelected && styles.selected,
-        maxWidth !== undefined && { maxWidth },
-      ]}
+      style={[styles.chip, isSelected && styles.selected, maxWidth !== undefined && { maxWidth }]}
     >
       {children ?? (
         <Text
@@ -66,14 +61,14 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     gap: SPACING.xs,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
-  compact: { paddingHorizontal: SPACING.md },
+
   selected: { backgroundColor: colors.accentTint, borderColor: colors.accent },
   label: { flexShrink: 1 },
 }));
