@@ -30,7 +30,7 @@ const PROBLEM_BY_FIELD: Record<string, string> = {
   targets: 'no list of targets',
   dayNotes: 'no list of notes',
   id: 'no valid id',
-  date: 'a date that is not valid or does not match its time',
+  date: 'a date that does not match its time, or is not valid',
   loggedAt: INVALID_DATE,
   createdAt: INVALID_DATE,
   updatedAt: INVALID_DATE,
