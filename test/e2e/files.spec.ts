@@ -2,6 +2,7 @@ import { chooseBackupFile, pressButton, pressSwitch } from '../../scripts/screen
 import { addQuickEntry, openWhiteBread, waitForSheetToClose } from './support/diary';
 import { downloadFile } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { waitForDoubleTapWindow } from './support/gestures';
 import { getButton, getHeading } from './support/locators';
 import { openPreview } from './support/preview';
 
@@ -15,6 +16,7 @@ async function downloadBackup(page, url) {
 async function restoreBackup(page, { filePath, diary }) {
   await openPreview(page, '/backup');
   await chooseBackupFile(filePath)(page);
+  await waitForDoubleTapWindow(page);
   await pressButton('Add to my diary')(page);
   const entryCountText = diary.entries.length.toLocaleString('en-US');
   await expect(page.getByText(`Backup restored: ${entryCountText} entries added`)).toBeVisible();
