@@ -1,4 +1,7 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
 import type { TextStyle } from 'react-native';
 
 import { createTileStyle } from '@/components/ui/iconTile';
@@ -22,13 +25,28 @@ interface FoodIconProps {
 
 /** A glyph in a tile of its category's hue. The hue says nothing about sodium. */
 export function FoodIcon({ name, category, source, isLarge = false }: FoodIconProps) {
-  const { colors } = useTheme();
-  const tileStyles = useTileStyles();
-  const hue = category ? CATEGORY_LOOKS[category].hue : 'accent';
   const uncategorizedGlyph = source === 'quick' ? 'flash' : 'bookmark';
   return (
+    <GlyphTile
+      glyph={category ? selectFoodGlyph(category, name) : uncategorizedGlyph}
+      hue={category ? CATEGORY_LOOKS[category].hue : 'accent'}
+      isLarge={isLarge}
+    />
+  );
+}
+
+interface GlyphTileProps {
+  glyph: MaterialDesignIconsIconName;
+  hue: (typeof TILE_COLORS)[number];
+  isLarge: boolean;
+}
+
+function GlyphTile({ glyph, hue, isLarge }: GlyphTileProps) {
+  const { colors } = useTheme();
+  const tileStyles = useTileStyles();
+  return (
     <MaterialDesignIcons
-      name={category ? selectFoodGlyph(category, name) : uncategorizedGlyph}
+      name={glyph}
       size={isLarge ? 27 : 20}
       color={colors[hue]}
       style={isLarge ? createTileStyle(colors[hue] + TINT_ALPHA, LARGE_TILE_SIZE) : tileStyles[hue]}

@@ -34,7 +34,6 @@ export function RowGroup({ children }: { children: ReactNode }) {
 
 const useStyles = createStylesHook((colors) => ({
   item: {
-    overflow: 'hidden',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderLeftWidth: 1,
@@ -42,11 +41,13 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   first: {
+    overflow: 'hidden',
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
   last: {
+    overflow: 'hidden',
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,

@@ -10,7 +10,7 @@ export function createTileStyle(backgroundColor: string, size = TILE_SIZE): Text
     width: size,
     height: size,
     lineHeight: size,
-    overflow: 'hidden',
+
     textAlign: 'center',
     includeFontPadding: false,
     borderRadius: RADIUS.tile,
