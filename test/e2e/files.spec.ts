@@ -56,6 +56,7 @@ test('a second restore of a backup adds nothing', async ({ page, newPhonePage })
   const backup = await downloadBackup(page, '/backup?demo=at-least');
   await restoreBackup(newPhonePage, backup);
 
+  await waitForDoubleTapWindow(newPhonePage);
   await chooseBackupFile(backup.filePath)(newPhonePage);
 
   await expect(getHeading(newPhonePage, 'Nothing to add')).toBeVisible();
