@@ -81,6 +81,7 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     test('a double tap on Back closes one screen', async ({ page }) => {
       await openPreview(page, '/day/2027-01-05');
       await getButton(page, 'Add food').tap();
+      await expect(getHeading(page, 'Add food')).toBeVisible();
 
       await tapTwice(page, getButton(page, 'Back'), getButton(page, 'Previous day'));
 
