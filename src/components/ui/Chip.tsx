@@ -14,31 +14,19 @@ interface ChipProps {
 
   /** Replaces the visible label. */
   children?: ReactNode;
-  maxWidth?: number | '100%';
-  isBusy?: boolean;
   /** For long labels, so that two fit on a line. */
   isCompact?: boolean;
 }
 
-export function Chip({
-  label,
-  onPress,
-  isSelected,
-  children,
-  maxWidth,
-  isBusy,
-  isCompact,
-}: ChipProps) {
+export function Chip({ label, onPress, isSelected, children, isCompact }: ChipProps) {
   const styles = useStyles();
   return (
     <Pressable
       label={label}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      disabled={isBusy}
-      aria-busy={isBusy}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected, maxWidth !== undefined && { maxWidth }]}
+      style={[styles.chip, isSelected && styles.selected]}
     >
       {children ?? (
         <Text
