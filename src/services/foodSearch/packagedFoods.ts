@@ -25,6 +25,8 @@ type FoundProducts = Omit<PackagedResults, 'isLeading'>;
 
 export const MAX_PRODUCT_COUNT = 30;
 const CANDIDATE_COUNT = 60;
+/** One or two letters match only the abbreviations on labels, so the product file is not searched. */
+const WORD_START = /^\s*[a-z]{1,2}\s*$/i;
 /** A few labels have typing errors too. */
 const MIN_REAL_WORD_PRODUCT_COUNT = 10;
 const MAX_CORRECTION_FREQUENCY_RATIO = 100;
@@ -188,10 +190,13 @@ export async function searchPackagedFoods(
 ): Promise<PackagedResults> {
   if (typedEveryday.terms.length === 0) return { products: [], isLeading: false };
 
-  const brands = await repository.findBrands(query.text);
+  const isTooShort = WORD_START.test(query.text);
+  const brands = isTooShort ? [] : await repository.findBrands(query.text);
   const brand = brands.find(isDistinctBrand);
   const everyday = await undoFalseCorrections(repository, query, typedEveryday, brand);
-  const found = await findProducts(repository, query, everyday, brand);
+  const found = isTooShort
+    ? { products: [] }
+    : await findProducts(repository, query, everyday, brand);
 
   const mainPhrase = joinFoodStems(everyday.terms);
   const namedProducts =
