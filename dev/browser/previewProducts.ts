@@ -25,8 +25,9 @@ export function createPreviewProducts(
 async function openWorkerDatabase(): Promise<Pick<SqlDatabase, 'getAllAsync'>> {
   // Metro recognizes this expression and emits the worker as a separate bundle.
   const worker = new Worker(new URL('./productWorker', window.location.href));
+  const sendRequest = createRequestSender(worker);
   try {
-    await sendRequest(worker, {
+    await sendRequest({
       type: 'open',
       databaseUrl: getAssetUrl(productAssetId),
       wasmUrl: getAssetUrl(wasmAssetId),
@@ -37,7 +38,7 @@ async function openWorkerDatabase(): Promise<Pick<SqlDatabase, 'getAllAsync'>> {
   }
   return {
     getAllAsync: <Row>(sql: string, parameters: SqlValue[]) =>
-      sendRequest(worker, { type: 'query', sql, parameters }) as Promise<Row[]>,
+      sendRequest({ type: 'query', sql, parameters }) as Promise<Row[]>,
   };
 }
 
@@ -45,15 +46,17 @@ function getAssetUrl(assetId: number): string {
   return new URL(Asset.fromModule(assetId).uri, window.location.href).href;
 }
 
-function sendRequest(worker: Worker, request: ProductRequest): Promise<unknown[]> {
-  const { port1, port2 } = new MessageChannel();
-  return new Promise((resolve, reject) => {
-    worker.onerror = () => reject(new Error('The product worker failed to load'));
-    port1.onmessage = ({ data }: MessageEvent<ProductResponse>) => {
-      port1.close();
-      if ('rows' in data) resolve(data.rows);
-      else reject(new Error(data.errorMessage));
-    };
-    worker.postMessage(request, [port2]);
-  });
+/** Returns a function that sends a request to `worker`, which responds in the order of the requests. */
+function createRequestSender(worker: Worker) {
+  const responseHandlers: ((response: ProductResponse) => void)[] = [];
+  worker.onmessage = ({ data }: MessageEvent<ProductResponse>) => responseHandlers.shift()?.(data);
+  worker.onerror = () =>
+    responseHandlers.shift()?.({ errorMessage: 'The product worker failed to load' });
+  return (request: ProductRequest) =>
+    new Promise<unknown[]>((resolve, reject) => {
+      responseHandlers.push((response) =>
+        'rows' in response ? resolve(response.rows) : reject(new Error(response.errorMessage)),
+      );
+      worker.postMessage(request);
+    });
 }

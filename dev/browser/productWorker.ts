@@ -36,10 +36,10 @@ async function handleRequest(request: ProductRequest): Promise<unknown[]> {
   return rows;
 }
 
-self.onmessage = async ({ data, ports: [replyPort] }: MessageEvent<ProductRequest>) => {
+self.onmessage = async ({ data }: MessageEvent<ProductRequest>) => {
   const response: ProductResponse = await handleRequest(data).then(
     (rows) => ({ rows }),
     (error) => ({ errorMessage: String(error) }),
   );
-  replyPort?.postMessage(response);
+  self.postMessage(response);
 };
