@@ -4,7 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { CategoryChips } from '@/components/food/CategoryChips';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { QueryContent } from '@/components/ui/QueryContent';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_PADDING, SPACING } from '@/constants/spacing';
 import { findBarcodeDigits } from '@/domain/barcode';
@@ -90,12 +90,9 @@ function TextResults({
   category: FoodCategory | null;
   destination: Destination;
 }) {
-  const query = useFoodSearch(text, category);
-  return (
-    <QueryContent query={query}>
-      {(results) => <SearchResultList results={results} destination={destination} />}
-    </QueryContent>
-  );
+  const { data: results, errorCount } = useFoodSearch(text, category);
+  if (!results) return <QueryFallback errorCount={errorCount} />;
+  return <SearchResultList results={results} destination={destination} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
+import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { FoodIcon } from '@/components/food/FoodIcon';
+import { Amount } from '@/components/ui/Amount';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
@@ -12,13 +15,11 @@ import type { SearchText } from '@/domain/amounts/typedAmount';
 import { formatMg } from '@/domain/amountText';
 import type { Destination } from '@/domain/destination';
 import type { Entry } from '@/domain/entry';
-import { isProduct } from '@/domain/food';
 import { splitEntryName } from '@/domain/foodNames';
 import { getServingPickerHref } from '@/hooks/ui/navigation';
 import { listFoodForms, type FoodMatch } from '@/services/foodSearch';
 
 import { RowAddButton } from './RowAddButton';
-import { SEARCH_ROW_SLOTS, SearchRowContext } from './SearchRowContent';
 
 interface SearchResultRowProps extends FoodMatch {
   /** Null unless an amount was typed, so that other keystrokes leave an unchanged row alone. */
@@ -32,15 +33,8 @@ interface SearchResultRowProps extends FoodMatch {
 
 const NO_SEARCH_TEXT = { foodText: '', amount: null };
 
-export const SearchResultRow = memo(ResultRow, arePropsEqual);
-
-/** Each query returns new product objects, but the product of an id never changes. */
-function arePropsEqual(previous: SearchResultRowProps, next: SearchResultRowProps): boolean {
-  const isSameProduct = isProduct(next.food) && next.food.id === previous.food.id;
-  return (Object.keys(next) as (keyof SearchResultRowProps)[]).every(
-    (name) => previous[name] === next[name] || (name === 'food' && isSameProduct),
-  );
-}
+/** Each query returns new product objects, so the props are compared by value. */
+export const SearchResultRow = memo(ResultRow, isDeepEqual);
 
 function ResultRow({
   food,
@@ -88,36 +82,47 @@ function ResultRow({
 
   return (
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
-      <SearchRowContext
-        value={{
-          food,
-          title,
-          qualifiers,
-          brand: product?.brand,
-          servingText,
-          sodiumMg: draft.baseMg,
-        }}
-      >
-        <ListRow
-          {...SEARCH_ROW_SLOTS}
-          label={label}
-          detail={
-            detail && (
-              <Text
-                variant="secondary"
-                weight="medium"
-                color={isTypedAmountIgnored ? 'notMetText' : 'accent'}
-              >
-                {detail}
-              </Text>
-            )
-          }
-          onPress={openPicker}
-          style={styles.row}
-        />
-      </SearchRowContext>
+      <ListRow
+        leading={<FoodIcon name={food.name} category={food.category} />}
+        title={title}
+        qualifiers={qualifiers}
+        subtitle={
+          product?.brand ? (
+            <BrandedServing brand={product.brand} servingText={servingText} />
+          ) : (
+            servingText
+          )
+        }
+        trailing={<Amount sodiumMg={draft.baseMg} />}
+        label={label}
+        detail={
+          detail && (
+            <Text
+              variant="secondary"
+              weight="medium"
+              color={isTypedAmountIgnored ? 'notMetText' : 'accent'}
+            >
+              {detail}
+            </Text>
+          )
+        }
+        onPress={openPicker}
+        style={styles.row}
+      />
+
       <RowAddButton draft={draft} destination={destination} />
     </RowGroupItem>
+  );
+}
+
+function BrandedServing({ brand, servingText }: { brand: string; servingText: string }) {
+  return (
+    <>
+      <Text variant="secondary" weight="semibold">
+        {brand}
+      </Text>
+      {` · ${servingText}`}
+    </>
   );
 }
 
