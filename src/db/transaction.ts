@@ -13,8 +13,9 @@ export async function runInTransaction<Result>(
     return result;
   } catch (error) {
     // After some errors, such as a full disk, SQLite has rolled back already and ROLLBACK rejects.
-    // The caller then needs the original error, which is the cause of both.
-    await database.execAsync('ROLLBACK').catch(() => undefined);
+    await database.execAsync('ROLLBACK').catch((rollbackError: unknown) => {
+      throw new Error(`ROLLBACK failed after ${String(error)}`, { cause: [error, rollbackError] });
+    });
     throw error;
   }
 }

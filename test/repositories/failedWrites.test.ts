@@ -108,6 +108,15 @@ test('reports the original error when SQLite has rolled back by itself', async (
   await expect(addEntries(repository, [buildEntry()])).rejects.toThrow('disk is full');
 });
 
+test('rejects with both causes when a write and its ROLLBACK fail', async () => {
+  const { repository } = await createDiary((sql) => {
+    if (sql === 'COMMIT' || sql === 'ROLLBACK') throw new Error(`${sql} error`);
+  });
+  await expect(addEntries(repository, [buildEntry()])).rejects.toMatchObject({
+    cause: [{ message: 'COMMIT error' }, { message: 'ROLLBACK error' }],
+  });
+});
+
 test('never commits the statements of a write whose ROLLBACK failed', async () => {
   const failingStatements = new Set(['COMMIT', 'ROLLBACK']);
   const { repository } = await createDiary((sql) => {

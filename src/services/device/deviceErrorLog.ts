@@ -14,6 +14,6 @@ function listErrorDetails(error: unknown): string[] {
     ...('code' in error ? [String(error.code)] : []),
     ...(error.message.match(SQLITE_CODE_PATTERN) ?? []),
     ...stackLines.filter((line) => STACK_FRAME_PATTERN.test(line)),
-    ...listErrorDetails(error.cause),
+    ...[error.cause].flat().flatMap(listErrorDetails),
   ];
 }

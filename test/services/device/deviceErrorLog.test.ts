@@ -21,3 +21,9 @@ test("keeps the operation, the error's name, SQLite's code and the stack", () =>
     /^query day failed\nTypeError\nError code 13\n\s+at /,
   );
 });
+
+test('keeps the SQLite code of each of several causes', () => {
+  const cause = [new Error('Error code 13: disk is full'), new Error('Error code 10: I/O error')];
+
+  expect(captureLog(new Error('ROLLBACK failed', { cause }))).toMatch(/code 13[^]*code 10/);
+});
