@@ -12,7 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FailureScreen } from '@/components/app/FailureScreen';
-import { renderScreenLayout } from '@/components/app/ScreenVisibilityProvider';
+import { renderScreenLayout } from '@/components/app/renderScreenLayout';
 import { StartupGate } from '@/components/app/StartupGate';
 import { TimeZoneReloader } from '@/components/app/TimeZoneReloader';
 import { useServices } from '@/contexts/services';

@@ -99,6 +99,31 @@ test("a double tap on a row's add button logs one food", async ({ page }) => {
   await expectStoredDay(page, '126 mg', ['Bread, white']);
 });
 
+test.describe('a tap on the field that a tap on a food revealed', () => {
+  /** The page's clock is paused, so the interval does not depend on the machine's load. */
+  async function tapFoodAndField(page, intervalMs) {
+    await openPreview(page, '/my-foods?demo=at-least');
+    const { x, y } = await getStableCenter(getButton(page, /^Mom's lentil soup/));
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+    await page.touchscreen.tap(x, y);
+    await getField(page, 'Serving').waitFor();
+    await page.clock.runFor(intervalMs);
+    await page.touchscreen.tap(x, y);
+  }
+
+  test('does not focus it after 300 ms', async ({ page }) => {
+    await tapFoodAndField(page, 300);
+
+    await expect(getField(page, 'Serving')).not.toBeFocused();
+  });
+
+  test('focuses it after 500 ms', async ({ page }) => {
+    await tapFoodAndField(page, 500);
+
+    await expect(getField(page, 'Serving')).toBeFocused();
+  });
+});
+
 test('a second tap elsewhere is not delayed', async ({ page }) => {
   await openPreview(page);
 

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { renderScreenLayout } from '@/components/app/ScreenVisibilityProvider';
+import { renderScreenLayout } from '@/components/app/renderScreenLayout';
 import { TabBar, TABS } from '@/components/app/TabBar';
 
 export default function TabsLayout() {

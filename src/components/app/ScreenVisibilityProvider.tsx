@@ -12,12 +12,7 @@ interface TransitionEmitter {
   ): () => void;
 }
 
-/** The `screenLayout` of both navigators. */
-export function renderScreenLayout({ children }: { children: ReactNode }) {
-  return <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>;
-}
-
-function ScreenVisibilityProvider({ children }: { children: ReactNode }) {
+export function ScreenVisibilityProvider({ children }: { children: ReactNode }) {
   const navigation = useNavigation<TransitionEmitter>();
   const { key } = useRoute();
   const isParentVisible = use(ScreenVisibilityContext);

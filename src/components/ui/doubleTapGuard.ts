@@ -1,10 +1,26 @@
 import type { GestureResponderEvent } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 450;
+export const DOUBLE_TAP_INTERVAL_MS = 450;
 /** Smaller than the distance between the centres of two adjacent controls. */
-const DOUBLE_TAP_RADIUS = 28;
+export const DOUBLE_TAP_RADIUS = 28;
 
-let lastTap: { controlId: string | symbol; x: number; y: number; timeMs: number } | null = null;
+interface Tap {
+  controlId: string | symbol;
+  x: number;
+  y: number;
+  /** The event's own time, whose origin differs by platform. */
+  timeMs: number;
+  handledAtMs: number;
+}
+
+let lastTap: Tap | null = null;
+
+/** Returns the last tap if a second one could still follow it. */
+export function getRecentTap(): Tap | null {
+  return lastTap && performance.now() - lastTap.handledAtMs < DOUBLE_TAP_INTERVAL_MS
+    ? lastTap
+    : null;
+}
 
 /**
  * Records a tap on the control `controlId`. Returns false for the second tap of a double tap whose
@@ -24,6 +40,7 @@ export function acceptTap(
     lastTap.controlId !== controlId &&
     Math.abs(timeStamp - lastTap.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(x - lastTap.x, y - lastTap.y) < DOUBLE_TAP_RADIUS;
-  if (!isUnintended) lastTap = { controlId, x, y, timeMs: timeStamp };
+  if (!isUnintended)
+    lastTap = { controlId, x, y, timeMs: timeStamp, handledAtMs: performance.now() };
   return !isUnintended;
 }
