@@ -153,3 +153,11 @@ test('a logged peanut butter does not lead for "butter"', async () => {
     products: expect.arrayContaining(loggedProducts),
   });
 });
+
+test('two letters list no packaged foods', async () => {
+  expect((await searchSections('br')).map(({ title }) => title)).toEqual(['Everyday foods']);
+});
+
+test('a letter and a digit list the packaged foods of that brand', async () => {
+  expect((await searchSections('v8')).map(({ title }) => title)).toContain('Packaged foods');
+});
