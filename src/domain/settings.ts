@@ -11,6 +11,7 @@ export interface Settings {
   isTargetBannerDismissed: boolean;
   /** The date on which a backup file was last kept. */
   lastBackupDate: CalendarDate | null;
+  /** Has no effect. Diaries and backup files of format 1 can hold it. */
   backupPromptDismissedDate: CalendarDate | null;
   /** The empty day whose reminder on Today was dismissed. */
   dismissedEmptyDate: CalendarDate | null;

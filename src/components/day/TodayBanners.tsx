@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
 import { Banner } from '@/components/ui/Banner';
-import { useClock } from '@/contexts/clock';
-import { BACKUP_DISMISSAL_KEY, createBackupDismissalWrite } from '@/hooks/queries/backup';
+import { BACKUP_DISMISSAL_WRITE } from '@/hooks/queries/backup';
 import { useControlWrite, useIsWritePending } from '@/hooks/queries/controlWrite';
 import { useSetting } from '@/hooks/queries/settings';
 import { useTargets } from '@/hooks/queries/targets';
@@ -10,11 +9,10 @@ import { openDay } from '@/hooks/ui/navigation';
 import type { Day } from '@/services/diaryQueries/readDay';
 
 export function TodayBanners({ isBackupDue, missedDate }: Pick<Day, 'isBackupDue' | 'missedDate'>) {
-  const { today } = useClock();
   const targetDismissal = useSetting('isTargetBannerDismissed', 'Hiding the target suggestion');
   const emptyDayDismissal = useSetting('dismissedEmptyDate', 'Hiding the note about yesterday');
   const submitWrite = useControlWrite();
-  const isDismissingBackup = useIsWritePending([BACKUP_DISMISSAL_KEY]);
+  const isDismissingBackup = useIsWritePending(BACKUP_DISMISSAL_WRITE.recordKeys);
   const hasTargetHistory = useTargets().length > 0;
 
   return (
@@ -47,7 +45,7 @@ export function TodayBanners({ isBackupDue, missedDate }: Pick<Day, 'isBackupDue
           dismissLabel="Dismiss backup reminder"
           onPress={() => router.navigate('/backup')}
           isDismissing={isDismissingBackup}
-          onDismiss={() => submitWrite(createBackupDismissalWrite(today))}
+          onDismiss={() => submitWrite(BACKUP_DISMISSAL_WRITE)}
         />
       )}
     </>

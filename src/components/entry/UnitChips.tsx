@@ -23,7 +23,7 @@ export function UnitChips({ label, choices, field: { value, setValue } }: UnitCh
     <ChipGroup label={label}>
       {shownChoices.map((choice) => (
         <Chip
-          isCompact
+          hasSmallText
           key={choice.unit.text}
           label={choice.label}
           isSelected={choice.unit.text === value.unitText}
@@ -31,7 +31,7 @@ export function UnitChips({ label, choices, field: { value, setValue } }: UnitCh
         />
       ))}
       {shownChoices.length < choices.length && (
-        <Chip isCompact label="More units" onPress={() => setIsExpanded(true)}>
+        <Chip hasSmallText label="More units" onPress={() => setIsExpanded(true)}>
           <Text variant="secondary" weight="semibold" color="accent">
             More
           </Text>

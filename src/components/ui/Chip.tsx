@@ -15,10 +15,10 @@ interface ChipProps {
   /** Replaces the visible label. */
   children?: ReactNode;
   /** For long labels, so that two fit on a line. */
-  isCompact?: boolean;
+  hasSmallText?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, children, isCompact }: ChipProps) {
+export function Chip({ label, onPress, isSelected, children, hasSmallText }: ChipProps) {
   const styles = useStyles();
   return (
     <Pressable
@@ -30,7 +30,7 @@ export function Chip({ label, onPress, isSelected, children, isCompact }: ChipPr
     >
       {children ?? (
         <Text
-          variant={isCompact ? 'secondary' : 'body'}
+          variant={hasSmallText ? 'secondary' : 'body'}
           weight="medium"
           color={isSelected ? 'accent' : 'text'}
           style={styles.label}

@@ -55,21 +55,15 @@ export function createBackupKeptWrite({ date, lastSequence }: CreatedBackup): Di
   };
 }
 
-export const BACKUP_DISMISSAL_KEY = 'backupPromptDismissedDate';
-
 /** The reminder returns after as many further changes. */
-export function createBackupDismissalWrite(today: CalendarDate): DiaryWrite {
-  return {
-    action: 'save',
-    subject: 'Hiding the backup reminder',
-    execute: async (repository) =>
-      repository.clearUnsavedChanges((await repository.getUnsavedChanges()).lastSequence, {
-        backupPromptDismissedDate: today,
-      }),
-    resources: ['settings'],
-    recordKeys: [BACKUP_DISMISSAL_KEY],
-  };
-}
+export const BACKUP_DISMISSAL_WRITE: DiaryWrite = {
+  action: 'save',
+  subject: 'Hiding the backup reminder',
+  execute: async (repository) =>
+    repository.clearUnsavedChanges((await repository.getUnsavedChanges()).lastSequence, {}),
+  resources: ['settings'],
+  recordKeys: ['backupReminder'],
+};
 
 export function useLastBackupText(): string {
   const { today } = useClock();
