@@ -36,14 +36,14 @@ export function DayCard({ day, week, today, onSelectDate }: DayCardProps) {
         style={[styles.summary, !isLargeText && styles.horizontal]}
       >
         <SodiumRing day={day} />
-        {day.target && <TargetFigures day={day} target={day.target} today={today} />}
+        {day.target && <TargetSummary day={day} target={day.target} today={today} />}
       </View>
       <WeekStrip days={week} selectedDate={day.date} today={today} onSelectDate={onSelectDate} />
     </Card>
   );
 }
 
-function TargetFigures({
+function TargetSummary({
   day,
   target,
   today,
@@ -56,7 +56,7 @@ function TargetFigures({
   const { isLargeText, showsIconTiles } = useTheme();
   const caption = formatDayCaption(day, today);
   return (
-    <View style={[styles.figures, isLargeText ? styles.stackedFigures : styles.sideFigures]}>
+    <View style={[styles.target, isLargeText ? styles.stackedTarget : styles.sideTarget]}>
       <View>
         <Text variant="secondary" color="textMuted">
           {TARGET_MODE_LABELS[target.mode]}
@@ -103,8 +103,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.md,
   },
   horizontal: { flexDirection: 'row' },
-  figures: { gap: SPACING.sm },
-  sideFigures: { flex: 1 },
-  stackedFigures: { alignSelf: 'stretch' },
+  target: { gap: SPACING.sm },
+  sideTarget: { flex: 1 },
+  stackedTarget: { alignSelf: 'stretch' },
   remainder: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -32,7 +32,7 @@ interface FoodFormProps {
   existingFood?: UserFood;
   /** Leaves the screen after a save. The default goes back. */
   onSaved?(food: UserFood): void;
-  /** Offers the Recipe Editor instead, for a food that has no figure yet. */
+  /** Offers the Recipe Editor instead, for a food that has no sodium value yet. */
   recipeHref?: Href;
 }
 

@@ -1,6 +1,6 @@
 import type { BundledFood } from '@/domain/bundledFood';
 
-import type { InterpretedTerm, Reading } from './interpretQuery';
+import type { InterpretedTerm, TermVariant } from './interpretQuery';
 import { createTermMatcher, listMatchableWords } from './termMatcher';
 
 type TextMatcher = (words: string[]) => boolean;
@@ -8,8 +8,8 @@ type TextMatcher = (words: string[]) => boolean;
 /** The same rows come back on keystroke after keystroke. Only catalog texts are keys. */
 const wordsByText = new Map<string, string[]>();
 
-function createReadingMatcher(reading: Reading): TextMatcher {
-  const matchers = reading.words.map(createTermMatcher);
+function createVariantMatcher(variant: TermVariant): TextMatcher {
+  const matchers = variant.words.map(createTermMatcher);
   return (words) => matchers.every((matcher) => words.some(matcher));
 }
 
@@ -24,8 +24,8 @@ function listUnmatched(text: string, matchers: TextMatcher[]): TextMatcher[] {
  * lacks (among equals the shortest), and the number of terms that neither has.
  */
 export function createSynonymFinder(terms: InterpretedTerm[]) {
-  const termMatchers = terms.map(({ readings }): TextMatcher => {
-    const matchers = readings.map(createReadingMatcher);
+  const termMatchers = terms.map(({ variants }): TextMatcher => {
+    const matchers = variants.map(createVariantMatcher);
     return (words) => matchers.some((matcher) => matcher(words));
   });
 
@@ -46,9 +46,9 @@ export function createSynonymFinder(terms: InterpretedTerm[]) {
 export function findCorrections(terms: InterpretedTerm[], texts: string[]): Map<string, string> {
   const words = texts.flatMap(listMatchableWords);
   return new Map(
-    terms.flatMap(({ word, readings }): [string, string][] => {
-      const reading = readings.find((candidate) => createReadingMatcher(candidate)(words));
-      return reading?.respelling ? [[word, reading.respelling]] : [];
+    terms.flatMap(({ word, variants }): [string, string][] => {
+      const variant = variants.find((candidate) => createVariantMatcher(candidate)(words));
+      return variant?.respelling ? [[word, variant.respelling]] : [];
     }),
   );
 }

@@ -18,20 +18,20 @@ import { listRespellings, type Respelling } from './spelling';
 import { EXPANSIONS_BY_PHRASE, isSodiumClaim } from './synonyms';
 
 /** One way to match a term: a food must have all of `words`. */
-export interface Reading {
+export interface TermVariant {
   words: string[];
   penalty: number;
   /** The further penalty if a word only starts a word of the food. Null requires whole words. */
   prefixPenalty: number | null;
-  /** How many consecutive terms the reading stands for, and so shares its points among. */
+  /** How many consecutive terms the variant stands for, and so shares its points among. */
   termCount: number;
-  /** The corrected word, if the reading assumes a typing error. */
+  /** The corrected word, if the variant assumes a typing error. */
   respelling?: string;
 }
 
 export interface InterpretedTerm extends QueryTerm {
   /** The first is the term as typed. */
-  readings: Reading[];
+  variants: TermVariant[];
   /** Set if the term can name a food. */
   isNoun: boolean;
   /** Such as "meat" for bacon, or "". */
@@ -45,19 +45,19 @@ const MAX_WORD_LENGTH = 24;
 /** An unfinished word that starts a word of more foods than this is not a typing error. */
 const MAX_RARE_PREFIX_FOOD_COUNT = 60;
 
-function createRewrite(words: string[], termCount: number): Reading {
+function createRewrite(words: string[], termCount: number): TermVariant {
   return { words, penalty: REWRITTEN_TERM_PENALTY, prefixPenalty: null, termCount };
 }
 
 /** "bbq" gives "barbecue". */
-function listExpansions(words: string[]): Reading[] {
+function listExpansions(words: string[]): TermVariant[] {
   return listInflections(words.join(' '))
     .flatMap((phrase) => EXPANSIONS_BY_PHRASE.get(phrase) ?? [])
     .map((usdaWords) => createRewrite(usdaWords, words.length));
 }
 
 /** "No bun" asks for the negated word, so it refunds that word's penalty. */
-function listNegations(term: string): Reading[] {
+function listNegations(term: string): TermVariant[] {
   const negatedWord = term.split(' ')[1];
   if (!negatedWord) return [];
   return ['no', 'without'].map((negation) => ({
@@ -66,19 +66,19 @@ function listNegations(term: string): Reading[] {
   }));
 }
 
-function listRespelledReadings({ word, penalty }: Respelling): Reading[] {
+function listRespelledVariants({ word, penalty }: Respelling): TermVariant[] {
   return [{ ...createRewrite([word], 1), penalty: 0 }, ...listExpansions([word])].map(
-    (reading) => ({
-      ...reading,
-      penalty: reading.penalty + penalty,
+    (variant) => ({
+      ...variant,
+      penalty: variant.penalty + penalty,
       respelling: word,
     }),
   );
 }
 
 /** "hotdog" gives "hot dog". */
-function listSplits(word: string, isKnownWord: (word: string) => boolean): Reading[] {
-  const splits: Reading[] = [];
+function listSplits(word: string, isKnownWord: (word: string) => boolean): TermVariant[] {
+  const splits: TermVariant[] = [];
   const lastOffset = Math.min(word.length, MAX_WORD_LENGTH) - MIN_COMPOUND_PART_LENGTH;
   for (let offset = MIN_COMPOUND_PART_LENGTH; offset <= lastOffset; offset++) {
     const parts = [word.slice(0, offset), word.slice(offset)];
@@ -88,7 +88,7 @@ function listSplits(word: string, isKnownWord: (word: string) => boolean): Readi
 }
 
 /** "corn bread" gives "cornbread". */
-function listPairReadings(first?: QueryTerm, second?: QueryTerm): Reading[] {
+function listPairVariants(first?: QueryTerm, second?: QueryTerm): TermVariant[] {
   if (!first || !second) return [];
   const joined = createRewrite([first.word + second.word], 2);
   return [
@@ -98,7 +98,7 @@ function listPairReadings(first?: QueryTerm, second?: QueryTerm): Reading[] {
 }
 
 /**
- * Returns the terms of `text` with their readings. `indexes` supply the vocabulary, the catalog's
+ * Returns the terms of `text` with their variants. `indexes` supply the vocabulary, the catalog's
  * first. `realWords` are known to be spelled correctly.
  */
 export function interpretQuery(
@@ -119,7 +119,7 @@ export function interpretQuery(
     const isLast = termIndex === all.length - 1;
     const isKnown = isKnownWord(word);
     const finishedPenalty = role === 'main' ? FINISHED_WORD_PREFIX_PENALTY : null;
-    const typed: Reading = {
+    const typed: TermVariant = {
       words: word.split(' '),
       penalty: 0,
       prefixPenalty:
@@ -135,22 +135,22 @@ export function interpretQuery(
       role === 'optional' ||
       realWords.includes(word) ||
       (isLast && isCommonPrefix(word));
-    const readings = [
+    const variants = [
       typed,
       ...listNegations(word),
       ...expansions,
       ...listSplits(word, isKnownWord),
-      ...listPairReadings(all[termIndex - 1], term),
-      ...listPairReadings(term, all[termIndex + 1]),
-      ...(isSpelledCorrectly ? [] : listRespellings(indexes, word).flatMap(listRespelledReadings)),
+      ...listPairVariants(all[termIndex - 1], term),
+      ...listPairVariants(term, all[termIndex + 1]),
+      ...(isSpelledCorrectly ? [] : listRespellings(indexes, word).flatMap(listRespelledVariants)),
     ];
     const isNoun =
       !isSodiumClaim(word) &&
       !isMeasure(word) &&
-      readings.some(({ words }) => isFoodNoun(indexes[0], words.at(-1)!));
+      variants.some(({ words }) => isFoodNoun(indexes[0], words.at(-1)!));
     return {
       ...term,
-      readings,
+      variants,
       isNoun,
       foodClass: findNounClass(indexes[0], word) ?? '',
       isHead: false,

@@ -101,7 +101,7 @@ export const PREFIX_MATCH_PENALTY = 25;
 /** Only the last word is still being typed: the "pot" of "pot roast" is not the start of "potato". */
 export const FINISHED_WORD_PREFIX_PENALTY = 60;
 export const INFLECTION_MATCH_PENALTY = 1;
-/** For a reading that joins, splits or replaces a word. */
+/** For a variant that joins, splits or replaces a word. */
 export const REWRITTEN_TERM_PENALTY = 8;
 /** A slip is a missing letter or two swapped ones. `firstLetter` adds to the others. */
 export const SPELLING_PENALTIES = { slip: 30, wrongLetter: 45, twoEdits: 60, firstLetter: 30 };

@@ -1,4 +1,4 @@
-import type { InterpretedTerm, Reading } from './interpretQuery';
+import type { InterpretedTerm, TermVariant } from './interpretQuery';
 import {
   ALL_TERMS_BONUS,
   CLASS_MATCH_BONUS,
@@ -45,15 +45,15 @@ export function createTermMask(
   );
 }
 
-function findReadingMatches(index: SearchIndex, reading: Reading): WordMatch[] {
-  const { words, prefixPenalty, termCount } = reading;
+function findVariantMatches(index: SearchIndex, variant: TermVariant): WordMatch[] {
+  const { words, prefixPenalty, termCount } = variant;
   const matchesByWord = words.map((word, wordIndex) =>
     findWordMatches(index, word, wordIndex === words.length - 1 ? prefixPenalty : null),
   );
   if (words.length === 1 && termCount === 1) {
     return matchesByWord[0]!.map((match) => ({
       ...match,
-      penalty: match.penalty + reading.penalty,
+      penalty: match.penalty + variant.penalty,
     }));
   }
   if (matchesByWord.some((matches) => matches.length === 0)) return [];
@@ -64,7 +64,7 @@ function findReadingMatches(index: SearchIndex, reading: Reading): WordMatch[] {
     for (const { postings, penalty } of matches) {
       for (const posting of postings) {
         const foodIndex = posting >> FOOD_INDEX_SHIFT;
-        const sum: number | undefined = sums ? sums.get(foodIndex) : -reading.penalty;
+        const sum: number | undefined = sums ? sums.get(foodIndex) : -variant.penalty;
         if (sum === undefined || nextSums.has(foodIndex)) continue;
         nextSums.set(foodIndex, sum + (posting & POINTS_MASK) - POINTS_OFFSET - penalty);
       }
@@ -147,7 +147,7 @@ export function scoreFoods(index: SearchIndex, terms: InterpretedTerm[]): Scored
     termMasks: new Int32Array(foodCount),
   };
   const matchCounts = terms.map((term, termIndex) => {
-    const matches = term.readings.flatMap((reading) => findReadingMatches(index, reading));
+    const matches = term.variants.flatMap((variant) => findVariantMatches(index, variant));
     const matchCount = matches.reduce((sum, { postings }) => sum + postings.length, 0);
     const weight = scoreTerm(term, matchCount / foodCount);
     applyTerm(scored, matches, 1 << termIndex, weight, getMismatchFlag(term));
