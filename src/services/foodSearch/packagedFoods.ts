@@ -167,7 +167,9 @@ function isBetterMatch(
   // A common word says little: an everyday food stands in for "instant ramen", not for "kale salad".
   const { index } = loadFoodCatalog();
   const maxCount = countFoods(index, head.word) * MAX_MODIFIER_FREQUENCY_RATIO;
-  return isNamed && missingTerms.some(({ word }) => countFoods(index, word) < maxCount);
+  return (
+    isNamed && missingTerms.some(({ word, isNoun }) => isNoun || countFoods(index, word) < maxCount)
+  );
 }
 
 function filterLoggedProducts({ loggedProducts, category }: FoodQuery, terms: QueryTerm[]) {

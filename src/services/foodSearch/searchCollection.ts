@@ -84,9 +84,14 @@ export function searchCollection<Item extends Food>(
       return true;
     });
   }
+  const bestScore = candidates.reduce(
+    (best, foodIndex) => Math.max(best, scores[foodIndex]!),
+    -Infinity,
+  );
   logCountByFoodId.forEach((logCount, foodId) => {
     const foodIndex = foodIndexById.get(foodId);
-    if (foodIndex !== undefined) scores[foodIndex]! += scoreLogHistory(logCount);
+    if (foodIndex !== undefined)
+      scores[foodIndex]! += scoreLogHistory(logCount, bestScore - scores[foodIndex]!);
   });
 
   const bestIndexes = selectBest(candidates, scores, limit);

@@ -64,7 +64,7 @@ const QUERY_EXPANSIONS: Record<string, string[]> = {
   garbanzo: ['chickpeas'],
   'garbanzo bean': ['chickpeas'],
   homemade: ['home recipe'],
-  'kosher salt': ['table salt'],
+
   'jacket potato': ['potato baked'],
   lasagne: ['lasagna'],
   lite: ['light'],

@@ -161,3 +161,13 @@ test('two letters list no packaged foods', async () => {
 test('a letter and a digit list the packaged foods of that brand', async () => {
   expect((await searchSections('v8')).map(({ title }) => title)).toContain('Packaged foods');
 });
+
+test.each([
+  ['kosher salt', /kosher/i],
+  ['salt substitute', /salt substitute/i],
+])(
+  '"%s" leads with a product of that name, and not with another food',
+  async (text, expectedName) => {
+    expect((await searchSections(text))[0].firstName).toMatch(expectedName);
+  },
+);

@@ -65,6 +65,12 @@ test('does not list a logged food that the text does not match', () => {
   expect(searchBundledNames('milk', { logCountByFoodId })).not.toContain('Bread, white');
 });
 
+test('does not raise a logged food that only mentions the text', () => {
+  const { food } = searchFoods('italian dressing').bundledMatches[0];
+  const logCountByFoodId = new Map([[food.id, 60]]);
+  expect(searchBundledNames('cheese', { logCountByFoodId }).slice(0, 10)).not.toContain(food.name);
+});
+
 test('ranks the closer of two user foods first', () => {
   const userFoods = ['Soup X with dumplings', 'Soup X'].map((name) => buildUserFood({ name }));
   expect(searchFoods('soup x', { userFoods }).userFoods[0].name).toBe('Soup X');
