@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { FoodForm } from '@/components/food/FoodForm';
@@ -6,7 +6,7 @@ import { isGtin } from '@/domain/barcode';
 import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import { parseSodiumMg } from '@/domain/sodiumInput';
 import type { UserFood, UserFoodFields } from '@/domain/userFood';
-import { getNewRecipeHref, getServingPickerHref } from '@/hooks/ui/navigation';
+import { getNewRecipeHref, replaceWithServingPicker } from '@/hooks/ui/navigation';
 import { useDestinationParams } from '@/hooks/ui/useDestinationParams';
 
 /** The parameters prefill the form. With `next`, the Serving Picker opens on the saved food. */
@@ -18,8 +18,7 @@ export default function NewFoodRoute() {
   if (!destination) return <NotFoundScreen subject="day" />;
 
   const offersRecipe = !destination.into && !params.barcode && !params.sodiumMgPerServing;
-  const openPicker = (food: UserFood) =>
-    router.replace(getServingPickerHref({ foodId: food.id, ...destination }));
+  const openPicker = ({ id }: UserFood) => replaceWithServingPicker(id, destination);
   return (
     <FoodForm
       initialFields={parseInitialFields(params)}

@@ -1,11 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
 import { RecipeForm } from '@/components/recipe/RecipeForm';
 import type { UserFood } from '@/domain/userFood';
 import { useRecipeTemplate } from '@/hooks/queries/recipes';
-import { getServingPickerHref, type NewRecipeParams } from '@/hooks/ui/navigation';
+import { replaceWithServingPicker, type NewRecipeParams } from '@/hooks/ui/navigation';
 import { useDestinationParams } from '@/hooks/ui/useDestinationParams';
 
 export default function NewRecipeRoute() {
@@ -17,8 +17,7 @@ export default function NewRecipeRoute() {
     return <QueryFallbackScreen title="New recipe" errorCount={errorCount} />;
   if (!template) return <NotFoundScreen subject="food" />;
 
-  const openPicker = (food: UserFood) =>
-    router.replace(getServingPickerHref({ foodId: food.id, ...destination }));
+  const openPicker = ({ id }: UserFood) => replaceWithServingPicker(id, destination);
   return (
     <RecipeForm template={template} onSaved={params.next === 'log' ? openPicker : undefined} />
   );

@@ -23,7 +23,6 @@ export function CategoryChips({
           key={category}
           label={category}
           isSelected={category === value}
-
           onPress={() => onChange(category === value ? null : category)}
         />
       ))}

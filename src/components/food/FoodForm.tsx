@@ -75,7 +75,6 @@ export function FoodForm({ initialFields, existingFood, onSaved, recipeHref }: F
           name="name"
           label="Name"
           placeholder="Such as “Chili”"
-
           autoFocus={!initialFields.name}
           returnKeyType="next"
           submitBehavior="submit"

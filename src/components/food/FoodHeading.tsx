@@ -29,7 +29,6 @@ export function FoodHeading({ food }: { food: LoggableFood }) {
         >
           {name}
         </Text>
-
         <Text variant="secondary" color="textMuted">
           {[product?.brand, fdcId === null ? ownKind : `USDA FoodData Central · ${fdcId}`]
             .filter(Boolean)

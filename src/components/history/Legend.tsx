@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DAY_STATE_ICONS, DayStateBadge } from '@/components/day/DayStateBadge';
@@ -10,6 +11,8 @@ import type { DayState } from '@/domain/daySummary';
 import { ACTIVE_TARGET_MODES } from '@/domain/target';
 import { useTargets } from '@/hooks/queries/targets';
 
+const MARK_SIZE = 14;
+
 export function Legend() {
   const { colors } = useTheme();
   const targets = useTargets();
@@ -21,32 +24,27 @@ export function Legend() {
   );
   return (
     <View style={styles.legend}>
-      <LegendItem label="Met" state="met" icons={[DAY_STATE_ICONS.met]} />
-      <LegendItem label="Not met" state="notMet" icons={notMetIcons} />
-      <LegendItem label="No target" state="noTarget" icons={[DAY_STATE_ICONS.noTarget]} />
-      <LegendItem label="No entries" state="empty" icons={[null]} />
-      <View style={styles.item}>
+      <LegendItem label="Met">{renderBadge('met', DAY_STATE_ICONS.met)}</LegendItem>
+      <LegendItem label="Not met">
+        {notMetIcons.map((icon) => renderBadge('notMet', icon))}
+      </LegendItem>
+      <LegendItem label="No target">{renderBadge('noTarget', null)}</LegendItem>
+      <LegendItem label="No entries">{renderBadge('empty', null)}</LegendItem>
+      <LegendItem label={PARTIAL_DAY_LABEL}>
         <View style={[styles.partialMark, { borderColor: colors.textMuted }]} />
-        <Text variant="caption" color="textMuted">
-          {PARTIAL_DAY_LABEL}
-        </Text>
-      </View>
+      </LegendItem>
     </View>
   );
 }
 
-interface LegendItemProps {
-  label: string;
-  state: DayState;
-  icons: (IconName | null)[];
+function renderBadge(state: DayState, icon: IconName | null) {
+  return <DayStateBadge key={icon} state={state} icon={icon} size={MARK_SIZE} />;
 }
 
-function LegendItem({ label, state, icons }: LegendItemProps) {
+function LegendItem({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View style={styles.item}>
-      {icons.map((icon) => (
-        <DayStateBadge key={String(icon)} state={state} icon={icon} size={14} />
-      ))}
+      {children}
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
@@ -64,8 +62,8 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   partialMark: {
-    width: 14,
-    height: 14,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderRadius: SPACING.xs,

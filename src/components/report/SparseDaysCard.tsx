@@ -49,12 +49,13 @@ function SparseDayRow({ day }: { day: DaySummary }) {
   const { date, entryCount, totalMg, note = createBlankNote(date) } = day;
   const { today } = useClock();
   const submitWrite = useControlWrite();
+  const isPending = useIsWritePending([getDayNoteKey(date)]);
   return (
     <SwitchRow
       label={`${formatRelativeDate(date, today)}\n${formatEntryCount(entryCount)}, ${formatMg(totalMg)}`}
       icon="remove-circle-outline"
       isOn={note.isPartial}
-      isBusy={useIsWritePending([getDayNoteKey(date)])}
+      isBusy={isPending}
       onChange={(isPartial) => submitWrite(createDayNoteWrite({ ...note, isPartial }))}
     />
   );

@@ -109,7 +109,6 @@ function ResultRow({
         onPress={openPicker}
         style={styles.row}
       />
-
       <RowAddButton draft={draft} destination={destination} />
     </RowGroupItem>
   );

@@ -11,7 +11,6 @@ interface ChipProps {
   onPress(): void;
   /** Makes the chip one option of a choice. Omit it for a chip that is an action. */
   isSelected?: boolean;
-
   /** Replaces the visible label. */
   children?: ReactNode;
   /** For long labels, so that two fit on a line. */
@@ -56,7 +55,6 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
-
   selected: { backgroundColor: colors.accentTint, borderColor: colors.accent },
   label: { flexShrink: 1 },
 }));

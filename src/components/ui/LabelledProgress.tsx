@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
+import { BUTTON_HEIGHT } from './Button';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
@@ -25,5 +26,5 @@ export function LabelledProgress({ label, fraction }: { label: string; fraction:
 }
 
 const styles = StyleSheet.create({
-  progress: { minHeight: 50, justifyContent: 'center', gap: SPACING.sm },
+  progress: { minHeight: BUTTON_HEIGHT, justifyContent: 'center', gap: SPACING.sm },
 });

@@ -11,7 +11,6 @@ interface ScreenProps {
   header: ReactNode;
   /** Stays at the bottom of the screen, and above the keyboard. */
   footer?: ReactNode;
-
   children: ReactNode;
 }
 
@@ -48,7 +47,6 @@ export function Screen({ header, footer, children }: ScreenProps) {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-
   footer: {
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: SPACING.sm,

@@ -120,7 +120,6 @@ export function Sheet({
             // Any other factor makes the library animate its padding, and lay out the content each frame.
             overDragResistanceFactor={0}
             onClose={() => setIsDismissed(true)}
-
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             footerComponent={SheetFooter}

@@ -10,7 +10,6 @@ export function createTileStyle(backgroundColor: string, size = TILE_SIZE): Text
     width: size,
     height: size,
     lineHeight: size,
-
     textAlign: 'center',
     includeFontPadding: false,
     borderRadius: RADIUS.tile,

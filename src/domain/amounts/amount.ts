@@ -2,7 +2,7 @@ import { formatMg } from '@/domain/amountText';
 import { MAX_SERVING_MG } from '@/domain/limits';
 import { formatQuantity, parseQuantity } from '@/domain/quantityInput';
 
-import { appendSize, parseUnitText } from './unitText';
+import { appendSize, isMetricMeasure, parseUnitText } from './unitText';
 
 /** Something that can be counted: a serving of a food, or a measure of it. */
 export interface FoodUnit {
@@ -76,8 +76,9 @@ export function formatAmount({ quantity, unit }: Amount): string {
   }
 
   const total = quantity * count;
-  const isMetric = ['g', 'ml', 'g or ml'].includes(measure);
-  const totalText = isMetric ? String(Number(total.toFixed(3))) : formatQuantity(total);
+  const totalText = isMetricMeasure(measure)
+    ? String(Number(total.toFixed(3)))
+    : formatQuantity(total);
   const text = `${totalText} ${measure === 'cup' && total > 1 ? 'cups' : measure}${qualifier}`;
   const repeatsSize = measure === 'g or ml' || measure === sizeUnit;
   return appendSize(text, repeatsSize ? null : size, sizeUnit, isNumericNote ? null : note);

@@ -6,6 +6,11 @@ import { createUnit } from './derivedUnits';
 /** What the value on a label is for. With `total`, it is for all that was eaten. */
 export type LabelBasis = 'total' | 'serving' | 'per100';
 
+export interface LabelValue {
+  basis: LabelBasis;
+  labelMg: number;
+}
+
 export const PER_100_SERVING_TEXT = '100 g or ml';
 const PER_100_UNIT_TEXT = '1 g or ml';
 
@@ -21,10 +26,7 @@ export function createLabelUnit(
 }
 
 /** Returns the label from which a quick add was computed. */
-export function getEntryLabel({ amount, baseMg }: QuickAddDraft): {
-  basis: LabelBasis;
-  labelMg: number;
-} {
+export function getEntryLabel({ amount, baseMg }: QuickAddDraft): LabelValue {
   if (!amount) return { basis: 'total', labelMg: baseMg };
   const { text, sodiumMg } = amount.unit;
   return text === PER_100_UNIT_TEXT

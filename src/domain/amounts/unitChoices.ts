@@ -4,7 +4,7 @@ import type { FoodUnit } from './amount';
 import type { AmountInput } from './amountInput';
 import { getUnitMeasure, listUnits } from './derivedUnits';
 import type { LoggableFood } from './loggableFood';
-import { isWeightMeasure, parseUnitText } from './unitText';
+import { isMetricMeasure, isWeightMeasure, parseUnitText } from './unitText';
 
 const MAX_COMMON_SERVING_COUNT = 3;
 const ODD_SERVING_PATTERN = /(cubic|surface) inch|as prepared|\blb\b/;
@@ -50,7 +50,7 @@ export function listUnitChoices({ servings, category }: LoggableFood): UnitChoic
 }
 
 export function isMetricUnit(unit: FoodUnit): boolean {
-  return ['g', 'ml', 'g or ml'].includes(getUnitMeasure(unit) ?? '');
+  return isMetricMeasure(getUnitMeasure(unit));
 }
 
 function markCommonServings(servings: FoodUnit[]): UnitChoice[] {

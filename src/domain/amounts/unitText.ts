@@ -52,7 +52,6 @@ export function parseUnitText(text: string): UnitText {
     name,
     measure,
     count: count.isValid ? count.quantity : 1,
-
     qualifier: name.replace(MEASURE_PATTERN, ''),
     note: NOTE_PATTERN.exec(body)?.[1] ?? null,
     size: size.isValid ? size.quantity : null,
@@ -62,6 +61,10 @@ export function parseUnitText(text: string): UnitText {
 
 export function isWeightMeasure(measure: Measure | null): measure is WeightMeasure {
   return measure !== null && measure in GRAMS_PER_MEASURE;
+}
+
+export function isMetricMeasure(measure: Measure | null): boolean {
+  return measure === 'g' || measure === 'ml' || measure === 'g or ml';
 }
 
 export function isVolumeMeasure(measure: Measure | null): measure is VolumeMeasure {

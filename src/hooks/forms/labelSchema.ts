@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { calculateAmountMg, createAmountServing, formatAmount } from '@/domain/amounts/amount';
-import { createLabelUnit, type LabelBasis } from '@/domain/amounts/labelAmount';
+import { createLabelUnit, type LabelBasis, type LabelValue } from '@/domain/amounts/labelAmount';
 import { createQuickAddDraft, type QuickAddDraft } from '@/domain/entry';
 import type { SodiumInput } from '@/domain/sodiumInput';
 
@@ -14,9 +14,7 @@ export interface LabelValues {
   quantityText: string;
 }
 
-export interface ParsedLabel {
-  basis: LabelBasis;
-  labelMg: number;
+export interface ParsedLabel extends LabelValue {
   /** Returns the quick add of what was eaten. `servingText` describes the label's serving. */
   createDraft(name: string, servingText?: string): QuickAddDraft;
 }

@@ -3,7 +3,8 @@ import * as v from 'valibot';
 
 import { useClock } from '@/contexts/clock';
 import { useServices } from '@/contexts/services';
-import { getEntryLabel, PER_100_SERVING_TEXT } from '@/domain/amounts/labelAmount';
+import { correctSavedFood } from '@/domain/amounts/foodCorrection';
+import { getEntryLabel } from '@/domain/amounts/labelAmount';
 import { createChange } from '@/domain/diaryChange';
 import { createEntry, type Entry } from '@/domain/entry';
 import { getEntryTime, moveLoggedAt, type EntryTime } from '@/domain/entryTime';
@@ -80,18 +81,9 @@ export function useQuickAddEditForm({ entry, savedFood }: EditedQuickAdd) {
     };
     const editedEntry = createEntry(entry.id, draft, moveLoggedAt(entry.loggedAt, entryTime));
 
-    const isPer100 = label.basis === 'per100';
-    if (!savedFood || (label.labelMg === labelMg && isPer100 === (basis === 'per100')))
-      return saveEntry(editedEntry);
-    const { servingGrams, ...fields } = savedFood;
-    const correctedServingText = isPer100 ? PER_100_SERVING_TEXT : (servingText ?? '1 serving');
-    const serving =
-      isPer100 === (basis === 'per100') ? { servingGrams } : { servingText: correctedServingText };
-    const correctedFood = reviseUserFood(
-      savedFood,
-      { ...fields, ...serving, sodiumMgPerServing: label.labelMg },
-      clock.getCurrentTime(),
-    );
+    const fields = savedFood && correctSavedFood(savedFood, { basis, labelMg }, label, servingText);
+    if (!fields) return saveEntry(editedEntry);
+    const correctedFood = reviseUserFood(savedFood, fields, clock.getCurrentTime());
     setCorrection({ editedEntry, correctedFood });
   });
 

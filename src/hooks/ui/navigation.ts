@@ -21,6 +21,11 @@ export function getServingPickerHref(params: ServingPickerParams & Destination):
   return { pathname: '/serving-picker', params: omitEmptyParams(params) };
 }
 
+/** Replaces the editor that has saved `foodId`, so that Back does not return to it. */
+export function replaceWithServingPicker(foodId: string, destination: Destination): void {
+  router.replace(getServingPickerHref({ foodId, ...destination }));
+}
+
 function omitEmptyParams(params: object): Record<string, string | number> {
   return Object.fromEntries(Object.entries(params).filter(([, value]) => value != null));
 }

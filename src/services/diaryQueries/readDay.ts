@@ -49,7 +49,6 @@ export async function readDay(
   const [week, entries, recentEntries, [lastTotal], unsavedChanges] = await Promise.all([
     readDaySummaries(repository, getWeekRange(date, settings.weekStart)),
     repository.listEntries({ startDate: date, endDate: date }),
-
     repository.listRecentEntries(getLatestTravelDate(today), RECENT_ENTRY_LIMIT),
     repository.listLatestDayTotals(yesterday, 1),
     repository.getUnsavedChanges(),

@@ -64,7 +64,6 @@ const QUERY_EXPANSIONS: Record<string, string[]> = {
   garbanzo: ['chickpeas'],
   'garbanzo bean': ['chickpeas'],
   homemade: ['home recipe'],
-
   'jacket potato': ['potato baked'],
   lasagne: ['lasagna'],
   lite: ['light'],
