@@ -1,6 +1,6 @@
 import { createUserFoodRepeat } from './amounts/amountInput';
 import type { CalendarDate } from './calendarDate';
-import type { DayPart, Meal } from './dayParts';
+import { DAY_PARTS, type Meal } from './dayParts';
 import { DEFAULT_QUICK_ADD_NAME, getOpenedFoodId, type Entry, type EntryDraft } from './entry';
 import { getEntryTime, getHour } from './entryTime';
 import { normalizeName } from './textInput';
@@ -66,11 +66,13 @@ export function toRepeatableMeal(meal: Meal, userFoodById: UserFoodById): Repeat
   };
 }
 
-/** Returns the latest earlier meal of several foods in `part`, unless `today` has one in it already. */
-export function findUsualMeal(meals: Meal[], today: CalendarDate, part: DayPart): Meal | undefined {
-  const partMeals = meals.filter((meal) => meal.part === part);
-  if (partMeals.some(({ date }) => date === today)) return undefined;
-  return partMeals.findLast(({ date, entries }) => date < today && entries.length >= 2);
+/** Returns the latest meal of several foods before `date`, for each part in which `date` has none. */
+export function listUsualMeals(meals: Meal[], date: CalendarDate): Meal[] {
+  return DAY_PARTS.flatMap((part) => {
+    const partMeals = meals.filter((meal) => meal.part === part);
+    if (partMeals.some((meal) => meal.date === date)) return [];
+    return partMeals.findLast((meal) => meal.date < date && meal.entries.length >= 2) ?? [];
+  });
 }
 
 function getMealWeight(entry: Entry, currentHour: number | undefined): number {

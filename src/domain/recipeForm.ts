@@ -1,7 +1,8 @@
 import type { FoodCategory } from './foodCategory';
-import { MAX_RECIPE_SERVING_COUNT } from './limits';
+import { MAX_NAME_LENGTH, MAX_RECIPE_SERVING_COUNT } from './limits';
 import { formatQuantity, parseQuantity } from './quantityInput';
 import type { Ingredient, Recipe } from './recipe';
+import { truncateText } from './textInput';
 
 export interface IngredientInput {
   /** Holds the last valid quantity. */
@@ -31,6 +32,12 @@ export function toRecipeFormValues({ name, category, recipe }: RecipeTemplate): 
     servingCountText: String(recipe.servingCount),
     weightText: recipe.cookedGrams === undefined ? '' : formatQuantity(recipe.cookedGrams),
   };
+}
+
+const COPY_SUFFIX = ' (copy)';
+
+export function formatCopyName(name: string): string {
+  return truncateText(name, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
 }
 
 export function changeIngredientQuantity(

@@ -21,7 +21,7 @@ export const MEAL_TILE_KEY = 'meal';
 
 export function listRepeatTiles(
   recentFoods: RecentFood[],
-  usualMeal: RepeatableMeal | null,
+  usualMeal: RepeatableMeal | undefined,
   today: CalendarDate,
 ): RepeatTile[] {
   const titles = recentFoods.map(({ draft }) => splitEntryName(draft).title);

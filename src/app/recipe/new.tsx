@@ -13,9 +13,7 @@ export default function NewRecipeRoute() {
   const destination = useDestinationParams();
   const { data: template, errorCount } = useRecipeTemplate(params);
   if (!destination) return <NotFoundScreen subject="day" />;
-  if (template === undefined)
-    return <QueryFallbackScreen title="New recipe" errorCount={errorCount} />;
-  if (!template) return <NotFoundScreen subject="food" />;
+  if (!template) return <QueryFallbackScreen title="New recipe" errorCount={errorCount} />;
 
   const openPicker = ({ id }: UserFood) => replaceWithServingPicker(id, destination);
   return (

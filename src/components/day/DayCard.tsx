@@ -8,8 +8,10 @@ import { createStylesHook, useTheme } from '@/contexts/theme';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { DaySummary } from '@/domain/daySummary';
+import { formatSaltEquivalent } from '@/domain/sodiumInput';
 import type { ActiveTarget } from '@/domain/target';
 import { formatDayCaption, formatTarget, TARGET_MODE_LABELS } from '@/domain/targetText';
+import { useSettings } from '@/hooks/queries/settings';
 
 import { SodiumRing } from './SodiumRing';
 import { WeekStrip } from './WeekStrip';
@@ -27,31 +29,33 @@ interface DayCardProps {
 export function DayCard({ day, week, today, onSelectDate }: DayCardProps) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const showsSalt = useSettings().sodiumUnit === 'gramsSalt';
   return (
     <Card style={styles.card}>
       <View
         accessible
         role="img"
-        aria-label={describeRing(day, today)}
+        aria-label={describeRing(day, today, showsSalt)}
         style={[styles.summary, !isLargeText && styles.horizontal]}
       >
-        <SodiumRing day={day} />
-        {day.target && <TargetSummary day={day} target={day.target} today={today} />}
+        <SodiumRing day={day} showsSalt={showsSalt} />
+        {day.target && (
+          <TargetSummary day={day} target={day.target} today={today} showsSalt={showsSalt} />
+        )}
       </View>
       <WeekStrip days={week} selectedDate={day.date} today={today} onSelectDate={onSelectDate} />
     </Card>
   );
 }
 
-function TargetSummary({
-  day,
-  target,
-  today,
-}: {
+interface TargetSummaryProps {
   day: DaySummary;
   target: ActiveTarget;
   today: CalendarDate;
-}) {
+  showsSalt: boolean;
+}
+
+function TargetSummary({ day, target, today, showsSalt }: TargetSummaryProps) {
   const styles = useStyles();
   const { isLargeText, showsIconTiles } = useTheme();
   const caption = formatDayCaption(day, today);
@@ -62,6 +66,11 @@ function TargetSummary({
           {TARGET_MODE_LABELS[target.mode]}
         </Text>
         <Text variant="title">{formatMg(target.valueMg)}</Text>
+        {showsSalt && (
+          <Text variant="secondary" weight="semibold" color="textMuted">
+            {`${formatSaltEquivalent(target.valueMg)} salt`}
+          </Text>
+        )}
       </View>
       {caption && (
         <View style={styles.remainder}>
@@ -82,9 +91,10 @@ function TargetSummary({
   );
 }
 
-function describeRing(day: DaySummary, today: CalendarDate): string {
+function describeRing(day: DaySummary, today: CalendarDate, showsSalt: boolean): string {
   const total = `${formatMg(day.totalMg)} sodium${day.date === today ? ' so far' : ''}`;
-  return [total, day.target && formatTarget(day.target), formatDayCaption(day, today)]
+  const salt = showsSalt && `${formatSaltEquivalent(day.totalMg)} of salt`;
+  return [total, salt, day.target && formatTarget(day.target), formatDayCaption(day, today)]
     .filter(Boolean)
     .join(', ');
 }

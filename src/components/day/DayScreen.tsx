@@ -74,7 +74,7 @@ function DayList({ day, fixedDate, today }: DayListProps) {
         onSelectDate={isTodayTab ? openDay : switchDay}
       />
       {summary.date <= today && (
-        <LogAgainTiles recentFoods={day.recentFoods} usualMeal={day.usualMeal} date={fixedDate} />
+        <LogAgainTiles recentFoods={day.recentFoods} usualMeals={day.usualMeals} date={fixedDate} />
       )}
       {meals.map((meal) => (
         <MealSection key={meal.part} meal={meal} />

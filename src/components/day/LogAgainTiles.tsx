@@ -13,9 +13,12 @@ import { useClock } from '@/contexts/clock';
 import { createStylesHook, useTheme } from '@/contexts/theme';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
+import { getDayPart } from '@/domain/dayParts';
 import { sumEntryMg } from '@/domain/entry';
+import { getHour } from '@/domain/entryTime';
 import { listRepeatTiles, MEAL_TILE_KEY, type RepeatTile } from '@/domain/repeatTiles';
 import { useIsWritePending } from '@/hooks/queries/controlWrite';
+import { useEntryTimeOfDay } from '@/hooks/ui/entryTime';
 import { getLogAgainKey, useLogAgain } from '@/hooks/ui/useLogAgain';
 import { useStableCallback } from '@/hooks/ui/useStableCallback';
 import type { Day } from '@/services/diaryQueries/readDay';
@@ -24,14 +27,20 @@ import type { Day } from '@/services/diaryQueries/readDay';
 const TILE_WIDTH = 112;
 const MAX_TILE_SCALE = 2;
 
-interface LogAgainTilesProps extends Pick<Day, 'recentFoods' | 'usualMeal'> {
+interface LogAgainTilesProps extends Pick<Day, 'recentFoods' | 'usualMeals'> {
   date: CalendarDate | undefined;
 }
 
-export function LogAgainTiles({ recentFoods, usualMeal, date }: LogAgainTilesProps) {
+export function LogAgainTiles({ recentFoods, usualMeals, date }: LogAgainTilesProps) {
   const { today } = useClock();
   const styles = useStyles();
-  const { tiles, logAgain } = useLogAgain(listRepeatTiles(recentFoods, usualMeal, today), date);
+  const part = getDayPart(getHour(useEntryTimeOfDay(date)));
+  const usualMeal = usualMeals.find((meal) => meal.part === part);
+  const { tiles, logAgain } = useLogAgain(
+    listRepeatTiles(recentFoods, usualMeal, today),
+    date,
+    part,
+  );
   if (tiles.length === 0) return null;
   return (
     <>

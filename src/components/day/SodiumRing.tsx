@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/theme';
 import { formatInteger } from '@/domain/amountText';
 import type { DaySummary } from '@/domain/daySummary';
+import { formatSaltEquivalent } from '@/domain/sodiumInput';
 
 import { AnimatedRing } from './AnimatedRing';
 
@@ -16,7 +17,7 @@ const MAX_WIDTH_SHARE = 0.4;
 /** The longest total that fits the ring at full size, as in "2,345". */
 const FULL_SIZE_TOTAL_LENGTH = 5;
 
-export function SodiumRing({ day }: { day: DaySummary }) {
+export function SodiumRing({ day, showsSalt }: { day: DaySummary; showsSalt: boolean }) {
   const { isLargeText } = useTheme();
   const { width } = useWindowDimensions();
   const ringScale = isLargeText
@@ -33,6 +34,11 @@ export function SodiumRing({ day }: { day: DaySummary }) {
       <Text variant="secondary" color="textMuted" maxScale={1.5}>
         mg sodium
       </Text>
+      {showsSalt && (
+        <Text variant="secondary" weight="semibold" color="textMuted" maxScale={ringScale}>
+          {`${formatSaltEquivalent(day.totalMg)} salt`}
+        </Text>
+      )}
     </AnimatedRing>
   );
 }

@@ -1,11 +1,11 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useClock } from '@/contexts/clock';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { getDayPart } from '@/domain/dayParts';
 import { getHour, type TimeOfDay } from '@/domain/entryTime';
-import { selectBackfillTime, setBackfillTime, useBackfillStore } from '@/stores/backfillStore';
+import { useEntryTimeOfDay } from '@/hooks/ui/entryTime';
+import { setBackfillTime } from '@/stores/backfillStore';
 
 /** The time that an entry gets when only the part of its day is chosen. */
 const DAY_PART_TIMES = { Morning: '08:00', Afternoon: '13:00', Evening: '19:00' };
@@ -35,8 +35,7 @@ export function BackfillTimeControl({
   date: CalendarDate;
   style: StyleProp<ViewStyle>;
 }) {
-  const { timeOfDay } = useClock();
-  const time = useBackfillStore((state) => selectBackfillTime(state, date)) ?? timeOfDay;
+  const time = useEntryTimeOfDay(date);
   return (
     <View style={style}>
       <DayPartControl

@@ -26,7 +26,7 @@ import { useAmountForm } from '@/hooks/forms/useAmountForm';
 import { useCreateAddWrite } from '@/hooks/queries/additions';
 import { useFormWrite } from '@/hooks/queries/submission';
 import { getNewFoodHref } from '@/hooks/ui/navigation';
-import { useInitialEntryTime } from '@/hooks/ui/useInitialEntryTime';
+import { useInitialEntryTime } from '@/hooks/ui/entryTime';
 import { useResultCaption } from '@/hooks/ui/useResultCaption';
 
 import { AmountFields } from './AmountFields';

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { CategoryChips } from '@/components/food/CategoryChips';
 import { DeleteFoodButton } from '@/components/food/DeleteFoodDialog';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +10,6 @@ import type { RecipeFormValues, RecipeTemplate } from '@/domain/recipeForm';
 import type { UserFood } from '@/domain/userFood';
 import { useRecipeForm } from '@/hooks/forms/useRecipeForm';
 import { useFormField } from '@/hooks/forms/useSchemaForm';
-import { getNewRecipeHref } from '@/hooks/ui/navigation';
 
 import { IngredientList } from './IngredientList';
 import { RecipeSummary } from './RecipeSummary';
@@ -27,6 +24,8 @@ interface RecipeFormProps {
 export function RecipeForm({ template, existingFood, onSaved }: RecipeFormProps) {
   const {
     form,
+    editedFood,
+    duplicateRecipe,
     inputs,
     changeInputs,
     openIngredientSearch,
@@ -40,7 +39,7 @@ export function RecipeForm({ template, existingFood, onSaved }: RecipeFormProps)
 
   return (
     <FormScreen
-      title={existingFood ? 'Edit recipe' : 'New recipe'}
+      title={editedFood ? 'Edit recipe' : 'New recipe'}
       saveLabel="Save recipe"
       error={error && <InlineError {...error} />}
       submission={submission}
@@ -68,15 +67,15 @@ export function RecipeForm({ template, existingFood, onSaved }: RecipeFormProps)
       <ChipGroup label="Category (optional)">
         <CategoryChips noCategoryLabel="None" value={category.value} onChange={category.setValue} />
       </ChipGroup>
-      {existingFood && (
+      {editedFood && (
         <>
           <Button
             label="Duplicate recipe"
             icon="copy-outline"
             variant="secondary"
-            onPress={() => router.replace(getNewRecipeHref({ copyOf: existingFood.id }))}
+            onPress={duplicateRecipe}
           />
-          <DeleteFoodButton food={existingFood} submission={submission} />
+          <DeleteFoodButton food={editedFood} submission={submission} />
         </>
       )}
     </FormScreen>

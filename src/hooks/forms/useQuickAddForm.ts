@@ -9,7 +9,7 @@ import { createUserFood } from '@/domain/userFood';
 import { useCreateAddWrite } from '@/hooks/queries/additions';
 import { useInitialSodiumUnit } from '@/hooks/queries/settings';
 import { useFormWrite } from '@/hooks/queries/submission';
-import { useInitialEntryTime } from '@/hooks/ui/useInitialEntryTime';
+import { useInitialEntryTime } from '@/hooks/ui/entryTime';
 
 import {
   createConstantSchema,

@@ -11,10 +11,12 @@ import {
   type Ingredient,
 } from '@/domain/recipe';
 import {
+  formatCopyName,
   getQuantityError,
   parseServingCount,
   toRecipeFormValues,
   type IngredientInput,
+  type RecipeFormValues,
   type RecipeTemplate,
 } from '@/domain/recipeForm';
 import type { UserFood } from '@/domain/userFood';
@@ -24,7 +26,7 @@ import { useRecipeDraftStore } from '@/stores/recipeDraftStore';
 import { registerUnsavedInput } from '@/stores/unsavedInputStore';
 
 import { createFieldSchema, nameFieldSchema, optionalQuantityFieldSchema } from './fieldSchemas';
-import { useSchemaForm } from './useSchemaForm';
+import { useFormField, useSchemaForm } from './useSchemaForm';
 
 const recipeFormSchema = v.object({
   name: nameFieldSchema,
@@ -34,11 +36,13 @@ const recipeFormSchema = v.object({
 });
 
 export function useRecipeForm(template: RecipeTemplate, existingFood: UserFood | undefined) {
-  const { submission, saveFood } = useSaveFood(existingFood);
+  const [editedFood, setEditedFood] = useState(existingFood);
+  const { submission, saveFood } = useSaveFood(editedFood);
   const { form, hasChanges, handleSubmit } = useSchemaForm(
     recipeFormSchema,
     toRecipeFormValues(template),
   );
+  const nameField = useFormField<RecipeFormValues, string>(form, 'name');
   const { inputs, setInputs, isChanged } = useIngredientInputs(template.recipe.ingredients);
   const [error, setError] = useState<{ message: string; attemptCount: number } | null>(null);
   const showError = (message: string) =>
@@ -54,6 +58,13 @@ export function useRecipeForm(template: RecipeTemplate, existingFood: UserFood |
     // This makes the editor the one that Search adds to.
     changeInputs(inputs);
     openSearch({ into: 'recipe' });
+  }
+
+  /** The form keeps its unsaved changes, and saves them as a new recipe. */
+  function duplicateRecipe() {
+    setEditedFood(undefined);
+    nameField.setValue(formatCopyName(nameField.value));
+    form.setFocus('name');
   }
 
   const submitForm = handleSubmit(({ name, category, servingCountText, weightText }) => {
@@ -73,6 +84,8 @@ export function useRecipeForm(template: RecipeTemplate, existingFood: UserFood |
 
   return {
     form,
+    editedFood,
+    duplicateRecipe,
     inputs,
     changeInputs,
     openIngredientSearch,

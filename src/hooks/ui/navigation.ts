@@ -69,10 +69,10 @@ export function openQuickAdd(destination: Destination, name?: string): void {
   router.navigate({ pathname: '/quick-add', params: omitEmptyParams({ ...destination, name }) });
 }
 
-/** What a new recipe starts from: a name, a recipe to duplicate, or the entries of a part of a day. */
+/** What a new recipe starts from: a name, or the entries of a part of a day. */
 export type NewRecipeParams = {
   name?: string;
-  copyOf?: string;
+
   mealDate?: CalendarDate;
   mealPart?: DayPart;
 };

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/contexts/services';
 import type { CalendarDate } from '@/domain/calendarDate';
+import type { DayPart } from '@/domain/dayParts';
 import { MEAL_TILE_KEY, type RepeatTile } from '@/domain/repeatTiles';
 import { useCreateEntriesWrite } from '@/hooks/queries/additions';
 import { useControlWrite } from '@/hooks/queries/controlWrite';
@@ -14,14 +15,25 @@ export function getLogAgainKey(tileKey: string): string {
   return `logAgain:${tileKey}`;
 }
 
-/** From the first tap until the screen or the app is left, `tiles` keeps its order. */
-export function useLogAgain(currentTiles: RepeatTile[], date: CalendarDate | undefined) {
+interface PinnedTiles {
+  tiles: RepeatTile[];
+  hasLoggedMeal: boolean;
+  /** The date and the part of the day that the tiles add to. */
+  mealKey: string;
+}
+
+/** From the first tap until the screen, the app, `date` or `part` is left, `tiles` keeps its order. */
+export function useLogAgain(
+  currentTiles: RepeatTile[],
+  date: CalendarDate | undefined,
+  part: DayPart,
+) {
   const { clock } = useServices();
   const createEntriesWrite = useCreateEntriesWrite();
   const submitWrite = useControlWrite();
-  const [pinned, setPinned] = useState<{ tiles: RepeatTile[]; hasLoggedMeal: boolean } | null>(
-    null,
-  );
+  const mealKey = `${date}:${part}`;
+  const [pinned, setPinned] = useState<PinnedTiles | null>(null);
+  if (pinned && pinned.mealKey !== mealKey) setPinned(null);
   const lastTapRef = useRef<{ key: string; timeMs: number } | null>(null);
   useFocusEffect(() => {
     const unpinTiles = () => setPinned(null);
@@ -46,6 +58,7 @@ export function useLogAgain(currentTiles: RepeatTile[], date: CalendarDate | und
     if (lastTap?.key === key && Math.abs(timeMs - lastTap.timeMs) < REPEAT_TAP_WINDOW_MS) return;
     lastTapRef.current = { key, timeMs };
     setPinned({
+      mealKey,
       tiles: pinned?.tiles ?? tiles,
       hasLoggedMeal: pinned?.hasLoggedMeal || key === MEAL_TILE_KEY,
     });

@@ -4,11 +4,11 @@ import {
   getWeekRange,
   type CalendarDate,
 } from '@/domain/calendarDate';
-import { getDayPart, groupMeals, type Meal } from '@/domain/dayParts';
+import { groupMeals, type Meal } from '@/domain/dayParts';
 import type { DaySummary } from '@/domain/daySummary';
 import type { Entry } from '@/domain/entry';
 import {
-  findUsualMeal,
+  listUsualMeals,
   rankRecentFoods,
   toRepeatableMeal,
   type RecentFood,
@@ -25,8 +25,8 @@ export interface Day {
   /** Meals and their entries are oldest first, so that a new entry leaves the index of the others unchanged. */
   meals: RepeatableMeal[];
   recentFoods: RecentFood[];
-  /** The meal that is offered for the current part of today. */
-  usualMeal: RepeatableMeal | null;
+  /** The meal that is offered for each part of the day that has no entry yet. */
+  usualMeals: RepeatableMeal[];
   /** Yesterday's date, if it is empty although the diary was in use in the week before. */
   missedDate: CalendarDate | null;
   isBackupDue: boolean;
@@ -55,8 +55,7 @@ export async function readDay(
   ]);
   const userFoodById = await readReferencedFoods(repository, [...entries, ...recentEntries]);
 
-  const usualMeal =
-    date === today && findUsualMeal(listWholeMeals(recentEntries), today, getDayPart(currentHour));
+  const usualMeals = listUsualMeals(listWholeMeals(recentEntries), date);
   const isYesterdayMissed =
     lastTotal !== undefined &&
     lastTotal.date < yesterday &&
@@ -69,7 +68,7 @@ export async function readDay(
       0,
       RECENT_FOOD_LIMIT,
     ),
-    usualMeal: usualMeal ? toRepeatableMeal(usualMeal, userFoodById) : null,
+    usualMeals: usualMeals.map((meal) => toRepeatableMeal(meal, userFoodById)),
     missedDate: isYesterdayMissed && settings.dismissedEmptyDate !== yesterday ? yesterday : null,
     isBackupDue: unsavedChanges.count >= BACKUP_PROMPT_CHANGE_COUNT,
   };
