@@ -14,23 +14,23 @@ import {
   getRingArc,
   getRingLabel,
   getSharedLines,
-  listButtonLabels,
   listDayLabels,
   listEntryLabels,
+  listFoodLabels,
 } from '../support/screenQueries';
 import {
   addQuickEntry,
+  addQuickEntryWithFood,
   addWhiteBread,
   advanceTime,
   enterText,
-  fillFields,
+  exportCsv,
   openSearchResult,
   openTab,
   pressButton,
   saveTarget,
   selectOption,
   submitSheet,
-  toggleSwitch,
 } from '../support/userActions';
 
 test('1. a fresh install shows 0 mg, no target and an empty week', async () => {
@@ -91,15 +91,12 @@ test.each(['-5', '−5', '25,000'])('5. Quick Add refuses %s with an inline erro
 
 test('6. a food saved from Quick Add is listed first in Search', async () => {
   await renderApp();
-  await pressButton('Quick add');
-  await toggleSwitch('Also save as my food');
-  await fillFields({ 'Sodium in mg': '800', Name: 'Soup X', Serving: '1 bowl' });
-  await submitSheet();
+  await addQuickEntryWithFood('800', 'Soup X');
 
   await pressButton('Add food');
   await enterText('Search foods', 'soup x');
 
-  expect(listButtonLabels(/ mg$/)[0]).toBe('Soup X, 1 bowl, 800 mg');
+  expect(listFoodLabels()[0]).toBe('Soup X, 1 bowl, 800 mg');
 });
 
 test('7. editing a food leaves its past entry unchanged', async () => {
@@ -151,8 +148,7 @@ test('10. the CSV has a header and a row for each entry, with the fdc_id of a bu
     ],
   });
 
-  await openTab('Settings');
-  await pressButton(/^Export CSV/);
+  await exportCsv();
 
   expect(app.files.shareTextFile.mock.lastCall[0].fileName).toBe('sodium-diary-2026-05-06.csv');
   expect(getSharedLines(app)).toEqual([
@@ -181,8 +177,7 @@ describe('without a network', () => {
     await pressButton(/^Bread, white, 126 mg/);
     await selectOption(/^Half a serving/);
     await pressButton('Save');
-    await openTab('Settings');
-    await pressButton(/^Export CSV/);
+    await exportCsv();
 
     expect(getSharedLines(app)[1]).toMatch(/"Bread, white",.*,0\.5,63,bundled/);
     expect(refuseRequest).not.toHaveBeenCalled();

@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { buildConsecutiveDays } from '../support/diaryFixtures';
 import { buildBundledEntry, buildEntry, buildTarget, buildUserFood } from '../support/factories';
 import { renderApp, YESTERDAY } from '../support/renderApp';
-import { getLabel, listVisibleElements } from '../support/screenQueries';
+import { DAY_LABEL_PATTERN, getLabel, listVisibleElements } from '../support/screenQueries';
 import {
   deleteRow,
   enterText,
@@ -13,7 +13,6 @@ import {
 } from '../support/userActions';
 
 const MIN_SIZE = Platform.OS === 'android' ? 48 : 44;
-const SEVEN_COLUMN_LABEL_PATTERN = /^\w+day, \w+ \d+, \d{4}/;
 
 const DIARY = {
   entries: [
@@ -38,9 +37,7 @@ function listProblems(control) {
   const label = getLabel(control);
   // Text fields and the chart take their width from the screen.
   const isWidthExempt =
-    isTextInput(control) ||
-    accessibilityRole === 'adjustable' ||
-    SEVEN_COLUMN_LABEL_PATTERN.test(label);
+    isTextInput(control) || accessibilityRole === 'adjustable' || DAY_LABEL_PATTERN.test(label);
   const checks = {
     role: isTextInput(control) || role || accessibilityRole,
     label,

@@ -11,8 +11,8 @@ import {
   getOption,
   getRingLabel,
   getSharedLines,
-  listButtonLabels,
   listEntryLabels,
+  listFoodLabels,
   queryButton,
 } from '../support/screenQueries';
 import {
@@ -20,8 +20,8 @@ import {
   advanceTime,
   deleteRow,
   enterText,
+  exportCsv,
   fillFields,
-  openTab,
   pickDateTime,
   pressButton,
   selectOption,
@@ -180,7 +180,7 @@ describe('My Foods', () => {
 
     await enterText('Search my foods', 'creme');
 
-    expect(listButtonLabels(/ mg$/)).toEqual(['Crème fraîche, 1 bowl, 800 mg']);
+    expect(listFoodLabels()).toEqual(['Crème fraîche, 1 bowl, 800 mg']);
   });
 
   test('offers to add a name that matches nothing', async () => {
@@ -198,7 +198,7 @@ describe('My Foods', () => {
     await deleteRow(/^Soup X/);
     await pressButton('Cancel');
 
-    expect(listButtonLabels(/ mg$/)).toHaveLength(2);
+    expect(listFoodLabels()).toHaveLength(2);
   });
 });
 
@@ -227,8 +227,7 @@ describe('an entry whose food has left the catalog', () => {
 
     await pressButton(/^Retired bread, 126 mg/);
     await pressButton('Save');
-    await openTab('Settings');
-    await pressButton(/^Export CSV/);
+    await exportCsv();
 
     expect(getSharedLines(app)[1]).toMatch(/,Retired bread,.*,126,bundled,999$/);
   });

@@ -17,7 +17,7 @@ import {
 } from '../support/screenQueries';
 import {
   advanceTime,
-  openSearchResult,
+  openWhiteBread,
   pressButton,
   previewBackup,
   submitSheet,
@@ -66,7 +66,7 @@ test.each([
 test('Retry in the Serving Picker does not clear the search text', async () => {
   const app = await renderApp({ url: '/search' });
   app.faults.fail(/^listFoodUsage/);
-  await openSearchResult('white bread', /^Bread, white, 1 /);
+  await openWhiteBread();
   app.faults.clear();
 
   await pressButton('Retry');

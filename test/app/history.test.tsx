@@ -3,10 +3,15 @@ import { screen, within } from '@testing-library/react-native';
 import { buildDays } from '../support/diaryFixtures';
 import { buildEntry, buildTarget } from '../support/factories';
 import { renderApp, TODAY } from '../support/renderApp';
-import { getButton, getField, getHeading, getText, listDayLabels } from '../support/screenQueries';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getText,
+  listDayLabels,
+  listMonthTitles,
+} from '../support/screenQueries';
 import { addQuickEntry, pressButton, scrollListToEnd } from '../support/userActions';
-
-const listMonthTitles = () => screen.getAllByRole('heading', { name: /^\w+ \d{4}$/ }).map(getText);
 
 test('an empty diary offers to add food', async () => {
   await renderApp({ url: '/history' });

@@ -15,8 +15,8 @@ import {
 } from '../support/screenQueries';
 import {
   enterText,
+  exportCsv,
   fillFields,
-  openTab,
   pressButton,
   previewBackup,
   selectOption,
@@ -73,8 +73,7 @@ describe.each([
 
   test('is exported with a multiplier of 1', async () => {
     const app = await logAmount();
-    await openTab('Settings');
-    await pressButton(/^Export CSV/);
+    await exportCsv();
     expect(getSharedLines(app)[1]).toContain(`,${servingText},1,${sodiumMg},bundled,`);
   });
 

@@ -14,12 +14,13 @@ import {
   getText,
   listButtonLabels,
   listButtons,
+  listFoodLabels,
 } from '../support/screenQueries';
 import {
   advanceTime,
   enterText,
+  exportCsv,
   fillFields,
-  openTab,
   pressButton,
   resumeAppAt,
   selectOption,
@@ -179,7 +180,7 @@ describe('Search', () => {
   test('ranks a product that was logged before first', async () => {
     await searchText('chicken noodle', { entries: [buildBundledEntry({ foodRef: 'b-2775416' })] });
 
-    expect(listButtonLabels(/ mg$/)[0]).toMatch(/^Campbell.*840 mg$/);
+    expect(listFoodLabels()[0]).toMatch(/^Campbell.*840 mg$/);
   });
 
   test('drops a late result for earlier text', async () => {
@@ -199,11 +200,11 @@ describe('Search', () => {
       new Promise((resolve) => setTimeout(() => resolve(products.searchProducts(query)), 2000));
     await searchText('stouffers lasagna', { products: { ...products, searchProducts } });
     await advanceTime(200);
-    const initialLabels = listButtonLabels(/ mg$/);
+    const initialLabels = listFoodLabels();
 
     await advanceTime(2000);
 
-    expect(listButtonLabels(/ mg$/).slice(0, initialLabels.length)).toEqual(initialLabels);
+    expect(listFoodLabels().slice(0, initialLabels.length)).toEqual(initialLabels);
     expect(listButtonLabels(/^Stouffer/)).not.toEqual([]);
   });
 
@@ -231,8 +232,7 @@ test("a product's entry is repeated, edited and exported without the product fil
   await fireEvent.press(listButtons(/^Campbell.*840 mg/)[0]);
   await selectOption(/^2 servings/);
   await pressButton('Save');
-  await openTab('Settings');
-  await pressButton(/^Export CSV/);
+  await exportCsv();
 
   expect(
     getSharedLines(app)

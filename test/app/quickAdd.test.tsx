@@ -15,7 +15,7 @@ import {
   addQuickEntry,
   enterText,
   fillFields,
-  openSearchResult,
+  openWhiteBread,
   pressAndroidBack,
   pressButton,
   selectOption,
@@ -139,7 +139,7 @@ if (Platform.OS === 'android') {
   describe("Android's back button", () => {
     test.each([
       ['Quick Add', () => pressButton('Quick add')],
-      ['the Serving Picker', () => openSearchResult('white bread', /^Bread, white, 1 /)],
+      ['the Serving Picker', openWhiteBread],
     ])('closes %s first, and then the screen under it', async (_sheetName, openSheet) => {
       await renderApp();
       await pressButton('Add food');

@@ -12,16 +12,16 @@ import {
   getOption,
   getText,
   listAnnouncements,
-  listButtonLabels,
   listButtons,
   listEntryLabels,
+  listFoodLabels,
   listVisibleElements,
 } from '../support/screenQueries';
 import {
   advanceTime,
   enterText,
   fillFields,
-  openSearchResult,
+  openWhiteBread,
   pressButton,
   selectOption,
   submitSheet,
@@ -41,13 +41,11 @@ jest.mock('@/components/ui/Text', () => {
   };
 });
 
-const listResultLabels = () => listButtonLabels(/ mg$/);
-
 describe('after a save', () => {
   async function logFromSearch(options) {
     const app = await renderApp({ url: '/search', ...options });
     await selectOption('Bakery');
-    await openSearchResult('white bread', /^Bread, white, 1 /);
+    await openWhiteBread();
     jest.mocked(TextInput.prototype.focus).mockClear();
     await submitSheet(/^2 servings/);
     return app;
@@ -81,7 +79,7 @@ describe('after a save', () => {
 
 test('dismissing the Serving Picker keeps the search text', async () => {
   await renderApp({ url: '/search' });
-  await openSearchResult('white bread', /^Bread, white, 1 /);
+  await openWhiteBread();
 
   await submitSheet('Close');
 
@@ -95,7 +93,7 @@ test('an empty field lists recent foods, then common ones', async () => {
     'Recent',
     'Common foods',
   ]);
-  expect(listResultLabels()[0]).toBe('Bread, white, 1 medium slice (28 g), 126 mg');
+  expect(listFoodLabels()[0]).toBe('Bread, white, 1 medium slice (28 g), 126 mg');
 });
 
 test('a category combines with the text, for user foods too', async () => {
@@ -110,7 +108,7 @@ test('a category combines with the text, for user foods too', async () => {
   await enterText('Search foods', 'chicken');
   await selectOption('Soups');
 
-  const [firstLabel, ...otherLabels] = listResultLabels().slice(0, 3);
+  const [firstLabel, ...otherLabels] = listFoodLabels().slice(0, 3);
   expect(firstLabel).toMatch(/^Chicken broth/);
   expect(otherLabels).not.toHaveLength(0);
   expect(otherLabels.filter((label) => !/soup|broth|stew|ramen/i.test(label))).toEqual([]);
@@ -138,7 +136,7 @@ test('a misspelling shows the nearest spelling, labelled', async () => {
   await enterText('Search foods', 'brocolli');
 
   expect(screen.getByText('Showing results for “broccoli”')).toBeOnTheScreen();
-  expect(listResultLabels()[0]).toMatch(/^Broccoli/);
+  expect(listFoodLabels()[0]).toMatch(/^Broccoli/);
 });
 
 test.each(['Zzyzx', 'Zzyzx% qxz&zqx=qqz #zzq (xqx/qzq)+?'])(
@@ -199,7 +197,7 @@ describe('search text', () => {
 
     await enterText('Search foods', text);
 
-    expect(listButtonLabels(/ mg$/)[0]).toMatch(expectedLabel);
+    expect(listFoodLabels()[0]).toMatch(expectedLabel);
   });
 
   test.each(['jalapeno', 'jalapeño'])('"%s" finds both spellings', async (text) => {

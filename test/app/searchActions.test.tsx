@@ -7,11 +7,9 @@ import {
   getField,
   getHeading,
   getOption,
-  listButtonLabels,
+  listFoodLabels,
 } from '../support/screenQueries';
 import { enterText, pressButton, selectOption } from '../support/userActions';
-
-const listResultLabels = () => listButtonLabels(/ mg$/);
 
 async function searchText(text, options) {
   const app = await renderApp({ url: '/search', ...options });
@@ -25,7 +23,7 @@ describe('a typed amount', () => {
     ['1/4 tsp salt', 'Salt, table, ¼ tsp (1.5 g), 581 mg'],
   ])('"%s" leads with "%s"', async (text, label) => {
     await searchText(text);
-    expect(listResultLabels()[0]).toBe(label);
+    expect(listFoodLabels()[0]).toBe(label);
   });
 
   test('is what the Serving Picker opens on', async () => {
@@ -36,7 +34,7 @@ describe('a typed amount', () => {
 
   test('in a unit that the food lacks leaves the default serving, and says so', async () => {
     await searchText('2 cans white bread');
-    expect(listResultLabels()[0]).toBe(
+    expect(listFoodLabels()[0]).toBe(
       'Bread, white, Not the amount you typed, 1 medium slice (28 g), 126 mg',
     );
   });
@@ -66,11 +64,11 @@ describe("a row's add button", () => {
       url: '/search',
       entries: [buildBundledEntry(), buildBundledEntry({ foodRef: 'b-173468' })],
     });
-    const initialLabels = listResultLabels();
+    const initialLabels = listFoodLabels();
 
     await pressButton('Add 126 mg: Bread, white');
 
-    expect(listResultLabels()).toEqual(initialLabels);
+    expect(listFoodLabels()).toEqual(initialLabels);
   });
 });
 
@@ -104,7 +102,7 @@ describe('with a category chip', () => {
   test('matches in other categories are offered', async () => {
     await searchSoups({ userFoods });
     expect(getHeading('In other categories')).toBeOnTheScreen();
-    expect(listResultLabels()).toEqual(['Zzyzx, 1 bowl, 800 mg']);
+    expect(listFoodLabels()).toEqual(['Zzyzx, 1 bowl, 800 mg']);
   });
 
   test('an identical food is pointed out', async () => {

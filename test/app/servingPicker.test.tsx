@@ -16,6 +16,7 @@ import {
 } from '../support/screenQueries';
 import {
   openSearchResult,
+  openWhiteBread,
   pickDateTime,
   pressButton,
   selectOption,
@@ -206,7 +207,7 @@ test('a dash of table salt is 155 mg', async () => {
 
 test('dismissing the Serving Picker adds nothing', async () => {
   const app = await renderApp({ url: '/search' });
-  await openSearchResult('white bread', /^Bread, white, 1 /);
+  await openWhiteBread();
 
   await submitSheet('Close');
 

@@ -5,7 +5,7 @@ import { ANDROID_FOCUS_DELAY_MS } from '@/hooks/ui/useFocusOnReturn';
 
 import { renderApp } from '../support/renderApp';
 import { queryButton } from '../support/screenQueries';
-import { advanceTime, openSearchResult, pressButton, submitSheet } from '../support/userActions';
+import { advanceTime, openWhiteBread, pressButton, submitSheet } from '../support/userActions';
 
 test('a screen reader finds the Close button of a sheet, and not its backdrop', async () => {
   await renderApp();
@@ -16,7 +16,7 @@ test('a screen reader finds the Close button of a sheet, and not its backdrop', 
 
 test('Search requests focus only when the closed sheet no longer blocks it', async () => {
   await renderApp({ url: '/search' });
-  await openSearchResult('white bread', /^Bread, white, 1 /);
+  await openWhiteBread();
   // As in React Native, only the first request reaches the native view.
   let isBlocked = Platform.OS === 'android';
   let isFocused;

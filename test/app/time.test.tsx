@@ -18,6 +18,7 @@ import {
   addQuickEntry,
   advanceTime,
   enterText,
+  exportCsv,
   openTab,
   pickDateTime,
   pressButton,
@@ -96,8 +97,7 @@ describe('an entry logged on 2 May at 00:30 in Berlin, after travel to Los Angel
   test('keeps its date and time in the CSV', async () => {
     const app = await logAndTravel();
 
-    await openTab('Settings');
-    await pressButton(/^Export CSV/);
+    await exportCsv();
 
     expect(getSharedLines(app)[1]).toMatch(/^2026-05-02,00:30,/);
   });

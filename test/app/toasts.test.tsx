@@ -4,27 +4,19 @@ import { formatMg } from '@/domain/amountText';
 
 import { buildEntry, buildUserFood } from '../support/factories';
 import { renderApp, YESTERDAY } from '../support/renderApp';
-import { getButton, listButtonLabels, listEntryLabels } from '../support/screenQueries';
+import { getButton, listEntryLabels, listFoodLabels } from '../support/screenQueries';
 import {
   addQuickEntry,
+  addQuickEntryWithFood,
   advanceTime,
   deleteRow,
   enterText,
   fillFields,
   pickDateTime,
   pressButton,
-  submitSheet,
-  toggleSwitch,
 } from '../support/userActions';
 
 const buildTea = (overrides) => buildEntry({ nameSnapshot: 'Tea', ...overrides });
-
-async function addChiliWithFood(amountText) {
-  await pressButton('Quick add');
-  await toggleSwitch('Also save as my food');
-  await fillFields({ 'Sodium in mg': amountText, Name: 'Chili', Serving: '1 bowl' });
-  await submitSheet();
-}
 
 test('a deletion stays undoable after an addition', async () => {
   await renderApp({ entries: [buildTea(), buildEntry({ nameSnapshot: 'Soup' })] });
@@ -39,7 +31,7 @@ test('a deletion stays undoable after an addition', async () => {
 
 test('Undo of a quick add also removes the food that it saved', async () => {
   const app = await renderApp();
-  await addChiliWithFood('650');
+  await addQuickEntryWithFood('650', 'Chili');
 
   await pressButton('Undo');
 
@@ -67,7 +59,7 @@ test.each([
   'after a saved quick add is corrected with "%s", its chip logs %d mg',
   async (choice, expectedMg) => {
     await renderApp();
-    await addChiliWithFood('6500');
+    await addQuickEntryWithFood('6500', 'Chili');
     await pressButton(/^Chili, 6,500 mg/);
     await enterText('Sodium in mg', '650');
 
@@ -112,5 +104,5 @@ test('a food that is saved while My Foods is filtered is listed first', async ()
   await pressButton('Save');
 
   expect(screen.getByText('Saved to My Foods · Tofu')).toBeOnTheScreen();
-  expect(listButtonLabels(/ mg$/)[0]).toBe('Tofu, 1 block, 20 mg');
+  expect(listFoodLabels()[0]).toBe('Tofu, 1 block, 20 mg');
 });

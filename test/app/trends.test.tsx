@@ -3,12 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildConsecutiveDays, buildDays } from '../support/diaryFixtures';
 import { buildBundledEntry, buildEntry, buildTarget } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { getHeading, getLabel, getText } from '../support/screenQueries';
+import { getHeading, getLabel, getText, listWeekLabels } from '../support/screenQueries';
 import { runAccessibilityAction, scrollListToEnd } from '../support/userActions';
 
 const getChart = () => screen.getByRole('adjustable');
 const getChartValue = () => getChart().props['aria-valuetext'];
-const listWeekLabels = () => screen.getAllByLabelText(/days logged/).map(getLabel);
 
 async function renderTrends(diary) {
   await renderApp({ url: '/trends', ...diary });

@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { buildDays } from '../support/diaryFixtures';
 import { buildEntry, buildTarget } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
-import { getHeading, getLabel, getRingLabel, getText } from '../support/screenQueries';
+import {
+  getHeading,
+  getRingLabel,
+  listMonthTitles,
+  listWeekLabels,
+} from '../support/screenQueries';
 import { pickDateTime, pressButton, saveTarget } from '../support/userActions';
 
 describe.each(['2099-03-01', '9999-12-31'])('with an entry dated %s', (date) => {
@@ -19,17 +24,13 @@ describe.each(['2099-03-01', '9999-12-31'])('with an entry dated %s', (date) => 
   test('History opens at today', async () => {
     await renderDiary('/history');
 
-    expect(screen.getAllByRole('heading', { name: /^\w+ \d{4}$/ }).map(getText)).toEqual([
-      'May 2026',
-    ]);
+    expect(listMonthTitles()).toEqual(['May 2026']);
   });
 
   test('Trends leads with this week', async () => {
     await renderDiary('/trends');
 
-    expect(screen.getAllByLabelText(/days logged/).map(getLabel)).toEqual([
-      'May 4 – 10, so far, average 1,000 mg, 1 of 7 days logged',
-    ]);
+    expect(listWeekLabels()).toEqual(['May 4 – 10, so far, average 1,000 mg, 1 of 7 days logged']);
   });
 
   test('its day shows its total', async () => {

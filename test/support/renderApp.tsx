@@ -3,7 +3,9 @@ import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
 import { AppProviders } from '@/components/app/AppProviders';
+import { useBackfillStore } from '@/stores/backfillStore';
 import { useFailedWriteStore } from '@/stores/failedWriteStore';
+import { useRecipeDraftStore } from '@/stores/recipeDraftStore';
 import { useTargetStore } from '@/stores/targetStore';
 import { useToastStore } from '@/stores/toastStore';
 import { useUndoStore } from '@/stores/undoStore';
@@ -12,8 +14,6 @@ import { createFakeServices, createStorageFaults, NO_PRODUCTS } from '../fakes/f
 import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
 import { addEntries } from './diaryWrites';
 import { buildSnapshot } from './factories';
-import { useBackfillStore } from '@/stores/backfillStore';
-import { useRecipeDraftStore } from '@/stores/recipeDraftStore';
 
 /** A Wednesday, and the default date of `buildEntry`. */
 export const TODAY = '2026-05-06';

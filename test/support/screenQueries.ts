@@ -5,7 +5,7 @@ import { COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/spacing';
 
 const ENTRY_LABEL_PATTERN = /^(?!Time: ).* mg, .*\d:\d\d(\s[AP]M)?$/;
-const DAY_LABEL_PATTERN = /^\w+day, \w+ \d+, \d{4}, /;
+export const DAY_LABEL_PATTERN = /^\w+day, \w+ \d+, \d{4}, /;
 
 export const getButton = (name) => screen.getByRole('button', { name });
 export const queryButton = (name) => screen.queryByRole('button', { name });
@@ -28,6 +28,11 @@ export const listButtonLabels = (pattern) =>
 export const listEntryLabels = () => listButtonLabels(ENTRY_LABEL_PATTERN);
 /** Returns the labels of the week strip's chips or of the calendar's cells. */
 export const listDayLabels = () => listButtonLabels(DAY_LABEL_PATTERN);
+/** Returns the labels of the rows in Search or My Foods. */
+export const listFoodLabels = () => listButtonLabels(/ mg$/);
+export const listMonthTitles = () =>
+  screen.getAllByRole('heading', { name: /^\w+ \d{4}$/ }).map(getText);
+export const listWeekLabels = () => screen.getAllByLabelText(/days logged/).map(getLabel);
 
 export const getRing = () => screen.getByRole('img', { name: /mg sodium/ });
 export const getRingLabel = () => getLabel(getRing());

@@ -45,18 +45,32 @@ export async function addQuickEntry(amountText, label = '') {
   await submitSheet();
 }
 
+export async function addQuickEntryWithFood(amountText, name) {
+  await pressButton('Quick add');
+  await toggleSwitch('Also save as my food');
+  await fillFields({ 'Sodium in mg': amountText, Name: name, Serving: '1 bowl' });
+  await submitSheet();
+}
+
 /** Types `text` in Search and opens the first result whose label matches `rowName`. */
 export async function openSearchResult(text, rowName) {
   await enterText('Search foods', text);
   await fireEvent.press(listButtons(rowName)[0]);
 }
 
+export const openWhiteBread = () => openSearchResult('white bread', /^Bread, white, 1 /);
+
 /** Logs "Bread, white", 126 mg a serving, from a day's screen and returns to that screen. */
-export async function addWhiteBread(amountName = /^1 serving/) {
+export async function addWhiteBread() {
   await pressButton('Add food');
-  await openSearchResult('white bread', /^Bread, white, 1 /);
-  await submitSheet(amountName);
+  await openWhiteBread();
+  await submitSheet(/^1 serving/);
   await pressButton('Done');
+}
+
+export async function exportCsv() {
+  await openTab('Settings');
+  await pressButton(/^Export CSV/);
 }
 
 export async function saveTarget(modeName, amountText) {
