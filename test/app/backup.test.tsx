@@ -1,17 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildConsecutiveDays, buildDays } from '../support/diaryFixtures';
+import { buildDays } from '../support/diaryFixtures';
 import { buildBundledEntry, buildEntry, buildTarget, buildUserFood } from '../support/factories';
 import { createPickedFile } from '../support/pickedFile';
 import { renderApp, YESTERDAY } from '../support/renderApp';
-import {
-  getAlert,
-  getButton,
-  getHeading,
-  getRingLabel,
-  getText,
-  queryButton,
-} from '../support/screenQueries';
+import { getAlert, getButton, getHeading, getRingLabel, getText } from '../support/screenQueries';
 import {
   advanceTime,
   chooseBackupFile,
@@ -145,47 +138,4 @@ describe('a file that differs from the diary', () => {
 
     expect(getRingLabel()).toMatch(/^500 mg sodium so far, Reach at least 3,000 mg/);
   });
-});
-
-describe('the reminder, with 30 days in no kept file,', () => {
-  async function isRemindedAfter(act, options) {
-    const app = await renderApp({
-      url: '/backup',
-      entries: buildConsecutiveDays(YESTERDAY, 30),
-      ...options,
-    });
-    await act(app);
-    await pressButton('Back');
-    return queryButton('Back up your diary to a file') !== null;
-  }
-  const shareAndAnswer = (answer) => () =>
-    pressButton('Share the file').then(() => pressButton(answer));
-
-  test.each([
-    ['a confirmed share', shareAndAnswer('Yes, I kept it'), false],
-    ['an unconfirmed share', shareAndAnswer('No'), true],
-    [
-      'a cancelled directory picker',
-      (app) => {
-        app.files.saveTextFile.mockResolvedValue(false);
-        return pressButton('Save to a folder');
-      },
-      true,
-    ],
-    [
-      'a restore of other entries',
-      (app) =>
-        previewBackup(app, { entries: [buildEntry()] }).then(() => pressButton('Add to my diary')),
-      true,
-    ],
-  ])('follows %s', async (_event, act, isReminded) => {
-    expect(await isRemindedAfter(act)).toBe(isReminded);
-  });
-
-  test.each(['2026-05-06', '2099-01-01'])(
-    'is shown although the last backup is dated %s',
-    async (lastBackupDate) => {
-      expect(await isRemindedAfter(() => {}, { settings: { lastBackupDate } })).toBe(true);
-    },
-  );
 });

@@ -4,8 +4,16 @@ import { Platform, TextInput } from 'react-native';
 import { ANDROID_FOCUS_DELAY_MS } from '@/hooks/ui/useFocusOnReturn';
 
 import { renderApp } from '../support/renderApp';
-import { queryButton } from '../support/screenQueries';
-import { advanceTime, openWhiteBread, pressButton, submitSheet } from '../support/userActions';
+import { getHeading, queryButton } from '../support/screenQueries';
+import {
+  advanceTime,
+  enterText,
+  openWhiteBread,
+  pressAndroidBack,
+  pressButton,
+  submitSheet,
+  waitForSheetToClose,
+} from '../support/userActions';
 
 test('a screen reader finds the Close button of a sheet, and not its backdrop', async () => {
   await renderApp();
@@ -30,3 +38,32 @@ test('Search requests focus only when the closed sheet no longer blocks it', asy
 
   expect(isFocused).toBe(true);
 });
+
+if (Platform.OS === 'android') {
+  describe("Android's back button", () => {
+    test.each([
+      ['Quick Add', () => pressButton('Quick add')],
+      ['the Serving Picker', openWhiteBread],
+    ])('closes %s first, and then the screen under it', async (_sheetName, openSheet) => {
+      await renderApp();
+      await pressButton('Add food');
+      await openSheet();
+
+      await pressAndroidBack();
+      await waitForSheetToClose();
+      expect(getHeading('Add food')).toBeOnTheScreen();
+      await pressAndroidBack();
+
+      expect(getHeading('Today')).toBeOnTheScreen();
+    });
+
+    test.each(['/quick-add', '/food/new'])('asks before it discards text on %s', async (url) => {
+      await renderApp({ url });
+      await enterText('Sodium in mg', '320');
+
+      await pressAndroidBack();
+
+      expect(getHeading('Discard changes?')).toBeOnTheScreen();
+    });
+  });
+}

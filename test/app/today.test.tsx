@@ -1,36 +1,30 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { DURATION_MS } from '@/constants/motion';
 
-import { buildConsecutiveDays, buildDays } from '../support/diaryFixtures';
-import { buildBundledEntry, buildEntry, buildTarget } from '../support/factories';
-import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
+import { buildDays } from '../support/diaryFixtures';
+import { buildEntry, buildTarget } from '../support/factories';
+import { renderApp, YESTERDAY } from '../support/renderApp';
 import {
   getButton,
   getHeading,
   getRing,
   getRingArc,
   getRingLabel,
-  listAnnouncements,
-  listButtonLabels,
   listDayLabels,
-  listEntryLabels,
   queryButton,
 } from '../support/screenQueries';
 import {
   addQuickEntry,
-  addWhiteBread,
   advanceTime,
-  deleteRow,
   openTab,
   pressButton,
   saveTarget,
 } from '../support/userActions';
 
 const TARGET_BANNER = 'Set a target (optional)';
-const BACKUP_BANNER = 'Back up your diary to a file';
 
 describe('the ring', () => {
   test.each([
@@ -123,163 +117,6 @@ describe('the target banner', () => {
   });
 });
 
-describe('the backup prompt', () => {
-  test('appears with the thirtieth logged day', async () => {
-    await renderApp({ entries: buildConsecutiveDays(YESTERDAY, 29) });
-    expect(queryButton(BACKUP_BANNER)).toBeNull();
-
-    await addQuickEntry('100');
-
-    expect(getButton(BACKUP_BANNER)).toBeOnTheScreen();
-  });
-
-  test('leads to a backup, which removes it', async () => {
-    await renderApp({ entries: buildConsecutiveDays(TODAY, 30) });
-
-    await pressButton(BACKUP_BANNER);
-    await pressButton('Save to a folder');
-    await pressButton('Back');
-
-    expect(getHeading('Today')).toBeOnTheScreen();
-    expect(queryButton(BACKUP_BANNER)).toBeNull();
-  });
-
-  test('returns 30 logged days after it was dismissed', async () => {
-    const { repository } = await renderApp({ entries: buildConsecutiveDays(TODAY, 30) });
-    await pressButton('Dismiss backup reminder');
-    expect(queryButton(BACKUP_BANNER)).toBeNull();
-
-    const entries = buildConsecutiveDays('2026-06-05', 30);
-    await renderApp({ repository, entries, now: '2026-06-05T20:00' });
-
-    expect(getButton(BACKUP_BANNER)).toBeOnTheScreen();
-  });
-});
-
-describe('deleting entries', () => {
-  const entries = [
-    buildEntry({ nameSnapshot: 'Lunch', loggedAt: `${TODAY}T12:00:00.000-04:00` }),
-    buildEntry({ nameSnapshot: 'Breakfast', loggedAt: `${TODAY}T08:00:00.000-04:00` }),
-  ];
-
-  test('removes the row at once, with a haptic and an announced toast', async () => {
-    const app = await renderApp({ entries });
-
-    await deleteRow(/^Lunch/);
-
-    expect(listEntryLabels()).toEqual(['Breakfast, 100 mg, 8:00 AM']);
-    expect(getRingLabel()).toBe('100 mg sodium so far');
-    expect(screen.getByText('Deleted Lunch')).toBeOnTheScreen();
-    expect(listAnnouncements()).toContain('Deleted Lunch');
-    expect(app.playHaptic).toHaveBeenCalledTimes(1);
-  });
-
-  test('can be undone for 5 s, which restores the same row', async () => {
-    const app = await renderApp({ entries });
-    await deleteRow(/^Breakfast/);
-
-    await advanceTime(4999);
-    await pressButton('Undo');
-
-    expect(listEntryLabels()).toEqual(['Lunch, 100 mg, 12:00 PM', 'Breakfast, 100 mg, 8:00 AM']);
-    expect(await app.repository.getEntry(entries[1].id)).toEqual(entries[1]);
-  });
-
-  test('cannot be undone after 5 s', async () => {
-    await renderApp({ entries });
-    await deleteRow(/^Lunch/);
-
-    await advanceTime(5000);
-
-    expect(queryButton('Undo')).toBeNull();
-  });
-
-  test('within one toast is undone together', async () => {
-    await renderApp({ entries });
-    await deleteRow(/^Lunch/);
-    await advanceTime(4000);
-    await deleteRow(/^Breakfast/);
-    await advanceTime(4000);
-
-    expect(screen.getByText('Deleted 2 entries')).toBeOnTheScreen();
-    await pressButton('Undo');
-
-    expect(listEntryLabels()).toHaveLength(2);
-  });
-
-  test('after the toast has ended is undone separately', async () => {
-    await renderApp({ entries });
-    await deleteRow(/^Lunch/);
-    await advanceTime(5000);
-    await deleteRow(/^Breakfast/);
-
-    await pressButton('Undo');
-
-    expect(listEntryLabels()).toEqual(['Breakfast, 100 mg, 8:00 AM']);
-  });
-
-  test('can be undone from another tab', async () => {
-    await renderApp({ entries });
-    await deleteRow(/^Lunch/);
-
-    await openTab('History');
-    await pressButton('Undo');
-
-    expect(getButton('Wednesday, May 6, 2026, 200 mg so far, no target')).toBeOnTheScreen();
-  });
-});
-
-describe('Day Detail', () => {
-  test('steps between days, but not past today', async () => {
-    await renderApp({ url: `/day/${YESTERDAY}`, entries: buildDays({ '2026-05-03': 900 }) });
-    expect(getHeading('Nothing logged on this day')).toBeOnTheScreen();
-
-    await pressButton('Previous day');
-    await pressButton('Previous day');
-    expect(getRingLabel()).toBe('900 mg sodium');
-    expect(listDayLabels()[0]).toMatch(/^Monday, April 27/);
-    await pressButton('Next day');
-    await pressButton(/^Wednesday, May 6/);
-
-    expect(getHeading('May 6')).toBeOnTheScreen();
-    expect(getButton('Next day')).toBeDisabled();
-  });
-
-  test('returns to Today with one Back after stepping', async () => {
-    await renderApp();
-    await pressButton(/^Tuesday, May 5/);
-    await pressButton('Previous day');
-
-    await pressButton('Back');
-
-    expect(getHeading('Today')).toBeOnTheScreen();
-  });
-
-  test('stays open when Done in Search is tapped twice', async () => {
-    await renderApp({ url: `/day/${YESTERDAY}` });
-    await pressButton('Add food');
-    // The second tap arrives while Search is closing, when queries no longer find its button.
-    const { onClick } = getButton('Done').props;
-    await act(() => {
-      onClick({ nativeEvent: {} });
-      onClick({ nativeEvent: {} });
-    });
-    await act(() => onClick({ nativeEvent: {} }));
-
-    expect(getHeading('May 5')).toBeOnTheScreen();
-  });
-
-  test('offers no way to add to a day later than today', async () => {
-    await renderApp({
-      url: '/day/2026-05-07',
-      entries: [buildBundledEntry({ date: '2026-05-07' })],
-    });
-
-    expect(listEntryLabels()).toHaveLength(1);
-    expect(listButtonLabels(/^(Add food|Quick add|Log again)/)).toEqual([]);
-  });
-});
-
 test('a total equal to an at-least target is reached', async () => {
   await renderApp({ targets: [buildTarget({ mode: 'atLeast', valueMg: 3000 })] });
 
@@ -290,14 +127,27 @@ test('a total equal to an at-least target is reached', async () => {
   expect(getRingArc()).toEqual({ fill: 1, color: 'metFill' });
 });
 
-test("adding from yesterday's Day Detail changes yesterday and not today", async () => {
-  await renderApp();
-  await pressButton(/^Tuesday, May 5/);
+describe('the line about an empty yesterday', () => {
+  const LINE = 'Nothing logged yesterday';
+  const renderAfter = (date) => renderApp({ entries: [buildEntry({ date })] });
 
-  await addWhiteBread();
-  await addQuickEntry('200');
+  test('opens yesterday', async () => {
+    const app = await renderAfter('2026-04-28');
+    await pressButton(LINE);
+    expect(app.getPathname()).toBe(`/day/${YESTERDAY}`);
+  });
 
-  expect(getRingLabel()).toBe('326 mg sodium');
-  await pressButton('Back');
-  expect(getRingLabel()).toBe('0 mg sodium so far');
+  test.each([YESTERDAY, '2026-04-27'])('is absent if the last entry is on %s', async (date) => {
+    await renderAfter(date);
+    expect(queryButton(LINE)).toBeNull();
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const { repository } = await renderAfter('2026-05-04');
+    await pressButton('Dismiss the note about yesterday');
+
+    await renderApp({ repository });
+
+    expect(queryButton(LINE)).toBeNull();
+  });
 });

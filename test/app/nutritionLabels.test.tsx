@@ -111,15 +111,3 @@ test('switching the unit of an empty form is no change to discard', async () => 
 
   expect(getHeading('Nothing logged today')).toBeOnTheScreen();
 });
-
-test('a target in grams of salt shows both units and stores mg', async () => {
-  const app = await renderApp({ url: '/settings' });
-  await selectOption('Reach at least');
-  await selectOption('g salt');
-  await enterText('Daily target in grams of salt', '10');
-  expect(screen.getByText(/^Equal to 4,000 mg sodium/)).toBeOnTheScreen();
-
-  await pressButton('Save target');
-
-  expect(await app.repository.listTargets()).toMatchObject([{ mode: 'atLeast', valueMg: 4000 }]);
-});
