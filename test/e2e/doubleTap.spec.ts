@@ -1,8 +1,8 @@
-import { fillField, searchFoods } from '../../scripts/screenshots/steps';
-import { expectStoredDay } from './support/diary';
+import { fillField, pressButton, searchFoods } from '../../scripts/screenshots/steps';
+import { expectStoredDay, openWhiteBread, waitForSheetToClose } from './support/diary';
 import { expect, test } from './support/fixtures';
-import { getStableCenter } from './support/gestures';
-import { getButton, getEntryRows, getField, getHeading } from './support/locators';
+import { getStableCenter, waitForDoubleTapWindow } from './support/gestures';
+import { getButton, getEntryRows, getField, getFoodRows, getHeading } from './support/locators';
 import { openPreview } from './support/preview';
 
 const SECOND_TAP_DELAY_SECONDS = 0.3;
@@ -10,7 +10,7 @@ const SECOND_TAP_DELAY_SECONDS = 0.3;
 /** The events carry their own timestamps, so the interval does not depend on the machine's load. */
 async function tapTwice(page, control, revealedControl, secondPoint) {
   const point = await getStableCenter(control);
-  await page.waitForTimeout(500);
+  await waitForDoubleTapWindow(page);
   const session = await page.context().newCDPSession(page);
   const startTime = Date.now() / 1000;
   async function tapAt({ x, y }, timestamp) {
@@ -28,7 +28,7 @@ async function tapTwice(page, control, revealedControl, secondPoint) {
   await tapAt(point, startTime);
   await revealedControl.click({ trial: true });
   await tapAt(secondPoint ?? point, startTime + SECOND_TAP_DELAY_SECONDS);
-  await page.waitForTimeout(500);
+  await waitForDoubleTapWindow(page);
 }
 
 for (const reducedMotion of ['no-preference', 'reduce']) {
@@ -49,11 +49,7 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
       await openPreview(page, '/search');
       await searchFoods('bread')(page);
 
-      await tapTwice(
-        page,
-        getButton(page, /^(?!Add ).* mg$/).nth(6),
-        getButton(page, /^1 serving/),
-      );
+      await tapTwice(page, getFoodRows(page).nth(6), getButton(page, /^1 serving/));
 
       await expect(getButton(page, /^1 serving/)).toBeEnabled();
       await expectStoredDay(page, '0 mg', []);
@@ -130,4 +126,27 @@ test('a second tap elsewhere is not delayed', async ({ page }) => {
   await tapTwice(page, getButton(page, 'Add food'), getButton(page, 'Back'), { x: 26, y: 30 });
 
   await expect(getHeading(page, 'Today')).toBeVisible();
+});
+
+test('a double click on Save adds one entry and opens nothing else', async ({ page }) => {
+  await openPreview(page);
+  await pressButton('Quick add')(page);
+  await fillField('Sodium in mg', '480')(page);
+
+  await getButton(page, 'Save').dblclick();
+
+  await waitForSheetToClose(page);
+  await expect(getHeading(page, 'Today')).toBeVisible();
+  await expectStoredDay(page, '480 mg', ['Quick add']);
+});
+
+test('a double click on an amount adds one entry and opens nothing else', async ({ page }) => {
+  await openPreview(page, '/search');
+  await openWhiteBread(page);
+
+  await getButton(page, '1 serving, 126 mg').dblclick();
+
+  await waitForSheetToClose(page);
+  await expect(getHeading(page, 'Add food')).toBeVisible();
+  await expectStoredDay(page, '126 mg', ['Bread, white']);
 });

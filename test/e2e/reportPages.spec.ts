@@ -3,9 +3,13 @@ import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SERVING_MG, MAX_TARGET_MG } from 
 import { createReportDocument, getReportRange } from '@/services/report';
 import { PAGE_MARGIN_POINTS } from '@/services/report/pageMargin';
 
+import { pressSwitch } from '../../scripts/screenshots/steps';
 import { createInMemoryDiaryRepository } from '../fakes/inMemoryDiaryRepository';
 import { buildEntry, buildSnapshot, buildTarget } from '../support/factories';
+import { downloadFile } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
+import { openPreview } from './support/preview';
 
 const TODAY = '2027-01-07';
 const A4_WIDTH_POINTS = 595;
@@ -52,6 +56,11 @@ async function openLargestReport(page, dayCount) {
   await page.setContent(html);
 }
 
+async function countPdfPages(page, pdfOptions) {
+  const pdf = await page.pdf(pdfOptions);
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+}
+
 for (const dayCount of [7, 90, 366]) {
   for (const format of ['A4', 'Letter']) {
     test(`the summary of ${dayCount} days fits one ${format} page`, async ({ page }) => {
@@ -59,8 +68,7 @@ for (const dayCount of [7, 90, 366]) {
       await page.addStyleTag({ content: 'footer ~ * { display: none }' });
 
       for (const scale of [1, WEBKIT_SCALE]) {
-        const pdf = await page.pdf({ format, scale });
-        expect(pdf.toString('latin1').match(/\/Type \/Page\b/g), `scale=${scale}`).toHaveLength(1);
+        expect(await countPdfPages(page, { format, scale }), `scale=${scale}`).toBe(1);
       }
     });
   }
@@ -71,5 +79,28 @@ for (const dayCount of [7, 90, 366]) {
     await openLargestReport(page, dayCount);
 
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
+  });
+}
+
+for (const format of ['A4', 'Letter']) {
+  test(`the shared report is two ${format} pages, and longer with each entry listed`, async ({
+    page,
+    context,
+  }) => {
+    await openPreview(page, '/report?demo=under');
+    const summary = await downloadFile(getButton(page, 'Share PDF'));
+    await pressSwitch('Include each entry')(page);
+    const withEntries = await downloadFile(getButton(page, 'Share PDF'));
+    const printPage = await context.newPage();
+
+    async function countReportPages({ text }) {
+      await printPage.setContent(text);
+      await expect(getHeading(printPage, 'Sodium report')).toBeVisible();
+      return countPdfPages(printPage, { format });
+    }
+
+    // The summary fits page one, and 30 daily totals fit page two.
+    expect(await countReportPages(summary)).toBe(2);
+    expect(await countReportPages(withEntries)).toBeGreaterThan(2);
   });
 }

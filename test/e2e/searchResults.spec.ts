@@ -1,13 +1,13 @@
 import { searchFoods } from '../../scripts/screenshots/steps';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, getFoodRows } from './support/locators';
 import { openPreview } from './support/preview';
 import { scrollUntilMounted } from './support/scrolling';
 
 test('the expanded sections scroll to 100 rows in all', async ({ page }) => {
   await openPreview(page, '/search');
   await searchFoods('bread')(page);
-  const rows = getButton(page, /^(?!Add ).* mg$/);
+  const rows = getFoodRows(page);
 
   for (const label of ['More everyday foods', 'More packaged foods']) {
     await scrollUntilMounted(page, getButton(page, label));

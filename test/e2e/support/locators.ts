@@ -20,6 +20,10 @@ export function getEntryRows(page: Page) {
   return getButton(page, / mg, .*[AP]M$/);
 }
 
+export function getFoodRows(page: Page) {
+  return getButton(page, /^(?!Add ).* mg$/);
+}
+
 export function getLogAgainChips(page: Page) {
   return getButton(page, /^Log again: /);
 }

@@ -11,7 +11,7 @@ export const PHONE_OPTIONS = {
 } satisfies BrowserContextOptions;
 
 /** Adds the start time and `params` to `url`, which is relative to the preview. */
-export function getPreviewUrl(url: string, params: Record<string, string> = {}) {
+function getPreviewUrl(url: string, params: Record<string, string> = {}) {
   const [pathname, query] = url.split('?');
   const searchParams = new URLSearchParams({
     now: START_TIME,
