@@ -4,6 +4,7 @@ import { buildEntry, buildUserFood } from '../support/factories';
 import { renderApp, TODAY } from '../support/renderApp';
 import {
   getAlert,
+  getButton,
   getOption,
   listAnnouncements,
   listButtons,
@@ -254,6 +255,7 @@ describe('outside a form', () => {
   test('a failed deletion is dropped once its entry has been edited', async () => {
     const app = await renderFailing();
     await deleteRow(/^Tea/);
+    expect(getButton('Retry')).toBeOnTheScreen();
     app.faults.clear();
 
     await pressButton(/^Tea/);

@@ -193,6 +193,7 @@ describe('Search', () => {
     await advanceTime(200);
 
     expect(listButtonLabels(/babybel/i)).toEqual([]);
+    expect(listButtonLabels(/^Stouffer/)).not.toEqual([]);
   });
 
   test('adds slow packaged foods below the rows that are shown', async () => {
@@ -201,6 +202,7 @@ describe('Search', () => {
     await searchText('stouffers lasagna', { products: { ...products, searchProducts } });
     await advanceTime(200);
     const initialLabels = listFoodLabels();
+    expect(initialLabels).not.toEqual([]);
 
     await advanceTime(2000);
 

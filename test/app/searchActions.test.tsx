@@ -65,6 +65,7 @@ describe("a row's add button", () => {
       entries: [buildBundledEntry(), buildBundledEntry({ foodRef: 'b-173468' })],
     });
     const initialLabels = listFoodLabels();
+    expect(initialLabels[1]).toMatch(/^Bread, white/);
 
     await pressButton('Add 126 mg: Bread, white');
 

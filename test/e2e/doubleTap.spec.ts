@@ -6,6 +6,8 @@ import { getButton, getEntryRows, getField, getFoodRows, getHeading } from './su
 import { openPreview } from './support/preview';
 
 const SECOND_TAP_DELAY_SECONDS = 0.3;
+/** `clock.pauseAt` throws if its time has passed when the call reaches the page. */
+const PAUSE_OFFSET_MS = 60_000;
 
 /** The events carry their own timestamps, so the interval does not depend on the machine's load. */
 async function tapTwice(page, control, revealedControl, secondPoint) {
@@ -35,14 +37,15 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
   test.describe(`with reduced motion set to ${reducedMotion}`, () => {
     test.use({ contextOptions: { reducedMotion } });
 
-    test('a double tap on "Delete entry" deletes once and keeps its Undo', async ({ page }) => {
+    test('a double tap on "Delete entry" deletes one entry and adds none', async ({ page }) => {
       await openPreview(page, '/?demo=under');
       await getEntryRows(page).first().tap();
 
       await tapTwice(page, getButton(page, 'Delete entry'), getButton(page, 'Add food'));
 
       await expect(getEntryRows(page)).toHaveCount(4);
-      await expect(page.getByText(/^Added/)).toHaveCount(0);
+      // A retrying assertion would pass as soon as the toast timed out.
+      expect(await page.getByText(/^Added/).count()).toBe(0);
     });
 
     test('a double tap on a low search row logs nothing', async ({ page }) => {
@@ -100,7 +103,7 @@ test.describe('a tap on the field that a tap on a food revealed', () => {
   async function tapFoodAndField(page, intervalMs) {
     await openPreview(page, '/my-foods?demo=at-least');
     const { x, y } = await getStableCenter(getButton(page, /^Mom's lentil soup/));
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_OFFSET_MS);
     await page.touchscreen.tap(x, y);
     await getField(page, 'Serving').waitFor();
     await page.clock.runFor(intervalMs);
