@@ -30,7 +30,7 @@ test('opens a link only on a tap', async () => {
   expect(app.openLink.mock.calls).toEqual([['https://fdc.nal.usda.gov/']]);
 });
 
-test('says so when no browser opens', async () => {
+test('shows an error when no browser opens', async () => {
   const app = await renderApp({ url: '/about' });
   app.openLink.mockRejectedValue(new Error('No browser is installed'));
 

@@ -6,7 +6,7 @@ import { addQuickEntry, pressButton, previewBackup } from '../support/userAction
 
 const BACKUP_BANNER = 'Back up your diary to a file';
 
-describe('the backup prompt', () => {
+describe('the backup reminder', () => {
   test('appears with the thirtieth logged day', async () => {
     await renderApp({ entries: buildConsecutiveDays(YESTERDAY, 29) });
     expect(queryButton(BACKUP_BANNER)).toBeNull();
@@ -39,14 +39,14 @@ describe('the backup prompt', () => {
   });
 });
 
-describe('the reminder, with 30 days in no kept file,', () => {
-  async function isRemindedAfter(act, options) {
+describe('with 30 days that are not backed up', () => {
+  async function isRemindedAfter(performAction, options) {
     const app = await renderApp({
       url: '/backup',
       entries: buildConsecutiveDays(YESTERDAY, 30),
       ...options,
     });
-    await act(app);
+    await performAction(app);
     await pressButton('Back');
     return queryButton(BACKUP_BANNER) !== null;
   }
@@ -54,28 +54,28 @@ describe('the reminder, with 30 days in no kept file,', () => {
     pressButton('Share the file').then(() => pressButton(answer));
 
   test.each([
-    ['a confirmed share', shareAndAnswer('Yes, I kept it'), false],
-    ['an unconfirmed share', shareAndAnswer('No'), true],
+    ['a confirmed share', 'hidden', shareAndAnswer('Yes, I kept it')],
+    ['an unconfirmed share', 'shown', shareAndAnswer('No')],
     [
       'a cancelled directory picker',
+      'shown',
       (app) => {
         app.files.saveTextFile.mockResolvedValue(false);
         return pressButton('Save to a folder');
       },
-      true,
     ],
     [
       'a restore of other entries',
+      'shown',
       (app) =>
         previewBackup(app, { entries: [buildEntry()] }).then(() => pressButton('Add to my diary')),
-      true,
     ],
-  ])('follows %s', async (_event, act, isReminded) => {
-    expect(await isRemindedAfter(act)).toBe(isReminded);
+  ])('after %s, the reminder is %s', async (_event, visibility, performAction) => {
+    expect(await isRemindedAfter(performAction)).toBe(visibility === 'shown');
   });
 
   test.each(['2026-05-06', '2099-01-01'])(
-    'is shown although the last backup is dated %s',
+    'the reminder is shown although the last backup is dated %s',
     async (lastBackupDate) => {
       expect(await isRemindedAfter(() => {}, { settings: { lastBackupDate } })).toBe(true);
     },

@@ -93,7 +93,7 @@ test('does not offer the Undo that would delete the entry being edited', async (
   expect(queryButton('Undo')).toBeNull();
 });
 
-test('closes without a question if nothing has changed', async () => {
+test('closes without a confirmation if nothing has changed', async () => {
   await openEntry(buildEntry());
 
   await pressButton('Back');

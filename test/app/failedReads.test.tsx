@@ -124,7 +124,7 @@ describe('the error boundary', () => {
     expect(listEntryLabels()).toEqual(['Tea, 100 mg, 2:30 PM']);
   });
 
-  test('does not leave an earlier toast on screen for good', async () => {
+  test('lets an earlier toast time out', async () => {
     await causeRenderError();
 
     await pressButton('Retry');
@@ -141,7 +141,7 @@ test('a Retry that fails again is announced again', async () => {
   expect(listAnnouncements()).toEqual([READ_ERROR, READ_ERROR]);
 });
 
-test('a failed read during a restore blames the diary and not the file', async () => {
+test('a failed read during a restore reports a diary error and not a file error', async () => {
   const app = await renderWithFault(/^previewMerge/, { url: '/backup' });
   await previewBackup(app, { entries: [buildEntry()] });
 

@@ -34,10 +34,10 @@ const DIARY = {
 };
 const FOOD_FIELDS = { Name: 'Miso', Serving: '1 cup', 'Sodium in mg': '640' };
 
-const hasEntry = (fields) => ({
+const createEntryMatcher = (fields) => ({
   entries: expect.arrayContaining([expect.objectContaining(fields)]),
 });
-const hasFood = (fields) => ({
+const createFoodMatcher = (fields) => ({
   userFoods: expect.arrayContaining([expect.objectContaining(fields)]),
 });
 
@@ -53,25 +53,25 @@ const FORM_WRITES = [
     url: '/serving-picker?foodId=b-2707598',
     prepare: () => selectOption(/^1 large/),
     write: () => pressButton(/^2 servings/),
-    expected: hasEntry({ sodiumMg: 388 }),
+    expected: createEntryMatcher({ sodiumMg: 388 }),
   },
   {
     name: 'a quick add',
     url: '/quick-add',
     prepare: () => fillFields({ 'Sodium in mg': '640', 'Label (optional)': 'Miso' }),
-    expected: hasEntry({ nameSnapshot: 'Miso', sodiumMg: 640 }),
+    expected: createEntryMatcher({ nameSnapshot: 'Miso', sodiumMg: 640 }),
   },
   {
     name: 'a quick add with its food',
     url: '/quick-add',
     prepare: () => toggleSwitch('Also save as my food').then(() => fillFields(FOOD_FIELDS)),
-    expected: { ...hasEntry({ sodiumMg: 640 }), ...hasFood({ name: 'Miso' }) },
+    expected: { ...createEntryMatcher({ sodiumMg: 640 }), ...createFoodMatcher({ name: 'Miso' }) },
   },
   {
     name: 'an edit of an entry',
     url: '/entry/tea',
     prepare: () => enterText('Sodium in mg', '640'),
-    expected: hasEntry({ id: 'tea', sodiumMg: 640 }),
+    expected: createEntryMatcher({ id: 'tea', sodiumMg: 640 }),
   },
   {
     name: 'a deletion in Entry Edit',
@@ -84,14 +84,14 @@ const FORM_WRITES = [
     name: 'a new food',
     url: '/food/new',
     prepare: () => fillFields(FOOD_FIELDS),
-    expected: hasFood({ name: 'Miso', sodiumMgPerServing: 640 }),
+    expected: createFoodMatcher({ name: 'Miso', sodiumMgPerServing: 640 }),
   },
   {
     name: 'a new recipe',
     url: `/recipe/new?mealDate=${TODAY}&mealPart=Afternoon`,
     prepare: () => fillFields({ Name: 'Lunch', Servings: '2' }),
     write: () => pressButton('Save recipe'),
-    expected: hasFood({ name: 'Lunch', sodiumMgPerServing: 50 }),
+    expected: createFoodMatcher({ name: 'Lunch', sodiumMgPerServing: 50 }),
   },
   {
     name: 'a deletion in the Food Editor',
@@ -119,11 +119,11 @@ const FORM_WRITES = [
     url: '/backup',
     prepare: (app) => previewBackup(app, { entries: [buildEntry({ id: 'restored' })] }),
     write: () => pressButton('Add to my diary'),
-    expected: hasEntry({ id: 'restored' }),
+    expected: createEntryMatcher({ id: 'restored' }),
   },
 ].map((row) => ({ write: () => pressButton('Save'), ...row }));
 
-const TOAST_WRITES = [
+const CONTROL_WRITES = [
   {
     name: 'a Log again tile',
     write: () => pressButton(/^Log again: Tea/),
@@ -175,7 +175,7 @@ const TOAST_WRITES = [
   },
 ].map((row) => ({ retry: () => pressButton('Retry'), ...row }));
 
-test.each([...FORM_WRITES, ...TOAST_WRITES])(
+test.each([...FORM_WRITES, ...CONTROL_WRITES])(
   'a failed write of $name shows an announced error that stays, and a retry succeeds',
   async ({ url, prepare, write, retry = write, expected, message = SAVE_ERROR }) => {
     const app = await renderApp({ url, ...DIARY });
@@ -194,7 +194,7 @@ test.each([...FORM_WRITES, ...TOAST_WRITES])(
   },
 );
 
-test('the error of a setting goes when the same change succeeds', async () => {
+test('the error of a setting is cleared when the same change succeeds', async () => {
   const app = await renderApp({ url: '/settings' });
   app.faults.fail(WRITE_METHOD_PATTERN);
   await selectOption('Sun');
@@ -208,7 +208,7 @@ test('the error of a setting goes when the same change succeeds', async () => {
 });
 
 describe('outside a form', () => {
-  async function renderFailing(options) {
+  async function renderWithFailingWrites(options) {
     const entries = ['Tea', 'Toast'].map((nameSnapshot) => buildEntry({ nameSnapshot }));
     const app = await renderApp({ entries, ...options });
     app.faults.fail(WRITE_METHOD_PATTERN);
@@ -216,7 +216,7 @@ describe('outside a form', () => {
   }
 
   test('each failure names its food and has its own Retry', async () => {
-    const app = await renderFailing();
+    const app = await renderWithFailingWrites();
     await pressButton(/^Log again: Tea/);
     await pressButton(/^Log again: Toast/);
     expect(screen.getAllByRole('alert')).toHaveLength(2);
@@ -228,8 +228,8 @@ describe('outside a form', () => {
     expect(getAlert()).toHaveTextContent(/Toast, 100 mg$/);
   });
 
-  test('a failure outlasts a later toast, until it is dismissed', async () => {
-    const app = await renderFailing();
+  test('a failure stays after a later toast times out, until it is dismissed', async () => {
+    const app = await renderWithFailingWrites();
     await pressButton(/^Log again: Tea/);
     app.faults.clear();
     await pressButton(/^Log again: Toast/);
@@ -242,7 +242,7 @@ describe('outside a form', () => {
   });
 
   test('a retry after midnight keeps the time of the tap', async () => {
-    const app = await renderFailing({ now: `${TODAY}T23:59` });
+    const app = await renderWithFailingWrites({ now: `${TODAY}T23:59` });
     await pressButton(/^Log again: Tea/);
     await resumeAppAt('2026-05-07T00:01');
     app.faults.clear();
@@ -253,7 +253,7 @@ describe('outside a form', () => {
   });
 
   test('a failed deletion is dropped once its entry has been edited', async () => {
-    const app = await renderFailing();
+    const app = await renderWithFailingWrites();
     await deleteRow(/^Tea/);
     expect(getButton('Retry')).toBeOnTheScreen();
     app.faults.clear();
@@ -266,7 +266,7 @@ describe('outside a form', () => {
   });
 
   test('a retry that fails again is announced again', async () => {
-    await renderFailing();
+    await renderWithFailingWrites();
     await pressButton(/^Log again: Tea/);
     await pressButton('Retry');
 
@@ -274,7 +274,7 @@ describe('outside a form', () => {
   });
 
   test('the cause is logged', async () => {
-    const app = await renderFailing();
+    const app = await renderWithFailingWrites();
     await pressButton(/^Log again: Tea/);
 
     expect(app.logError.mock.calls).toEqual([
@@ -293,7 +293,7 @@ test('a Save that fails again is announced again', async () => {
   expect(listAnnouncements()).toEqual([SAVE_ERROR, SAVE_ERROR]);
 });
 
-test('a failed write after a backup was saved does not read as a failed backup', async () => {
+test('a failed write after a backup was saved is not reported as a failed backup', async () => {
   const app = await renderApp({ url: '/backup', ...DIARY });
   app.faults.fail(WRITE_METHOD_PATTERN);
 

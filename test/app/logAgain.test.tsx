@@ -61,7 +61,7 @@ test('a user food logs its current values', async () => {
   expect(listEntryLabels()).toEqual(['Soup Y, 900 mg, 1 bowl × 1 · 2:30 PM']);
 });
 
-test('a deleted food drops out', async () => {
+test('a deleted food is no longer offered', async () => {
   const food = buildUserFood();
   await renderApp({ entries: [buildUserFoodEntry(food)], userFoods: [food] });
   expect(listChipLabels()).toHaveLength(1);

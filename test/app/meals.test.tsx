@@ -52,7 +52,7 @@ test('"Log again today" copies a meal in its order', async () => {
   ]);
 });
 
-test('one tap repeats the usual meal, whose tile then goes', async () => {
+test('one tap repeats the usual meal, whose tile is then removed', async () => {
   await renderMorning();
 
   await pressButton(MEAL_TILE);

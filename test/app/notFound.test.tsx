@@ -12,7 +12,7 @@ test.each([
   ['/day/2026-05-07', 'Day not found'],
   ['/search?date=2026-05-07', 'Day not found'],
   ['/quick-add?date=yesterday', 'Day not found'],
-])('%s shows "%s", with a way back to Today', async (url, title) => {
+])('%s shows "%s", and "Go back" opens Today', async (url, title) => {
   await renderApp({ url });
   expect(getHeading(title)).toBeOnTheScreen();
 

@@ -75,7 +75,7 @@ describe('a label per 100 g that is saved as a food', () => {
     expect(getRingLabel()).toBe('984 mg sodium so far');
   });
 
-  test('has an entry whose amount can be changed without a question', async () => {
+  test('has an entry whose amount can be changed without a confirmation', async () => {
     await saveBeans();
     await pressButton(/^Beans, 492 mg/);
     await enterText('I had', '100');
@@ -95,7 +95,7 @@ test('the Food Editor takes a value per 100 g', async () => {
   expect(getButton('Add 492 mg')).toBeOnTheScreen();
 });
 
-test('the unit last used is remembered after a restart', async () => {
+test('the unit last used persists after a restart', async () => {
   const { repository } = await renderApp({ url: '/quick-add' });
   await selectOption('g salt');
 
@@ -104,7 +104,7 @@ test('the unit last used is remembered after a restart', async () => {
   expect(getOption('g salt')).toBeChecked();
 });
 
-test('switching the unit of an empty form is no change to discard', async () => {
+test('switching the unit of an empty form needs no discard confirmation', async () => {
   await renderApp({ url: '/quick-add' });
   await selectOption('g salt');
   await submitSheet('Close');

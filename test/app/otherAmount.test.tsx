@@ -115,7 +115,7 @@ test('a refused amount keeps its text and gives the reason', async () => {
   expect(getField('Amount')).toHaveDisplayValue('1,500');
 });
 
-test('odd servings are behind "More"', async () => {
+test('uncommon units are hidden until "More units" is pressed', async () => {
   await renderApp({ url: '/serving-picker?foodId=b-2707598' });
   expect(screen.queryByRole('radio', { name: /cubic inch/ })).toBeNull();
 
@@ -124,7 +124,7 @@ test('odd servings are behind "More"', async () => {
   expect(getOption(/cubic inch/)).toBeOnTheScreen();
 });
 
-test('an own food takes any number of servings', async () => {
+test('a user food takes any number of servings', async () => {
   await renderApp({
     url: '/serving-picker?foodId=tablet',
     userFoods: [buildUserFood({ id: 'tablet', servingText: '1 tablet', sodiumMgPerServing: 394 })],
@@ -134,7 +134,7 @@ test('an own food takes any number of servings', async () => {
   expect(getButton('Add 1,576 mg')).toBeOnTheScreen();
 });
 
-test('an own food with a serving weight takes grams', async () => {
+test('a user food with a serving weight takes grams', async () => {
   await renderApp({ url: '/food/new?name=Stew&next=log' });
   await fillFields({
     Serving: '1 bowl',

@@ -88,7 +88,7 @@ describe('a scan', () => {
     expect(screen.getByText(/^The maker’s figure, from 20\d\d/)).toBeOnTheScreen();
   });
 
-  test('with a wrong check digit is a misread, and scanning goes on', async () => {
+  test('with a wrong check digit is a misread, and scanning continues', async () => {
     await renderWithProducts();
     await scanFromToday('051000012518');
 
@@ -112,7 +112,7 @@ describe('a scan', () => {
     expect(getButton('1 serving, 660 mg')).toBeOnTheScreen();
   });
 
-  test('has a torch', async () => {
+  test('turns the torch on', async () => {
     await renderApp({ url: '/scan' });
     await pressButton('Turn the torch on');
 
@@ -121,7 +121,7 @@ describe('a scan', () => {
 });
 
 describe('the camera', () => {
-  test('is asked for after its reason', async () => {
+  test('is requested after its rationale is shown', async () => {
     const { scanner } = await renderApp({ url: '/scan', cameraAccess: 'undetermined' });
     expect(screen.getByText(/only to read barcodes/)).toBeOnTheScreen();
     scanner.requestAccess.mockResolvedValue('granted');

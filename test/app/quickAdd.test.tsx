@@ -31,7 +31,7 @@ test('saves a trimmed label and returns to the screen that opened it', async () 
   expect(app.playHaptic).toHaveBeenCalledTimes(1);
 });
 
-test('an error is announced, and goes when the field changes', async () => {
+test('an error is announced, and is cleared when the field changes', async () => {
   await renderApp({ url: '/quick-add' });
 
   await pressButton('Save');

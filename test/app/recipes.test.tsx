@@ -88,7 +88,7 @@ test.each([
     'Enter a whole number of servings from 1 to 100',
   ],
   [
-    'an amount that is no number',
+    'a non-numeric amount',
     () => pressButton(/^Salt/).then(() => enterText('Amount', 'x')),
     'Check the amount of Salt, table',
   ],

@@ -99,7 +99,7 @@ describe('the name', () => {
     expect(getSharedDocument(app).html).toContain('>Ann Lee<');
   });
 
-  test.each(['Ann Lee', ''])('is remembered as %j once the report is shared', async (name) => {
+  test.each(['Ann Lee', ''])('is stored as %j once the report is shared', async (name) => {
     const { repository } = await renderReport({ settings: { reportName: 'Bo' } });
     await enterText(NAME_FIELD, name);
     await pressButton('Share PDF');

@@ -21,7 +21,7 @@ describe('a typed amount', () => {
   test.each([
     ['3 slices white bread', 'Bread, white, 3 × medium slice (84 g), 378 mg'],
     ['1/4 tsp salt', 'Salt, table, ¼ tsp (1.5 g), 581 mg'],
-  ])('"%s" leads with "%s"', async (text, label) => {
+  ])('"%s" lists "%s" first', async (text, label) => {
     await searchText(text);
     expect(listFoodLabels()[0]).toBe(label);
   });
@@ -106,7 +106,7 @@ describe('with a category chip', () => {
     expect(listFoodLabels()).toEqual(['Zzyzx, 1 bowl, 800 mg']);
   });
 
-  test('an identical food is pointed out', async () => {
+  test('the Food Editor warns of a duplicate name', async () => {
     await searchSoups({ userFoods });
     await pressButton(/^No match/);
     expect(screen.getByText(/^“Zzyzx” is already in My Foods/)).toBeOnTheScreen();

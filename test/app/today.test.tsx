@@ -24,6 +24,7 @@ import {
   saveTarget,
 } from '../support/userActions';
 
+const YESTERDAY_BANNER = 'Nothing logged yesterday';
 const TARGET_BANNER = 'Set a target (optional)';
 
 describe('the ring', () => {
@@ -127,27 +128,26 @@ test('a total equal to an at-least target is reached', async () => {
   expect(getRingArc()).toEqual({ fill: 1, color: 'metFill' });
 });
 
-describe('the line about an empty yesterday', () => {
-  const LINE = 'Nothing logged yesterday';
-  const renderAfter = (date) => renderApp({ entries: [buildEntry({ date })] });
+describe('the banner about an empty yesterday', () => {
+  const renderWithEntryOn = (date) => renderApp({ entries: [buildEntry({ date })] });
 
   test('opens yesterday', async () => {
-    const app = await renderAfter('2026-04-28');
-    await pressButton(LINE);
+    const app = await renderWithEntryOn('2026-04-28');
+    await pressButton(YESTERDAY_BANNER);
     expect(app.getPathname()).toBe(`/day/${YESTERDAY}`);
   });
 
   test.each([YESTERDAY, '2026-04-27'])('is absent if the last entry is on %s', async (date) => {
-    await renderAfter(date);
-    expect(queryButton(LINE)).toBeNull();
+    await renderWithEntryOn(date);
+    expect(queryButton(YESTERDAY_BANNER)).toBeNull();
   });
 
   test('stays dismissed after a restart', async () => {
-    const { repository } = await renderAfter('2026-05-04');
+    const { repository } = await renderWithEntryOn('2026-05-04');
     await pressButton('Dismiss the note about yesterday');
 
     await renderApp({ repository });
 
-    expect(queryButton(LINE)).toBeNull();
+    expect(queryButton(YESTERDAY_BANNER)).toBeNull();
   });
 });

@@ -27,7 +27,7 @@ describe.each(['2099-03-01', '9999-12-31'])('with an entry dated %s', (date) => 
     expect(listMonthTitles()).toEqual(['May 2026']);
   });
 
-  test('Trends leads with this week', async () => {
+  test('Trends lists only this week', async () => {
     await renderDiary('/trends');
 
     expect(listWeekLabels()).toEqual(['May 4 – 10, so far, average 1,000 mg, 1 of 7 days logged']);

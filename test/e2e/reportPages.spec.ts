@@ -18,7 +18,7 @@ const A4_WIDTH_POINTS = 595;
 const WEBKIT_PIXELS_PER_POINT = 1.25;
 const WEBKIT_SCALE = 4 / 3 / WEBKIT_PIXELS_PER_POINT;
 
-/** Every day state, a target change on each day, and the widest names, notes and figures. */
+/** Every day state, a target change on each day, and the widest names, notes and values. */
 function buildLargestDiary(dayCount) {
   const dates = Array.from({ length: dayCount }, (_, age) => addCalendarDays(TODAY, -1 - age));
   const modes = ['under', 'atLeast', 'none', 'under', 'atLeast'];

@@ -9,7 +9,7 @@ const FIELD_TEXTS = { 'Sodium in mg': '800', Name: 'Soup X', Serving: '1 bowl' }
 test.use({ viewport: { width: 320, height: 308 } });
 
 /**
- * Turns the wheel until all of `control` is in view above Save. Playwright's own scrolling also
+ * Sends wheel events until all of `control` is in view above Save. Playwright's own scrolling also
  * moves clipped views, which a finger cannot.
  */
 async function scrollAboveSave(page, control) {
@@ -24,7 +24,7 @@ async function scrollAboveSave(page, control) {
   }).toPass({ intervals: [50] });
 }
 
-test('with the keypad up, Quick Add reaches every field and one tap on Save counts', async ({
+test('with the keypad up, Quick Add reaches every field and one tap on Save adds the entry', async ({
   page,
 }) => {
   await openPreview(page);

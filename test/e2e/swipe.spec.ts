@@ -15,7 +15,7 @@ async function swipeSoupRow(page, distance) {
   await dragFinger(page, await getStableCenter(getSoupRow(page)), { x: -distance });
 }
 
-/** Drags the row by `offset`, and waits until it has sprung back. */
+/** Drags the row by `offset`, and waits until it has returned to its initial position. */
 async function dragSoupRowAndWait(page, offset, options = {}) {
   const center = await getStableCenter(getSoupRow(page));
   const { x } = await getSoupRow(page).boundingBox();

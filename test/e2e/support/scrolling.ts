@@ -3,7 +3,7 @@ import { expect } from './fixtures';
 const SCROLL_TIMEOUT_MS = 60_000;
 const WHEEL_STEP_PX = 5_000;
 
-/** Turns the wheel over the middle of the screen until a virtualized list has mounted `locator`. */
+/** Sends wheel events at the viewport centre until a virtualized list has mounted `locator`. */
 export async function scrollUntilMounted(page, locator) {
   const { width, height } = page.viewportSize();
   await page.mouse.move(width / 2, height / 2);

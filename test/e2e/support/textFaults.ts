@@ -8,7 +8,7 @@ export function findTextFaults() {
   /** A glyph box is taller than its ink, so the boxes of adjacent lines may overlap this much. */
   const LEADING_FRACTION = 0.2;
 
-  const scrolls = (overflow) => overflow === 'auto' || overflow === 'scroll';
+  const isScrollable = (overflow) => overflow === 'auto' || overflow === 'scroll';
   const isTruncating = (style) =>
     style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
 
@@ -20,7 +20,7 @@ export function findTextFaults() {
     const ancestors = listAncestors(node.parentElement);
     const styles = ancestors.map((ancestor) => getComputedStyle(ancestor));
     if (styles.some(isTruncating)) return [];
-    const scroller = ancestors.find((_, index) => scrolls(styles[index].overflowY));
+    const scroller = ancestors.find((_, index) => isScrollable(styles[index].overflowY));
     return [...node.data.matchAll(/[\p{L}\p{N}]+([,.:'’][\p{L}\p{N}]+)*/gu)].flatMap((match) => {
       const range = new Range();
       range.setStart(node, match.index);
@@ -36,7 +36,7 @@ export function findTextFaults() {
   function exceedsBounds({ box, ancestors }, overflowProperty, start, end) {
     for (const ancestor of ancestors) {
       const overflow = getComputedStyle(ancestor)[overflowProperty];
-      if (scrolls(overflow)) return false;
+      if (isScrollable(overflow)) return false;
       if (overflow === 'visible' && !ancestor.hasAttribute('aria-label')) continue;
       const bounds = ancestor.getBoundingClientRect();
       if (box[start] < bounds[start] - TOLERANCE_PX || box[end] > bounds[end] + TOLERANCE_PX) {
@@ -46,7 +46,7 @@ export function findTextFaults() {
     return false;
   }
 
-  function overlaps(word, other) {
+  function hasOverlap(word, other) {
     const width =
       Math.min(word.box.right, other.box.right) - Math.max(word.box.left, other.box.left);
     const height =
@@ -65,7 +65,7 @@ export function findTextFaults() {
   if (words.length === 0) return ['The screen has no text'];
 
   return words.flatMap((word, index) => {
-    const overlappedWord = words.slice(index + 1).find((other) => overlaps(word, other));
+    const overlappedWord = words.slice(index + 1).find((other) => hasOverlap(word, other));
     const fault =
       (word.lineCount > 1 && 'is broken across lines') ||
       (exceedsBounds(word, 'overflowX', 'left', 'right') && 'overflows horizontally') ||
