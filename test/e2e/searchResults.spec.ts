@@ -20,7 +20,7 @@ test('the expanded sections scroll to 100 rows in all', async ({ page }) => {
   await expect(page.getByText(/^The list stops at 100 foods/)).toBeAttached();
 });
 
-test('the category row scrolls to its last chip', async ({ page }) => {
+test('the category row mounts its last chip when it scrolls', async ({ page }) => {
   await openPreview(page, '/search');
   await page.getByRole('radio', { name: 'Bakery' }).hover();
 
