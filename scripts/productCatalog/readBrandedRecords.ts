@@ -1,7 +1,8 @@
 import path from 'node:path';
 
-import { GTIN_LENGTH, type Gtin, listGtins } from '@/domain/barcode';
+import type { Gtin } from '@/domain/barcode';
 
+import { normalizeGtin } from './normalizeGtin';
 import { streamCsvTable } from './streamCsvTable';
 
 export interface BrandedRecord {
@@ -26,32 +27,9 @@ const SODIUM_NUTRIENT_ID = '1093';
 const GRAM_UNITS = /^(g|grm|gm|mg|iu|mc)$/i;
 const MILLILITRE_UNITS = /^(ml|mlt)$/i;
 
-/** Returns the number that a scan of the barcode gives. */
-export function normalizeGtin(barcode: string): Gtin | null {
-  const digits = barcode.replace(/[ -]/g, '');
-  if (!/^\d{8,14}$/.test(digits)) return null;
-  const [gtin] = listGtins(digits);
-  // 11 digits are a UPC-A number that lacks either its leading zero or its check digit.
-  if (digits.length === 11 && (!gtin || digits.startsWith('0'))) {
-    return [...'0123456789'].flatMap((checkDigit) => listGtins(digits + checkDigit))[0]!;
-  }
-  if (gtin) return gtin;
-  // UPC-E, padded with zeros instead of being expanded.
-  const padded = digits.padStart(GTIN_LENGTH, '0');
-  return padded.startsWith('0000000') ? (listGtins(padded.slice(-8))[0] ?? null) : null;
-}
-
 /** Returns the newest record of each barcode that has sodium and a serving, by ascending fdcId. */
 export async function readBrandedRecords(directory: string) {
-  const sodiumByFdcId = new Map<number, number>();
-  await streamCsvTable(
-    path.join(directory, 'food_nutrient.csv'),
-    ['fdc_id', 'nutrient_id', 'amount'],
-    (row) => {
-      if (row.nutrient_id !== SODIUM_NUTRIENT_ID || row.amount === '') return;
-      sodiumByFdcId.set(Number(row.fdc_id), Number(row.amount));
-    },
-  );
+  const sodiumByFdcId = await readSodiumByFdcId(directory);
 
   const omittedCounts = { 'no sodium or serving size': 0, superseded: 0, discontinued: 0 };
   const recordsByBarcode = new Map<string, BrandedRecord>();
@@ -109,6 +87,25 @@ export async function readBrandedRecords(directory: string) {
     .sort((first, second) => first.fdcId - second.fdcId);
   omittedCounts.discontinued = recordsByBarcode.size - records.length;
 
+  await assignFoodFields(records, directory);
+  return { records, omittedCounts };
+}
+
+async function readSodiumByFdcId(directory: string): Promise<Map<number, number>> {
+  const sodiumByFdcId = new Map<number, number>();
+  await streamCsvTable(
+    path.join(directory, 'food_nutrient.csv'),
+    ['fdc_id', 'nutrient_id', 'amount'],
+    (row) => {
+      if (row.nutrient_id !== SODIUM_NUTRIENT_ID || row.amount === '') return;
+      sodiumByFdcId.set(Number(row.fdc_id), Number(row.amount));
+    },
+  );
+  return sodiumByFdcId;
+}
+
+/** Sets the description and publicationDate of `records`, which are in food.csv. */
+async function assignFoodFields(records: BrandedRecord[], directory: string): Promise<void> {
   const recordsByFdcId = new Map(records.map((record) => [record.fdcId, record]));
   await streamCsvTable(
     path.join(directory, 'food.csv'),
@@ -120,5 +117,4 @@ export async function readBrandedRecords(directory: string) {
       record.publicationDate = row.publication_date;
     },
   );
-  return { records, omittedCounts };
 }

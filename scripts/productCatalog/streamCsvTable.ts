@@ -1,7 +1,10 @@
 import { createReadStream } from 'node:fs';
 import Papa from 'papaparse';
 
-/** Passes each row to `handleRow`. Rejects if the file is malformed or lacks one of `columns`. */
+/**
+ * Passes each row to `handleRow`. Rejects if the file is malformed or lacks one of `columns`.
+ * Every other column is optional.
+ */
 export function streamCsvTable<Column extends string>(
   filePath: string,
   columns: Column[],

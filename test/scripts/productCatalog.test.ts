@@ -7,10 +7,10 @@ import { findCategory } from '../../scripts/productCatalog/categories';
 import { createProductCatalog } from '../../scripts/productCatalog/createProductCatalog';
 import { createProductFile } from '../../scripts/productCatalog/createProductFile';
 import { tidyHouseholdText } from '../../scripts/productCatalog/householdText';
+import { normalizeGtin } from '../../scripts/productCatalog/normalizeGtin';
 import { tidyProductName } from '../../scripts/productCatalog/productNames';
 import {
   type BrandedRecord,
-  normalizeGtin,
   readBrandedRecords,
 } from '../../scripts/productCatalog/readBrandedRecords';
 
