@@ -28,18 +28,18 @@ export function readBrand({
   return brand.replace(/^.{8,}\/(?=\S+ \S+$)/, '');
 }
 
-/** Returns one spelling for each brand key: the commonest, in the maker's case if a record has it. */
+/** Returns the most frequent spelling of each brand key, with any variant's apostrophe and case. */
 export function chooseBrandNames(spellings: string[]): Map<string, string> {
-  const groups = [...groupBy(spellings, (spelling) => spelling)]
+  const spellingsByFrequency = [...groupBy(spellings, (spelling) => spelling)]
     .sort(([, first], [, second]) => second.length - first.length)
     .map(([spelling]) => spelling);
   const names = new Map<string, string>();
-  for (const [key, variants] of groupBy(groups, createBrandKey)) {
-    const [commonest] = variants as [string];
+  for (const [key, variants] of groupBy(spellingsByFrequency, createBrandKey)) {
+    const [mostFrequent] = variants as [string];
     const punctuated = variants.find(
-      (variant) => variant.includes("'") && isSameText(variant.replaceAll("'", ''), commonest),
+      (variant) => variant.includes("'") && isSameText(variant.replaceAll("'", ''), mostFrequent),
     );
-    const spelling = punctuated ?? commonest;
+    const spelling = punctuated ?? mostFrequent;
     const mixedCase = variants.find(
       (variant) => isSameText(variant, spelling) && /^\P{Ll}.*\p{Ll}/u.test(variant),
     );

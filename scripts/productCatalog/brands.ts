@@ -7,7 +7,7 @@ import type { PackGroup } from './packs';
 
 export type EverydayFood = Pick<BundledFood, 'name' | 'synonyms'>;
 
-/** `BrandMatch` documents the figures. */
+/** `BrandMatch` in productRepository.ts defines productCount, prominence and specificity. */
 export interface Brand {
   key: string;
   name: string;
@@ -20,8 +20,10 @@ export interface Brand {
 const CAPITALIZED_PHRASE = /[A-Z][\w'’&.!-]*(?: (?:& )?[A-Z][\w'’&.!-]*)*/g;
 /** Only a store sells products in this many of USDA's categories. */
 const STORE_CATEGORY_COUNT = 40;
+/** A brand with this many packs has the highest size score. */
+const LARGE_BRAND_PACK_COUNT = 200;
 
-export function describeBrands(
+export function createBrands(
   brandNames: Map<string, string>,
   packGroups: PackGroup[],
   everydayFoods: EverydayFood[],
@@ -44,14 +46,17 @@ export function describeBrands(
   return brands;
 }
 
-/** There is no sales figure. A national brand has few categories and many packs of each product. */
+/** USDA has no sales data. A national brand has few categories and many packs of each product. */
 function calculateProminence(groups: PackGroup[], isNamedByUsda: boolean): number {
   const packCount = groups.reduce((sum, group) => sum + group.packCount, 0);
   const categoryCount = new Set(groups.map(({ product }) => product.record.usdaCategory)).size;
-  const size = Math.min(1, Math.log(packCount) / Math.log(200));
-  const repetition = Math.min(1, (3 * (packCount - groups.length)) / (packCount + 10));
-  const breadth = Math.min(1, categoryCount / STORE_CATEGORY_COUNT);
-  return (0.45 * size + 0.25 * repetition) * (1 - 0.6 * breadth ** 2) + (isNamedByUsda ? 0.3 : 0);
+  const sizeScore = Math.min(1, Math.log(packCount) / Math.log(LARGE_BRAND_PACK_COUNT));
+  const repetitionScore = Math.min(1, (3 * (packCount - groups.length)) / (packCount + 10));
+  const categoryFraction = Math.min(1, categoryCount / STORE_CATEGORY_COUNT);
+  return (
+    (0.45 * sizeScore + 0.25 * repetitionScore) * (1 - 0.6 * categoryFraction ** 2) +
+    (isNamedByUsda ? 0.3 : 0)
+  );
 }
 
 /** Returns the keys of the capitalized phrases in the everyday foods, and of their first words. */

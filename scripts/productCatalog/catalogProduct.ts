@@ -2,7 +2,7 @@ import type { FoodCategory } from '@/domain/foodCategory';
 
 import type { BrandedRecord } from './readBrandedRecords';
 
-/** A record with its tidied texts. */
+/** A record with its normalized brand, name and category. */
 export interface CatalogProduct {
   record: BrandedRecord;
   brandKey: string;

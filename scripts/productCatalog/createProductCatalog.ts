@@ -1,12 +1,12 @@
 import { createBrandKey, listProductTerms } from '@/domain/productTerms';
 
 import { chooseBrandNames, readBrand } from './brandNames';
-import { type Brand, describeBrands, type EverydayFood } from './brands';
+import { type Brand, createBrands, type EverydayFood } from './brands';
 import type { CatalogProduct } from './catalogProduct';
 import { findCategory } from './categories';
 import { groupPacks } from './packs';
 import { filterPlausibleProducts } from './plausibility';
-import { tidyProductName } from './productNames';
+import { normalizeProductName } from './productNames';
 import { type RankedProduct, rankProducts } from './rankProducts';
 import type { BrandedRecord } from './readBrandedRecords';
 
@@ -26,14 +26,15 @@ export function createProductCatalog(
     records.map((record, index) => createProduct(record, spellings[index]!)),
   );
   const packGroups = groupPacks(products);
-  const brands = describeBrands(chooseBrandNames(spellings), packGroups, everydayFoods);
+  const brands = createBrands(chooseBrandNames(spellings), packGroups, everydayFoods);
   return { products, rankedProducts: rankProducts(packGroups, brands), brands, omittedCounts };
 }
 
 function createProduct(record: BrandedRecord, brand: string): CatalogProduct {
   // A description that is only the brand ("Coca-Cola Can, 12 fl oz") names its plain product.
   const name =
-    tidyProductName(record.description, brand) || (brand && record.description ? 'Original' : '');
+    normalizeProductName(record.description, brand) ||
+    (brand && record.description ? 'Original' : '');
   return {
     record,
     brandKey: createBrandKey(brand),

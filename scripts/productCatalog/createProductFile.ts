@@ -6,13 +6,13 @@ import { createCategoryTerm, splitProductWords } from '@/domain/productTerms';
 import type { Brand } from './brands';
 import type { CatalogProduct } from './catalogProduct';
 import type { ProductCatalog } from './createProductCatalog';
-import { tidyHouseholdText } from './householdText';
+import { normalizeHouseholdText } from './householdText';
 
 // sql.js pins the SQLite version, so the bytes do not depend on the version of Node.
 // eslint-disable-next-line @typescript-eslint/no-require-imports
 const initSqlJs: InitSqlJsStatic = require('sql.js/dist/sql-wasm-inline.js');
 
-// Shares are percentages and years count from 2000, because such integers take one byte.
+// Fractions are stored as percentages and years as offsets from 2000: such integers take one byte.
 const SCHEMA = `
   PRAGMA page_size = 16384;
   CREATE TABLE categories (id INTEGER PRIMARY KEY, name TEXT NOT NULL);
@@ -62,7 +62,7 @@ function insertProducts(database: Database, { products, brands }: ProductCatalog
 
   const servingIds = new Map<string, number>();
   insertRows(database, 'products', products, ({ record, brandKey, name, category }) => {
-    const serving = `${tidyHouseholdText(record)}|${record.sizeUnit}`;
+    const serving = `${normalizeHouseholdText(record)}|${record.sizeUnit}`;
     if (!servingIds.has(serving)) servingIds.set(serving, servingIds.size);
     return [
       record.fdcId,
@@ -77,19 +77,22 @@ function insertProducts(database: Database, { products, brands }: ProductCatalog
   });
   insertRows(database, 'servings', [...servingIds], ([serving, id]) => [id, ...serving.split('|')]);
 
-  const scannable = products.filter(({ record }) => record.gtin !== null);
-  insertRows(database, 'barcodes', scannable, ({ record }) => [Number(record.gtin), record.fdcId]);
+  const scannableProducts = products.filter(({ record }) => record.gtin !== null);
+  insertRows(database, 'barcodes', scannableProducts, ({ record }) => [
+    Number(record.gtin),
+    record.fdcId,
+  ]);
 }
 
 function insertSearchRows(database: Database, { rankedProducts, brands }: ProductCatalog): void {
-  insertRows(database, 'ranked_products', rankedProducts, ({ product, score, wordCount }, rank) => [
-    rank + 1,
-    product.record.fdcId,
-    score,
-    wordCount,
-  ]);
-  insertRows(database, 'product_index (docid, terms)', rankedProducts, ({ product }, rank) => [
-    rank + 1,
+  insertRows(
+    database,
+    'ranked_products',
+    rankedProducts,
+    ({ product, score, wordCount }, index) => [index + 1, product.record.fdcId, score, wordCount],
+  );
+  insertRows(database, 'product_index (docid, terms)', rankedProducts, ({ product }, index) => [
+    index + 1,
     listIndexTerms(product, brands.get(product.brandKey)!).join(' '),
   ]);
 }

@@ -10,7 +10,7 @@ const DEFAULT_TEXT = '1 serving';
 const MAX_TEXT_LENGTH = 40;
 const TODDLER_SERVING = /\bages? 1\b|\b1 ?- ?3 y|under 4\b|toddler/i;
 const TODDLER_NOTE = 'for toddlers';
-const SERVING = /^(\d+ \d+\/\d+|\d+\/\d+|\d*\.?\d+) ?(\p{L}[\p{L} ,'&-]*)/u;
+const COUNT_AND_UNIT = /^(\d+ \d+\/\d+|\d+\/\d+|\d*\.?\d+) ?(\p{L}[\p{L} ,'&-]*)/u;
 const METRIC_UNIT = /^(g|gr|grm|gm|grams?|mg|ml|mlt|milliliters?|iu|none|null)\b/;
 
 const REPLACEMENTS: [RegExp, string][] = [
@@ -47,15 +47,15 @@ const FRACTIONS = [
   value: numerator! / denominator!,
 }));
 
-type Serving = Pick<BrandedRecord, 'householdText' | 'servingSize' | 'sizeUnit'>;
+type ServingFields = Pick<BrandedRecord, 'householdText' | 'servingSize' | 'sizeUnit'>;
 
-export function isToddlerServing({ householdText }: Serving): boolean {
+export function isToddlerServing({ householdText }: ServingFields): boolean {
   return TODDLER_SERVING.test(householdText);
 }
 
 /** Returns a count and a unit without the metric size, such as "1 1/4 cup", or "1 serving". */
-export function tidyHouseholdText(serving: Serving): string {
-  const cleaned = REPLACEMENTS.reduce(
+export function normalizeHouseholdText(serving: ServingFields): string {
+  const normalizedText = REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     serving.householdText
       .toLowerCase()
@@ -63,14 +63,14 @@ export function tidyHouseholdText(serving: Serving): string {
       .replace(/¼/g, ' 1/4')
       .replace(/¾/g, ' 3/4'),
   );
-  const [, count = '', words = ''] = SERVING.exec(cleaned) ?? [];
+  const [, count = '', words = ''] = COUNT_AND_UNIT.exec(normalizedText) ?? [];
   const unit = words.replace(/((^|[ ,&-]+)(makes|or|and|with|of|to|x))*[ ,&-]*$/, '');
   const text = `${formatCount(count, unit)} ${unit}`;
   const isReadable =
     unit.length > 1 &&
     !METRIC_UNIT.test(unit) &&
     text.length <= MAX_TEXT_LENGTH &&
-    agreesWithSize(text, serving);
+    isConsistentWithSize(text, serving);
   const result = isReadable ? text : DEFAULT_TEXT;
   return isToddlerServing(serving) ? `${result}, ${TODDLER_NOTE}` : result;
 }
@@ -87,9 +87,9 @@ function formatCount(count: string, unit: string): string {
 }
 
 /** Other amounts are derived from the measure, so one that contradicts the size must not be kept. */
-function agreesWithSize(text: string, { servingSize }: Serving): boolean {
+function isConsistentWithSize(text: string, { servingSize }: ServingFields): boolean {
   const { count, measure, name } = parseUnitText(text);
-  // The parser leaves a count that it refuses in the name.
+  // The parser leaves a count that it rejects in the name.
   if (/^\d/.test(name)) return false;
   if (measure === null) return true;
   const unitSize = { ...GRAMS_PER_MEASURE, ...MILLILITRES_PER_MEASURE }[measure];

@@ -18,7 +18,7 @@ const NEUTRAL_TERMS = new Set([
   'brand',
 ]);
 
-/** Returns the terms that tell the product from the plain one. */
+/** Returns the terms that distinguish the product from its plain variant. */
 export function listDistinctiveTerms({ terms }: CatalogProduct): string[] {
   return terms.filter((term) => !NEUTRAL_TERMS.has(term));
 }

@@ -13,7 +13,7 @@ const PROPER_WORDS =
   /\b(italian|french|greek|swiss|mexican|american|asian|thai|chinese|japanese|korean|indian|english|belgian|spanish|cajun|caesar|dijon|california|texas|hawaiian|mediterranean|atlantic|pacific|alaskan?|monterey|vienna|irish|polish|german|new york)\b/g;
 
 /** Returns `description` in sentence case, without the brand, pack sizes and repeated parts. */
-export function tidyProductName(description: string, brand: string): string {
+export function normalizeProductName(description: string, brand: string): string {
   const text = description
     .toLowerCase()
     .replace(/[®™©\ufffd*]/g, '')

@@ -6,9 +6,9 @@ import { chooseBrandNames, readBrand } from '../../scripts/productCatalog/brandN
 import { findCategory } from '../../scripts/productCatalog/categories';
 import { createProductCatalog } from '../../scripts/productCatalog/createProductCatalog';
 import { createProductFile } from '../../scripts/productCatalog/createProductFile';
-import { tidyHouseholdText } from '../../scripts/productCatalog/householdText';
+import { normalizeHouseholdText } from '../../scripts/productCatalog/householdText';
 import { normalizeGtin } from '../../scripts/productCatalog/normalizeGtin';
-import { tidyProductName } from '../../scripts/productCatalog/productNames';
+import { normalizeProductName } from '../../scripts/productCatalog/productNames';
 import {
   type BrandedRecord,
   readBrandedRecords,
@@ -39,8 +39,8 @@ describe('text', () => {
     ['TERIYAKI BEEF JERKY, TERIYAKI', "JACK LINK'S", 'Teriyaki beef jerky'],
     ['Hunts Four Cheese Pasta Sauce, 24 oz. Can', "Hunt's", 'Four cheese pasta sauce'],
     ['2% ITALIAN BBQ DIP', '', '2% Italian BBQ dip'],
-  ])('tidies the name %s', (description, brand, expected) => {
-    expect(tidyProductName(description, brand)).toBe(expected);
+  ])('normalizes the name %s', (description, brand, expected) => {
+    expect(normalizeProductName(description, brand)).toBe(expected);
   });
 
   it.each([
@@ -70,8 +70,8 @@ describe('text', () => {
     ['70 GRM', 70, '1 serving'],
     ['Amount/serving', 30, '1 serving'],
     ['12 ONZ', 28, '1 serving'],
-  ])('tidies the serving %s', (householdText, servingSize, expected) => {
-    expect(tidyHouseholdText({ householdText, servingSize, sizeUnit: 'g' })).toBe(expected);
+  ])('normalizes the serving %s', (householdText, servingSize, expected) => {
+    expect(normalizeHouseholdText({ householdText, servingSize, sizeUnit: 'g' })).toBe(expected);
   });
 
   it.each([
