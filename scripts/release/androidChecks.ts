@@ -1,9 +1,10 @@
 import { AndroidConfig } from 'expo/config-plugins';
 
-import type { AndroidManifest, AndroidProject } from './nativeProjects';
+import type { AndroidManifest, AndroidProject } from './androidProject';
 import type { ReleaseCheck } from './releaseCheck';
 import { findUnreviewedPackages } from './reviewedPackages';
 
+// The expected values are not imported from plugins/, so that a wrong value there fails a check.
 const ALLOWED_PERMISSIONS = ['android.permission.CAMERA', 'android.permission.VIBRATE'];
 const INTERNET_PERMISSION = 'android.permission.INTERNET';
 const DATABASE_DIRECTORY_PATTERN = /filesDir\.canonicalPath \+ File\.separator \+ "SQLite"/;

@@ -1,8 +1,9 @@
 import { AndroidConfig } from 'expo/config-plugins';
 
-import type { AndroidProject } from './nativeProjects';
+import type { AndroidProject } from './androidProject';
 import type { ReleaseCheck } from './releaseCheck';
 
+// The expected values are not imported from plugins/, so that a wrong value there fails a check.
 const CAMERA_FEATURES = ['android.hardware.camera', 'android.hardware.camera.autofocus'];
 const MODULE_DOWNLOAD_KEY = 'com.google.mlkit.vision.DEPENDENCIES';
 const DOCUMENT_SCANNER_SETTING = 'expo.camera.document-scanner-enabled=false';

@@ -1,7 +1,9 @@
 import { ANDROID_CHECKS } from './androidChecks';
+import { readAndroidProject } from './androidProject';
 import { ANDROID_SCANNER_CHECKS } from './androidScannerChecks';
+import { generateNativeProjects } from './generateNativeProjects';
 import { IOS_CHECKS } from './iosChecks';
-import { generateNativeProjects, readAndroidProject, readIosProject } from './nativeProjects';
+import { readIosProject } from './iosProject';
 import { runChecks } from './releaseCheck';
 import { runInTemporaryDirectory } from '../support/temporaryDirectory';
 

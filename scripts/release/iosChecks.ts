@@ -1,4 +1,4 @@
-import type { IosProject, PrivacyManifest } from './nativeProjects';
+import type { IosProject, PrivacyManifest } from './iosProject';
 import type { ReleaseCheck } from './releaseCheck';
 import { findUnreviewedPackages } from './reviewedPackages';
 
