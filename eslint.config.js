@@ -9,9 +9,19 @@ const FORBIDDEN_LAYERS = {
   contexts: ['app', 'components', 'hooks'],
   stores: ['app', 'components', 'hooks', 'contexts', 'db'],
   services: ['app', 'components', 'hooks', 'contexts', 'stores'],
-  repositories: ['app', 'components', 'hooks', 'stores', 'services'],
-  db: ['app', 'components', 'hooks', 'stores', 'services', 'repositories'],
-  domain: ['app', 'components', 'hooks', 'stores', 'services', 'repositories', 'db', 'constants'],
+  repositories: ['app', 'components', 'hooks', 'contexts', 'stores', 'services'],
+  db: ['app', 'components', 'hooks', 'contexts', 'stores', 'services', 'repositories'],
+  domain: [
+    'app',
+    'components',
+    'hooks',
+    'contexts',
+    'stores',
+    'services',
+    'repositories',
+    'db',
+    'constants',
+  ],
 };
 
 const LAYER_ZONES = Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers]) => ({
