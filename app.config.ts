@@ -26,12 +26,12 @@ const config: ExpoConfig = {
   primaryColor: LIGHT_COLORS.accent,
   icon: './assets/icon.png',
   experiments: { reactCompiler: true, typedRoutes: true },
+  // ios.backgroundColor is unset, because its one colour would flash in the other scheme. The root
+  // view then follows the system scheme until the app sets its token through expo-system-ui.
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '2',
     supportsTablet: false,
-    // backgroundColor takes one colour for both schemes, which would flash in dark mode. Unset,
-    // the root view follows the system scheme until the app sets its token through expo-system-ui.
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
