@@ -27,7 +27,6 @@ export function createBrowserServices(): AppServices {
     clock: { ...deviceServices.clock, getCurrentTime, hasTimeZoneChanged: () => false },
     files: browserFileService,
     reloadApp: async () => window.location.reload(),
-
     DateTimePicker: BrowserDateTimePicker,
   };
 }

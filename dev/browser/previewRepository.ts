@@ -6,7 +6,7 @@ import type { DiaryRepository } from '@/repositories/diaryRepository';
 import { createSqliteDiaryRepository } from '@/repositories/sqliteDiaryRepository';
 import { openDeviceDatabase } from '@/services/device/deviceDatabase';
 
-import { createDemoDiary } from '../demo/demoDiaries';
+import { createDemoDiary, type DemoDiaryName } from '../demo/demoDiaries';
 import type { PreviewOptions } from './previewOptions';
 import { injectStorageFault, interceptRepository } from './storageFaults';
 
@@ -21,7 +21,7 @@ export function createPreviewRepository(
 }
 
 /** A demo diary lives in memory, so it never touches the diary that the browser stores. */
-function createDemoRepository(demoName: NonNullable<PreviewOptions['demoName']>, now: Date) {
+function createDemoRepository(demoName: DemoDiaryName, now: Date) {
   const repository = createSqliteDiaryRepository(() => openDatabaseAsync(':memory:'));
   const seeding = seedRepository(repository, createDemoDiary(demoName, now));
   return interceptRepository(repository, () => seeding);

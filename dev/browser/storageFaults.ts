@@ -1,4 +1,5 @@
 import { NewerDatabaseError } from '@/db/errors';
+import { MIGRATIONS } from '@/db/migrations';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 
 export const STORAGE_FAULTS = ['failing', 'failing-reads', 'slow', 'unopenable', 'newer'] as const;
@@ -9,7 +10,7 @@ const WRITE_METHOD_PATTERN = /^(apply|clear|delete|update|set|merge)/;
 const STARTUP_METHODS = ['listTargets', 'getSettings'];
 const SLOW_DELAY_MS = 3_000;
 
-/** Each function runs before a repository method, and delays it or rejects in its place. */
+/** Each function runs before a repository method, and delays it or rejects without calling it. */
 const FAULT_INJECTORS: Record<StorageFault, (methodName: string) => Promise<void>> = {
   async failing(methodName) {
     if (WRITE_METHOD_PATTERN.test(methodName)) throw new Error(`Injected fault in ${methodName}`);
@@ -25,7 +26,7 @@ const FAULT_INJECTORS: Record<StorageFault, (methodName: string) => Promise<void
     throw new Error('Injected fault: the database cannot be opened');
   },
   async newer() {
-    throw new NewerDatabaseError(3, 2);
+    throw new NewerDatabaseError(MIGRATIONS.length + 1, MIGRATIONS.length);
   },
 };
 

@@ -19,13 +19,14 @@ export const DEMO_DIARY_NAMES = [
   'no-target',
   'ten-years',
   'many-foods',
-
   'extremes',
   'first-week',
   'empty-yesterday',
 ] as const;
 
 export type DemoDiaryName = (typeof DEMO_DIARY_NAMES)[number];
+
+const TEN_YEARS_DAY_COUNT = 3650;
 
 /** The same `name` and `now` always give the same diary. No entry is later than `now`. */
 export function createDemoDiary(name: DemoDiaryName, now: Date): DiarySnapshot {
@@ -58,9 +59,9 @@ export function createDemoDiary(name: DemoDiaryName, now: Date): DiarySnapshot {
       );
     }
     case 'ten-years':
-      return createUninterruptedDiary(3650, now);
+      return createUninterruptedDiary(TEN_YEARS_DAY_COUNT, now);
     case 'many-foods': {
-      const diary = createUninterruptedDiary(3650, now);
+      const diary = createUninterruptedDiary(TEN_YEARS_DAY_COUNT, now);
       return { ...diary, userFoods: [...diary.userFoods, ...createManyUserFoods()] };
     }
     case 'extremes':

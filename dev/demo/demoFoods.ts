@@ -19,12 +19,10 @@ const FDC_IDS = {
   broth: 2707132,
   burritoBowl: 2708563,
   carrots: 2709660,
+  celery: 2709778,
   cheddar: 2705709,
   chickenBreast: 2705956,
-  celery: 2709778,
   chickenMeat: 171054,
-  lowSodiumBroth: 171609,
-  salt: 173468,
   chickenSoup: 2709149,
   chili: 2706375,
   coffee: 2710375,
@@ -38,6 +36,7 @@ const FDC_IDS = {
   hummus: 2707402,
   italianDressing: 2710203,
   loMein: 2708803,
+  lowSodiumBroth: 171609,
   milk: 2705386,
   oatmeal: 2708383,
   orange: 2709171,
@@ -47,6 +46,7 @@ const FDC_IDS = {
   pretzels: 2708249,
   rice: 2708408,
   salmon: 2706286,
+  salt: 173468,
   saltines: 2708167,
   tea: 2710488,
   toast: 2707710,
@@ -57,7 +57,7 @@ const FDC_IDS = {
   yogurt: 2705424,
 };
 
-const CREATED_AT = '2015-01-01T12:00:00.000Z';
+export const FOOD_CREATED_AT = new Date('2015-01-01T12:00:00.000Z');
 
 /** A copy of a record of the product file, which the demo diaries do not open. */
 const CEREAL: Product = {
@@ -89,7 +89,7 @@ const HOME_SOUP_FIELDS = createRecipeFields('Chicken soup', 'Soups', {
 
 /** Foods that a demo user typed in. Their values are examples, not USDA's. */
 const USER_FOODS = {
-  homeSoup: createUserFood('demo-home-soup', HOME_SOUP_FIELDS, new Date(CREATED_AT)),
+  homeSoup: createUserFood('demo-home-soup', HOME_SOUP_FIELDS, FOOD_CREATED_AT),
   lentilSoup: buildUserFood('lentil-soup', "Mom's lentil soup", 'Soups', '1 bowl', 340),
   saltTablet: buildUserFood('salt-tablet', 'Salt tablet', 'Salt & spices', '1 tablet (1 g)', 400),
   electrolytes: buildUserFood('electrolytes', 'Electrolyte drink', 'Drinks', '1 sachet', 1000),
@@ -112,12 +112,15 @@ export const DEMO_USER_FOODS = Object.values(USER_FOODS);
 
 export function createPortionDraft(portion: Portion): EntryDraft {
   const amount: Exclude<Portion, string> = typeof portion === 'string' ? [portion, 1] : portion;
-  const [key] = amount;
-  const food =
-    key === 'cereal' ? CEREAL : isUserFoodKey(key) ? USER_FOODS[key] : getBundledFood(key);
+  const food = getFood(amount[0]);
   if (amount.length === 3) return createAmountDraft(food, amount[1], amount[2]);
   const [form] = listFoodForms(food);
   return createServingDraft(form, form.servings[0], amount[1]);
+}
+
+function getFood(key: FoodKey): Food {
+  if (key === 'cereal') return CEREAL;
+  return isUserFoodKey(key) ? USER_FOODS[key] : getBundledFood(key);
 }
 
 function getBundledFood(key: keyof typeof FDC_IDS): Food {
@@ -149,6 +152,6 @@ function buildUserFood(
   servingText: string,
   sodiumMgPerServing: number,
 ): UserFood {
-  const timestamps = { createdAt: CREATED_AT, updatedAt: CREATED_AT };
-  return { id: `demo-${id}`, name, category, servingText, sodiumMgPerServing, ...timestamps };
+  const fields = { name, category, servingText, sodiumMgPerServing };
+  return createUserFood(`demo-${id}`, fields, FOOD_CREATED_AT);
 }

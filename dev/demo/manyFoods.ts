@@ -5,12 +5,12 @@ import { createIngredient, createRecipeFields } from '@/domain/recipe';
 import { createUserFood, type UserFood } from '@/domain/userFood';
 import { loadFoodCatalog } from '@/services/foodSearch';
 
+import { FOOD_CREATED_AT } from './demoFoods';
 import { createRandom } from './random';
 
 const FOOD_COUNT = 5000;
 const RECIPE_COUNT = 500;
 const INGREDIENT_COUNT = 12;
-const CREATED_AT = new Date('2015-01-01T12:00:00.000Z');
 
 /** Returns 5,000 copies of catalog foods, and 500 recipes of random ones. */
 export function createManyUserFoods(): UserFood[] {
@@ -29,6 +29,6 @@ export function createManyUserFoods(): UserFood[] {
     return createRecipeFields(name, category, { ingredients, servingCount: 6 });
   });
   return [...foodFields, ...recipeFields].map((fields, index) =>
-    createUserFood(`demo-food-${index}`, fields, CREATED_AT),
+    createUserFood(`demo-food-${index}`, fields, FOOD_CREATED_AT),
   );
 }
