@@ -132,18 +132,16 @@ describe('servings', () => {
     ['a concentrate', 'Soup, cream of chicken, canned, condensed', '1/2 cup (4 fl oz, 126 g)'],
     ['a dry mix', 'Soup, onion, dry, mix', '1 serving (1 tbsp, 7.5 g)'],
     ['a food of no brand', 'Cookie, oatmeal, with raisins', '1 medium (30 g)'],
-
     ['salt-preserved fish', 'Fish, cod, Atlantic, dried and salted', '1 oz (28 g)'],
-
     ['a restaurant dish', 'Restaurant, Chinese, sesame chicken', '1 order (547 g)'],
   ])('of %s, such as %s, default to %s', (_, name, expectedText) => {
     expect(findByName(name).servingText).toBe(expectedText);
   });
 
   test.each(['Kielbasa, fully cooked, pan-fried', 'Jellyfish, dried, salted'])(
-    'open on a quarter of the only, oversized portion of %s',
+    'default to a quarter of the only, oversized portion of %s',
     (name) => {
-      expect(loadFoodCatalog().foods.find((food) => food.name === name)).toMatchObject({
+      expect(findByName(name)).toMatchObject({
         defaultQuantity: 0.25,
         alternateServings: [],
       });
@@ -159,11 +157,11 @@ describe('servings', () => {
   });
 
   test('list no inch, yield, loaf or pound before a slice or a spoon', () => {
-    const oddUnit = /(cubic|surface) inch|as prepared|^1 (loaf|lb)\b/;
+    const lowPriorityUnit = /(cubic|surface) inch|as prepared|^1 (loaf|lb)\b/;
     const isMisordered = ({ alternateServings }) => {
       const texts = alternateServings.map(({ servingText }) => servingText);
-      const oddIndex = texts.findIndex((text) => oddUnit.test(text));
-      const laterTexts = oddIndex < 0 ? [] : texts.slice(oddIndex);
+      const lowPriorityIndex = texts.findIndex((text) => lowPriorityUnit.test(text));
+      const laterTexts = lowPriorityIndex < 0 ? [] : texts.slice(lowPriorityIndex);
       return laterTexts.some((text) => /^1 (slice|tbsp|tsp) \([\d.]+ g\)$/.test(text));
     };
     expect(listNamesWhere(isMisordered)).toEqual([]);
@@ -193,7 +191,7 @@ describe('foods cooked with salt', () => {
     expect(names.filter((name) => !/salt/i.test(name))).toEqual([]);
   });
 
-  test('keep both records of rice noodles apart by name', () => {
+  test('give the unsalted record of rice noodles a distinct name', () => {
     const { unsaltedFdcId } = findByName('Rice noodles, cooked');
     expect(findBundledFood(catalog, unsaltedFdcId).name).toBe(
       'Rice noodles, cooked, no salt added',
