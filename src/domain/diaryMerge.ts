@@ -59,14 +59,16 @@ export function planMerge(
     (left, right) =>
       isDeepEqual({ ...left, createdAt: right.createdAt, updatedAt: right.updatedAt }, right),
   );
+  const remapFoodRef = (entry: Entry): Entry => {
+    const foodRef = entry.foodRef && deviceFoodIds.get(entry.foodRef);
+    return foodRef ? { ...entry, foodRef } : entry;
+  };
   const entries = compareRecords(
     device.entries,
-    file.entries.map((entry) => {
-      const foodRef = entry.foodRef && deviceFoodIds.get(entry.foodRef);
-      return foodRef ? { ...entry, foodRef } : entry;
-    }),
+    file.entries.map(remapFoodRef),
     getId,
-    isDeepEqual,
+    // An entry on the device keeps the id of its deleted food, which the file still has.
+    (deviceEntry, fileEntry) => isDeepEqual(remapFoodRef(deviceEntry), fileEntry),
   );
   const dayNotes = compareRecords(device.dayNotes, file.dayNotes, ({ date }) => date, isDeepEqual);
   const targets = mergeTargets(device.targets, file.targets, winner);

@@ -96,6 +96,14 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
     });
   });
 
+  test('finds no conflict in an unchanged entry whose food was deleted and re-created', async () => {
+    const deletedFood = buildUserFood();
+    const entries = [buildUserFoodEntry(deletedFood)];
+    await repository.mergeSnapshot(buildSnapshot({ userFoods: [buildUserFood()], entries }));
+    const backup = buildSnapshot({ userFoods: [deletedFood], entries });
+    expect(await repository.previewMerge(backup)).toEqual(EMPTY_SUMMARY);
+  });
+
   test('does not let a record that cleared nothing cancel a restored target', async () => {
     await repository.mergeSnapshot(
       buildSnapshot({ targets: [buildTarget({ effectiveFrom: '2026-01-01', mode: 'none' })] }),
