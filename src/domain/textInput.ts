@@ -26,11 +26,16 @@ export function normalizeName(name: string): string {
   return name.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
 }
 
-/** Cuts `text` at a word boundary so that, with its ellipsis, it has at most `maxLength` characters. */
+/** Cuts `text` at a word boundary so that, with its ellipsis, it has at most `maxLength` code points. */
 export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const wholeWords = text.slice(0, maxLength).replace(/[\s,;(]+\S*$/, '');
-  return `${wholeWords.slice(0, maxLength - 1)}…`;
+  const prefix = sliceCodePoints(text, maxLength);
+  if (prefix === text) return text;
+  const wholeWords = prefix.replace(/[\s,;(]+\S*$/, '');
+  return `${sliceCodePoints(wholeWords, maxLength - 1)}…`;
+}
+
+function sliceCodePoints(text: string, count: number): string {
+  return Array.from(text).slice(0, count).join('');
 }
 
 function parseRequiredText(
