@@ -6,13 +6,13 @@ export type Gtin = string;
 export const GTIN_LENGTH = 14;
 const UPC_E_PATTERN = /^[01]\d{7}$/;
 
-/** Returns the digits of `text` if it has the form of a barcode: 8 to 14 digits and nothing else. */
+/** Returns the digits of `text` if it has the form of a barcode: 8 digits, or 11 to 14. */
 export function findBarcodeDigits(text: string): string | null {
   const digits = normalizeNumberText(text).replace(/[ -]/g, '');
   return /^(\d{8}|\d{11,14})$/.test(digits) ? digits : null;
 }
 
-/** Returns the numbers that `digits` can stand for: 8 digits are UPC-E or EAN-8. None means a misread. */
+/** Returns the GTINs of `digits` that have a valid check digit. 8 digits can be UPC-E or EAN-8. */
 export function listGtins(digits: string): Gtin[] {
   const candidates = UPC_E_PATTERN.test(digits) ? [expandUpcE(digits), digits] : [digits];
   return candidates
@@ -20,9 +20,9 @@ export function listGtins(digits: string): Gtin[] {
     .filter(hasValidCheckDigit);
 }
 
-/** Returns the number as a package prints it: 12 digits, or more if it has more. */
+/** Removes the padding, which leaves 8, 12, 13 or 14 digits. A UPC-E stays expanded to 12. */
 export function formatGtin(gtin: Gtin): string {
-  return gtin.replace(/^0{1,2}/, '');
+  return gtin.replace(/^(0{6}|0{1,2})/, '');
 }
 
 export function isGtin(text: string): boolean {

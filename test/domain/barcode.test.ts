@@ -1,4 +1,4 @@
-import { findBarcodeDigits, listGtins } from '@/domain/barcode';
+import { findBarcodeDigits, formatGtin, listGtins } from '@/domain/barcode';
 
 test.each(['051000012517', '0051000012517', '00051000012517'])('%s is one number', (digits) => {
   expect(listGtins(digits)).toEqual(['00051000012517']);
@@ -30,3 +30,10 @@ test.each([
 ])('the barcode in "%s" is %s', (text, digits) => {
   expect(findBarcodeDigits(text)).toBe(digits);
 });
+
+test.each(['96385074', '051000012517', '4006381333931', '10051000012514'])(
+  '%s is formatted as it is printed',
+  (digits) => {
+    expect(formatGtin(listGtins(digits)[0])).toBe(digits);
+  },
+);
