@@ -97,7 +97,6 @@ export const entrySchema = v.pipe(
     v.check((entry) => !entry.amount || entry.multiplier === 1),
     ['multiplier'],
   ),
-
   v.forward(
     v.check((entry) => entry.sodiumMg === calculateEntrySodiumMg(entry.baseMg, entry.multiplier)),
     ['sodiumMg'],
@@ -138,7 +137,7 @@ export const userFoodSchema = v.pipe(
       ({ recipe, sodiumMgPerServing }) =>
         !recipe || calculateRecipeServingMg(recipe) === sodiumMgPerServing,
     ),
-    ['sodiumMgPerServing'],
+    ['recipe'],
   ),
 );
 

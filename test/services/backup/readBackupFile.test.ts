@@ -2,7 +2,7 @@ import { createBackupFile, readBackupFile } from '@/services/backup';
 import { CSV_COLUMNS } from '@/services/csvExport';
 
 import { VERSION_1_DIARY } from '../../fixtures/version1/diary';
-import { buildSnapshot } from '../../support/factories';
+import { buildRecipeFood, buildSnapshot } from '../../support/factories';
 import { createPickedFile } from '../../support/pickedFile';
 
 const BACKUP_TEXT = createBackupFile(
@@ -90,6 +90,12 @@ describe('refuses', () => {
   ])('a duplicate in %s', (listName, expectedText) => {
     const text = editBackup((backup) => backup[listName].push(backup[listName][0]));
     return expectRefusal(text, expectedText);
+  });
+
+  test('a recipe whose sodiumMgPerServing does not follow from its ingredients', () => {
+    const food = buildRecipeFood({ sodiumMgPerServing: 1 });
+    const text = editBackup((backup) => (backup.userFoods = [food]));
+    return expectRefusal(text, 'food 1 has a recipe that is not valid');
   });
 
   test('a file above 128 MB without reading it', async () => {
