@@ -27,17 +27,13 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 const LINE_END = '\r\n';
 const ENTRIES_PER_CHUNK = 2000;
 
-/** Returns a header and one row for each entry, ordered by the instant of `loggedAt`. */
+/** Returns a header and one row for each entry, in the order of `entries`. */
 export async function buildDiaryCsv(
   entries: Entry[],
   onProgress?: ProgressListener,
 ): Promise<string> {
-  const sortedEntries = entries
-    .map((entry) => ({ entry, instant: Date.parse(entry.loggedAt) }))
-    .sort((left, right) => left.instant - right.instant)
-    .map(({ entry }) => entry);
   const chunks = await mapInChunks(
-    sortedEntries,
+    entries,
     ENTRIES_PER_CHUNK,
     (chunk) => formatRows(chunk.map(buildRow)),
     onProgress,

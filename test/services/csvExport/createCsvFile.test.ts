@@ -42,11 +42,13 @@ test('leaves fdc_id empty for a user food', async () => {
   );
 });
 
-test('sorts rows by instant', async () => {
-  const rows = await exportRows([
+test("a diary's rows are ordered by instant", async () => {
+  const repository = createSqlJsRepository();
+  await addEntries(repository, [
     buildEntry({ loggedAt: '2026-05-01T18:00:00.000-07:00' }),
     buildEntry({ loggedAt: '2026-05-02T00:30:00.000+02:00' }),
   ]);
+  const rows = await exportRows(await repository.listEntries());
   expect(rows.map((row) => row.time)).toEqual(['00:30', '18:00']);
 });
 
