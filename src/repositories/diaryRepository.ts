@@ -13,10 +13,14 @@ import type { SodiumSource } from '@/domain/sodiumSources';
 import type { Target } from '@/domain/target';
 import type { UserFood } from '@/domain/userFood';
 
-import type { UnsavedChanges } from './sqlite/unsavedChanges';
-
 /** Receives the completed fraction of a long operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
+
+export interface UnsavedChanges {
+  count: number;
+  /** Identifies the latest change. It is 0 if there is none. */
+  lastSequence: number;
+}
 
 export interface MergeOptions {
   winner?: ConflictWinner;
@@ -82,7 +86,7 @@ export interface DiaryRepository {
   readSnapshot(): Promise<DiarySnapshot>;
   /** Returns what `mergeSnapshot` would add, without writing. */
   previewMerge(snapshot: DiarySnapshot): Promise<MergeSummary>;
-  /** Applies `planMerge`. The merged records are in a file, so they are no unsaved changes. */
+  /** Applies `planMerge`. The merged records are in a file, so they do not count as unsaved. */
   mergeSnapshot(snapshot: DiarySnapshot, options?: MergeOptions): Promise<MergeSummary>;
 }
 

@@ -10,12 +10,16 @@ export interface ProductQuery {
 }
 
 /** The packaged foods. The first call opens the file; if that fails, the next call tries again. */
-export interface ProductRepository extends ProductVocabulary {
+export interface ProductRepository {
   /** Best first. One product in many packs is one result, with its newest value. */
   searchProducts(query: ProductQuery): Promise<Product[]>;
   findProductByBarcode(gtin: Gtin): Promise<Product | null>;
   /** In the order of `fdcIds`. Unknown ids are left out. */
   listProducts(fdcIds: number[]): Promise<Product[]>;
+  /** The brands that `text` names in full, most prominent first. */
+  findBrands(text: string): Promise<BrandMatch[]>;
+  /** Counts the products that have every word of `text`, in full, stopping at `limit`. */
+  countProducts(text: string, limit: number): Promise<number>;
 }
 
 export interface BrandMatch {
@@ -31,12 +35,4 @@ export interface BrandMatch {
    * name. Near 1 for "gatorade", near 0 for a brand that is named after a food.
    */
   specificity: number;
-}
-
-/** What the packaged foods know about typed words. */
-export interface ProductVocabulary {
-  /** The brands that `text` names in full, most prominent first. */
-  findBrands(text: string): Promise<BrandMatch[]>;
-  /** Counts the products that have every word of `text`, in full, stopping at `limit`. */
-  countProducts(text: string, limit: number): Promise<number>;
 }

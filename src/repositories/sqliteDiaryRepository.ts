@@ -5,6 +5,7 @@ import { planMerge } from '@/domain/diaryMerge';
 import { applyTarget, type Target } from '@/domain/target';
 
 import type { DiaryRepository } from './diaryRepository';
+import { writeChange } from './sqlite/changes';
 import { selectDayNotes, writeDayNote } from './sqlite/dayNotes';
 import { selectEntries, selectEntry, selectFoodUsage, selectRecentEntries } from './sqlite/entries';
 import {
@@ -15,7 +16,7 @@ import {
   selectSodiumSources,
 } from './sqlite/entryAggregates';
 import { selectSettings, writeSettings } from './sqlite/settings';
-import { mergeSnapshot, selectSnapshot, writeChange } from './sqlite/snapshots';
+import { mergeSnapshot, selectSnapshot } from './sqlite/snapshots';
 import { replaceTargets, selectTargets } from './sqlite/targets';
 import {
   deleteUnsavedChanges,

@@ -1,15 +1,14 @@
 import type { SqlDatabase } from '@/db/sqlDatabase';
-import { replaceRows } from '@/db/table';
-import type { DiaryChange } from '@/domain/diaryChange';
 import { planMerge, type MergeSummary } from '@/domain/diaryMerge';
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
-import type { MergeOptions, ProgressListener } from '@/repositories/diaryRepository';
+import type { MergeOptions } from '@/repositories/diaryRepository';
 
+import { writeChange } from './changes';
 import { selectDayNotes, writeDayNote } from './dayNotes';
-import { ENTRIES_TABLE, selectEntriesInInsertionOrder } from './entries';
+import { selectEntriesInInsertionOrder } from './entries';
 import { selectWrittenSettings, writeSettings } from './settings';
 import { replaceTargets, selectTargets } from './targets';
-import { selectUserFoods, USER_FOODS_TABLE } from './userFoods';
+import { selectUserFoods } from './userFoods';
 
 /** Entries keep their insertion order, so a restored diary has the same last-used servings. */
 export async function selectSnapshot(database: SqlDatabase): Promise<DiarySnapshot> {
@@ -20,18 +19,6 @@ export async function selectSnapshot(database: SqlDatabase): Promise<DiarySnapsh
     dayNotes: await selectDayNotes(database),
     settings: await selectWrittenSettings(database),
   };
-}
-
-/** `onProgress` follows the inserted entries, which are nearly all of a large change. */
-export async function writeChange(
-  database: SqlDatabase,
-  { before, after }: DiaryChange,
-  onProgress?: ProgressListener,
-): Promise<void> {
-  await replaceRows(database, USER_FOODS_TABLE, before.userFoods, after.userFoods);
-  await replaceRows(database, ENTRIES_TABLE, before.entries, after.entries, (rowCount) =>
-    onProgress?.(rowCount / after.entries.length),
-  );
 }
 
 export async function mergeSnapshot(

@@ -1,10 +1,5 @@
 import type { SqlDatabase } from '@/db/sqlDatabase';
-
-export interface UnsavedChanges {
-  count: number;
-  /** Identifies the latest change. It is 0 if there is none. */
-  lastSequence: number;
-}
+import type { UnsavedChanges } from '@/repositories/diaryRepository';
 
 /** A replaced row gets a new sequence, so a change during a backup is not cleared with it. */
 export async function recordUnsavedChanges(database: SqlDatabase, keys: string[]): Promise<void> {
