@@ -5,7 +5,7 @@ const ROWS_PER_INSERT = 250;
 
 export interface Table<Row> {
   name: string;
-  /** The column that stores each field of `Row`.  */
+  /** The column that stores each field of `Row`. */
   columnByField: Record<Field<Row>, string>;
   /** A row omits these when NULL, and holds them parsed if their column's name ends in `_json`. */
   optionalFields?: Field<Row>[];
@@ -68,7 +68,7 @@ export async function replaceRow<Row>(
   );
 }
 
-/** Deletes, updates and inserts rows by id, so that `nextRows` take the place of `previousRows`. */
+/** Deletes, updates and inserts rows by id, so that `nextRows` replace `previousRows`. */
 export async function replaceRows<Row extends { id: string }>(
   database: SqlDatabase,
   table: Table<Row>,

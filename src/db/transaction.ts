@@ -1,6 +1,6 @@
 import type { DatabaseTask, SqlDatabase } from './sqlDatabase';
 
-/** Commits all of the statements of `task` or none. The caller has sole use of `database`. */
+/** Commits all of the statements of `task` or none. The caller has exclusive use of `database`. */
 export async function runInTransaction<Result>(
   database: SqlDatabase,
   task: DatabaseTask<Result>,

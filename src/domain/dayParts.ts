@@ -40,7 +40,7 @@ export function groupMeals(entries: Entry[]): Meal[] {
 /** Returns "Yesterday morning", "Monday morning" or "Sat, Jan 2 morning". */
 export function formatMealName({ date, part }: Meal, today: CalendarDate): string {
   if (date === today) return part;
-  const isThisWeek = date < addCalendarDays(today, -1) && date > addCalendarDays(today, -7);
-  const day = isThisWeek ? formatDate(date, 'weekday') : formatRelativeDate(date, today);
+  const usesWeekday = date < addCalendarDays(today, -1) && date > addCalendarDays(today, -7);
+  const day = usesWeekday ? formatDate(date, 'weekday') : formatRelativeDate(date, today);
   return `${day} ${part.toLowerCase()}`;
 }

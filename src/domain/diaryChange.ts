@@ -24,7 +24,7 @@ export function invertChange({ before, after }: DiaryChange): DiaryChange {
   return { before: after, after: before };
 }
 
-/** Names what a backup file made before `change` lacks: each changed day and each changed food. */
+/** Returns the keys under which `change` counts as unsaved: each entry's date and each food's id. */
 export function listUnsavedKeys({ before, after }: DiaryChange): string[] {
   const keys = [before, after].flatMap(({ entries, userFoods }) => [
     ...entries.map(({ date }) => date),

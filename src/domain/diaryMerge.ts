@@ -45,22 +45,22 @@ export interface MergePlan {
   settings: Partial<Settings>;
 }
 
-/** Adds what `device` lacks. No entry or food is deleted, and only `winner` 'file' overwrites one. */
+/** Adds the records missing from `device`. None is overwritten unless `winner` is 'file'. */
 export function planMerge(
   device: DiarySnapshot,
   file: DiarySnapshot,
   winner: ConflictWinner,
 ): MergePlan {
-  const deviceFoodIds = matchRecreatedFoods(device.userFoods, file.userFoods);
+  const deviceFoodIdByFileId = matchRecreatedFoods(device.userFoods, file.userFoods);
   const foods = compareRecords(
     device.userFoods,
-    file.userFoods.map((food) => ({ ...food, id: deviceFoodIds.get(food.id) ?? food.id })),
+    file.userFoods.map((food) => ({ ...food, id: deviceFoodIdByFileId.get(food.id) ?? food.id })),
     getId,
     (left, right) =>
       isDeepEqual({ ...left, createdAt: right.createdAt, updatedAt: right.updatedAt }, right),
   );
   const remapFoodRef = (entry: Entry): Entry => {
-    const foodRef = entry.foodRef && deviceFoodIds.get(entry.foodRef);
+    const foodRef = entry.foodRef && deviceFoodIdByFileId.get(entry.foodRef);
     return foodRef ? { ...entry, foodRef } : entry;
   };
   const entries = compareRecords(
@@ -98,7 +98,7 @@ export function planMerge(
       entryDateRange: dates.length > 0 ? { startDate: dates[0]!, endDate: dates.at(-1)! } : null,
       userFoodCount: foods.added.length,
       dayNoteCount: dayNotes.added.length,
-      // Every file has a lastBackupDate, and it is no choice of the user's.
+      // Every file has a lastBackupDate, which the user does not set.
       settingCount: Object.keys(settings).filter((name) => name !== 'lastBackupDate').length,
       addedTargets: targets.added,
       conflicts: {
@@ -137,15 +137,14 @@ function compareRecords<Value>(
 function matchRecreatedFoods(deviceFoods: UserFood[], fileFoods: UserFood[]): Map<string, string> {
   const getKey = ({ name, servingText }: UserFood) =>
     `${normalizeName(name)} ${normalizeName(servingText)}`;
-  const [deviceIds, fileIds] = [deviceFoods, fileFoods].map(
-    (foods) => new Set(foods.map(({ id }) => id)),
-  );
+  const deviceIds = new Set(deviceFoods.map(getId));
+  const fileIds = new Set(fileFoods.map(getId));
   const unmatchedIdByKey = new Map(
-    deviceFoods.filter(({ id }) => !fileIds!.has(id)).map((food) => [getKey(food), food.id]),
+    deviceFoods.filter(({ id }) => !fileIds.has(id)).map((food) => [getKey(food), food.id]),
   );
 
   const deviceIdByFileId = new Map<string, string>();
-  for (const food of fileFoods.filter(({ id }) => !deviceIds!.has(id))) {
+  for (const food of fileFoods.filter(({ id }) => !deviceIds.has(id))) {
     const deviceId = unmatchedIdByKey.get(getKey(food));
     if (deviceId !== undefined) deviceIdByFileId.set(food.id, deviceId);
     unmatchedIdByKey.delete(getKey(food));
@@ -154,18 +153,18 @@ function matchRecreatedFoods(deviceFoods: UserFood[], fileFoods: UserFood[]): Ma
 }
 
 /**
- * The device's history decides every day from its first target on, so a file's record is an addition
- * only if it is earlier. A `none` record before the first target clears nothing and decides nothing.
+ * The device's history covers every date from its first active target on, so a record of the file is
+ * an addition only if it is earlier. A `none` record before that target has no effect and is ignored.
  */
 function mergeTargets(deviceTargets: Target[], fileTargets: Target[], winner: ConflictWinner) {
   const firstDate = deviceTargets.find(({ mode }) => mode !== 'none')?.effectiveFrom;
-  const isDecided = ({ effectiveFrom }: Target) =>
+  const isCoveredByDevice = ({ effectiveFrom }: Target) =>
     firstDate !== undefined && effectiveFrom >= firstDate;
-  const earlierTargets = fileTargets.filter((target) => !isDecided(target));
+  const earlierTargets = fileTargets.filter((target) => !isCoveredByDevice(target));
   const added = earlierTargets.filter(
     (target) => !deviceTargets.some((other) => isDeepEqual(other, target)),
   );
-  const conflicts = fileTargets.filter(isDecided).flatMap((file) => {
+  const conflicts = fileTargets.filter(isCoveredByDevice).flatMap((file) => {
     const device = deviceTargets.findLast(
       ({ effectiveFrom }) => effectiveFrom <= file.effectiveFrom,
     )!;
@@ -173,7 +172,9 @@ function mergeTargets(deviceTargets: Target[], fileTargets: Target[], winner: Co
   });
 
   const targets = [
-    ...(added.length > 0 ? [...earlierTargets, ...deviceTargets.filter(isDecided)] : deviceTargets),
+    ...(added.length > 0
+      ? [...earlierTargets, ...deviceTargets.filter(isCoveredByDevice)]
+      : deviceTargets),
     ...(winner === 'file' ? fileTargets : []),
   ];
   const merged = [...new Map(targets.map((target) => [target.effectiveFrom, target])).values()];

@@ -74,7 +74,7 @@ export function moveLoggedAt(loggedAt: string, changes: Partial<EntryTime>): str
 }
 
 const EARLIEST_ENTRY_DATE = '1900-01-01';
-/** A time this far ahead of the clock is taken as meant, because people round up. */
+/** A time this far ahead of the clock needs no confirmation, because users round times up. */
 const MAX_UNCONFIRMED_LEAD_MS = 15 * 60_000;
 
 /** Returns why an entry cannot have `date`, or null. It may keep its `storedDate`, even a later one. */
@@ -88,7 +88,7 @@ export function validateEntryDate(
   return date > today ? 'Choose today or an earlier date' : null;
 }
 
-/** Tells whether `entryTime` is still to come today, in which case yesterday may be meant. */
+/** Returns whether `entryTime` is later on the date of `now`, in which case yesterday may be meant. */
 export function isLaterToday(entryTime: EntryTime, now: EntryTime): boolean {
   const leadMs = parseEntryTime(entryTime).getTime() - parseEntryTime(now).getTime();
   return entryTime.date === now.date && leadMs > MAX_UNCONFIRMED_LEAD_MS;

@@ -5,8 +5,8 @@ const SHORT_NAME_LENGTH = 26;
 const SEGMENT_SEPARATOR = /, (?![^()]*\))/;
 /** Matches the rest of a list such as "baked, broiled, or roasted". */
 const LIST_REST_PATTERN = /^([\w-]+, )?(or|and) /;
-/** Names that share a longer start than this would look the same in a tile. */
-const MAX_SHARED_LENGTH = 12;
+/** Names that share a longer prefix than this would look the same in a tile. */
+const MAX_COMMON_PREFIX_LENGTH = 12;
 
 /** Splits a USDA name into the food's own name and its qualifiers. "Soup, tomato" needs both parts. */
 export function splitFoodName(name: string): { title: string; qualifiers: string } {
@@ -42,9 +42,11 @@ export function abbreviateAmong(name: string, names: string[]): string {
         (word, index) => word.replace(',', '') !== otherWords[index]?.replace(',', ''),
       ),
     );
-  const sharedText = words.slice(0, Math.max(0, ...sharedWordCounts)).join(' ');
-  if (name.length <= SHORT_NAME_LENGTH || sharedText.length <= MAX_SHARED_LENGTH) return name;
-  const segmentIndex = sharedText.lastIndexOf(',') + 1;
-  const isSegmentShort = segmentIndex > 0 && sharedText.length - segmentIndex <= MAX_SHARED_LENGTH;
-  return `${words[0]!.replace(',', '')}…${name.slice(isSegmentShort ? segmentIndex : sharedText.length)}`;
+  const commonPrefix = words.slice(0, Math.max(0, ...sharedWordCounts)).join(' ');
+  if (name.length <= SHORT_NAME_LENGTH || commonPrefix.length <= MAX_COMMON_PREFIX_LENGTH)
+    return name;
+  const segmentIndex = commonPrefix.lastIndexOf(',') + 1;
+  const isSegmentShort =
+    segmentIndex > 0 && commonPrefix.length - segmentIndex <= MAX_COMMON_PREFIX_LENGTH;
+  return `${words[0]!.replace(',', '')}…${name.slice(isSegmentShort ? segmentIndex : commonPrefix.length)}`;
 }

@@ -23,7 +23,7 @@ export function summarizePeriod(days: DaySummary[]): PeriodSummary {
   };
 }
 
-/** With today as `date`, tells whether the period's values include an unfinished day. */
+/** With today as `date`, returns whether the period's values include an unfinished day. */
 export function includesLoggedDay(days: DaySummary[], date: CalendarDate): boolean {
   return days.some((day) => day.date === date && day.state !== 'empty');
 }

@@ -9,7 +9,7 @@ export type QuantityParseResult =
 
 const MIN_QUANTITY = 0.001;
 const FRACTION = '(?:\\d+ ?/ ?\\d+|[¼-¾⅐-⅞])';
-/** The library also reads exponents and digit groups, which here would be typing errors. */
+/** The library also accepts exponents and digit groups, which here would be typing errors. */
 const QUANTITY_PATTERN = new RegExp(`^(?:\\d+[.,]?\\d*|[.,]\\d+|(?:\\d+ ?)?${FRACTION})$`);
 const RANGE_PATTERN = /\S ?(-|to|or) ?[\d¼-¾⅐-⅞]/;
 const FRACTION_GLYPHS: [fraction: number, glyph: string][] = [
@@ -24,14 +24,14 @@ const FRACTION_GLYPHS: [fraction: number, glyph: string][] = [
   [7 / 8, '⅞'],
 ];
 
-/** Reads 3, 0.75, 1,5, 3/4, 1 1/2 and ¾. */
+/** Parses 3, 0.75, 1,5, 3/4, 1 1/2 and ¾. */
 export function parseQuantity(input: string): QuantityParseResult {
   const text = normalizeNumberText(input);
-  const refuse = (message: string) => ({ isValid: false, message }) as const;
-  if (text.startsWith('-')) return refuse('Enter an amount above 0');
-  if (RANGE_PATTERN.test(text)) return refuse('Enter one amount, not a range');
+  const createFailure = (message: string) => ({ isValid: false, message }) as const;
+  if (text.startsWith('-')) return createFailure('Enter an amount above 0');
+  if (RANGE_PATTERN.test(text)) return createFailure('Enter one amount, not a range');
   if (THOUSANDS_OR_DECIMAL.test(text)) {
-    return refuse(
+    return createFailure(
       `${text} could mean ${text.replace(/\D/, '')} or a decimal. Leave out the separator, or use at most two decimals`,
     );
   }
@@ -39,14 +39,14 @@ export function parseQuantity(input: string): QuantityParseResult {
   const quantity = QUANTITY_PATTERN.test(text)
     ? numericQuantity(text.replace(',', '.').replace(/\.$/, ''), { round: false })
     : NaN;
-  if (!Number.isFinite(quantity)) return refuse('Enter an amount, such as 3, 0.75 or 1 1/2');
-  if (quantity < MIN_QUANTITY) return refuse('Enter an amount above 0');
+  if (!Number.isFinite(quantity)) return createFailure('Enter an amount, such as 3, 0.75 or 1 1/2');
+  if (quantity < MIN_QUANTITY) return createFailure('Enter an amount above 0');
   if (quantity > MAX_QUANTITY)
-    return refuse(`Enter an amount up to ${formatInteger(MAX_QUANTITY)}`);
+    return createFailure(`Enter an amount up to ${formatInteger(MAX_QUANTITY)}`);
   return { isValid: true, quantity };
 }
 
-/** Returns "1½" or "0.3", in a form that `parseQuantity` reads. */
+/** Returns "1½" or "0.3", in a form that `parseQuantity` accepts. */
 export function formatQuantity(quantity: number): string {
   const whole = Math.floor(quantity);
   const glyph = FRACTION_GLYPHS.find(

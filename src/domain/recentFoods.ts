@@ -36,7 +36,7 @@ const HOURS_PER_DAY = 24;
 
 /**
  * Ranks the foods in `entries` (newest first) by frequency and recency, best first. With
- * `currentHour`, entries from that time of day count more, so breakfast foods lead at breakfast.
+ * `currentHour`, entries from that time of day count more, so breakfast foods rank first at breakfast.
  */
 export function rankRecentFoods(
   entries: Entry[],

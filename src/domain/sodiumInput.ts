@@ -29,7 +29,7 @@ export function parseSodiumMg(text: string): SodiumParseResult {
 
 function parseSaltInRange(text: string, minimumMg: number, maximumMg: number): SodiumParseResult {
   const [minimumGrams, maximumGrams] = [toSaltGrams(minimumMg), toSaltGrams(maximumMg)];
-  // A label's "<0.01 g" is read as its upper bound.
+  // A label's "<0.01 g" is parsed as its upper bound.
   const numberText = removeUnit(text, /^<|g$/gi);
   if (THOUSANDS_OR_DECIMAL.test(numberText)) {
     return {

@@ -18,7 +18,7 @@ export interface TopSource extends SodiumSource {
   share: number;
 }
 
-/** `sources` holds every source of the range, largest first. The largest spelling names its group. */
+/** `sources` holds every source of the range, largest first. A group has the name of its largest. */
 export function selectTopSources(sources: SodiumSource[]): TopSource[] {
   const rangeTotalMg = sources.reduce((sum, source) => sum + source.totalMg, 0);
   const groups = new Map<string, SodiumSource>();

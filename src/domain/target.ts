@@ -31,7 +31,7 @@ export function getTargetForDate(targets: Target[], date: CalendarDate): ActiveT
   return { mode: target.mode, valueMg: target.valueMg };
 }
 
-/** Returns the history after `target` is saved. Records beyond the reach of travel are kept. */
+/** Returns the history after `target` is saved. Records after `getLatestTravelDate` are kept. */
 export function applyTarget(targets: Target[], target: Target): Target[] {
   const { effectiveFrom } = target;
   const earlierTargets = targets.filter((other) => other.effectiveFrom < effectiveFrom);

@@ -90,7 +90,7 @@ export interface DiaryRepository {
   mergeSnapshot(snapshot: DiarySnapshot, options?: MergeOptions): Promise<MergeSummary>;
 }
 
-/** Tells whether a call failed because a later release wrote the diary. */
+/** Returns whether a call failed because a later release wrote the diary. */
 export function isNewerDatabaseError(error: unknown): boolean {
   return error instanceof NewerDatabaseError;
 }

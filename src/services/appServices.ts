@@ -61,7 +61,7 @@ export interface BarcodeCameraProps {
 
 export interface ScannerService {
   getAccess(): Promise<CameraAccess>;
-  /** Shows the system's question. */
+  /** Shows the system's permission dialog. */
   requestAccess(): Promise<CameraAccess>;
   openSettings(): Promise<void>;
   /** Fills its parent. The camera is on only while this is mounted and the app is in the foreground. */
@@ -82,7 +82,6 @@ export interface AppServices {
   reloadApp(): Promise<void>;
   /** Records a caught error on the device. `operation` is a constant, never diary text. */
   logError(operation: string, error: unknown): void;
-
   /** Opens its own dialog on Android and renders inline elsewhere. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -32,7 +32,6 @@ export function createDeviceServices(): AppServices {
     },
     reloadApp: () => reloadAppAsync(),
     logError: logDeviceError,
-
     DateTimePicker: DeviceDateTimePicker,
   };
 }

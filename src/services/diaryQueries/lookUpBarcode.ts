@@ -8,7 +8,7 @@ export type BarcodeResult =
   | { status: 'unknown'; gtin: Gtin }
   | { status: 'found'; gtin: Gtin; food: UserFood | Product };
 
-/** The user's food wins over USDA's product, and is found without opening the product file. */
+/** The user's food takes precedence over USDA's product, and is found without opening the product file. */
 export async function lookUpBarcode(
   { repository, products }: Pick<AppServices, 'repository' | 'products'>,
   digits: string,

@@ -16,22 +16,22 @@ export async function readSearchContext(
   userFoods: UserFood[],
 ): Promise<SearchContext> {
   const usages = await repository.listFoodUsage(FOOD_USAGE_ENTRY_LIMIT);
-  const usageEntries = usages.map((usage) => [getOpenedFoodId(usage.lastEntry)!, usage] as const);
-  const productIds = usageEntries
+  const foodUsages = usages.map((usage) => [getOpenedFoodId(usage.lastEntry)!, usage] as const);
+  const productFdcIds = foodUsages
     .flatMap(([foodId]) => parseFdcId(foodId) ?? [])
     .filter((fdcId) => !findBundledFood(loadFoodCatalog(), fdcId));
   // The other foods stay searchable if the product file cannot be opened.
   const loggedProducts =
-    productIds.length === 0
+    productFdcIds.length === 0
       ? []
-      : await products.listProducts(productIds).catch((error) => {
+      : await products.listProducts(productFdcIds).catch((error) => {
           logError('listProducts', error);
           return [];
         });
   return {
     userFoods,
     loggedProducts,
-    logCountByFoodId: new Map(usageEntries.map(([foodId, { logCount }]) => [foodId, logCount])),
-    lastEntryByFoodId: new Map(usageEntries.map(([foodId, { lastEntry }]) => [foodId, lastEntry])),
+    logCountByFoodId: new Map(foodUsages.map(([foodId, { logCount }]) => [foodId, logCount])),
+    lastEntryByFoodId: new Map(foodUsages.map(([foodId, { lastEntry }]) => [foodId, lastEntry])),
   };
 }
