@@ -30,7 +30,7 @@ test('opens the database once for concurrent first calls', async () => {
   expect(openDatabase).toHaveBeenCalledTimes(1);
 });
 
-test('tries again on the call after a failed open', async () => {
+test('retries on the call after a failed open', async () => {
   const openDatabase = jest.fn(() => openSqlJsDatabase());
   openDatabase.mockRejectedValueOnce(new Error('unable to open database file'));
   const repository = createSqliteDiaryRepository(openDatabase);
@@ -38,7 +38,7 @@ test('tries again on the call after a failed open', async () => {
   expect(await repository.countEntries()).toBe(0);
 });
 
-test('tries again on the call after a failed migration', async () => {
+test('retries on the call after a failed migration', async () => {
   const failingStatements = new Set(['COMMIT']);
   const repository = createSqliteDiaryRepository(async () =>
     interceptStatements(await openSqlJsDatabase(), (sql) => {
@@ -55,7 +55,7 @@ test('finds the entries again after a restart', async () => {
   expect(await createSqlJsRepository(database.exportBytes()).listEntries()).toEqual([entry]);
 });
 
-test('refuses a database of a newer version and leaves it unchanged', async () => {
+test('rejects a database of a newer version and leaves it unchanged', async () => {
   const database = await createDatabaseWithEntry(buildEntry());
   await database.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
   const initialState = await dumpDatabase(database);
@@ -65,7 +65,7 @@ test('refuses a database of a newer version and leaves it unchanged', async () =
   expect(await dumpDatabase(database)).toEqual(initialState);
 });
 
-test('refuses a corrupt file without writing to it', async () => {
+test('rejects a corrupt file without writing to it', async () => {
   const onStatement = jest.fn();
   const database = await openSqlJsDatabase(new Uint8Array(4096).fill(7));
   const repository = createSqliteDiaryRepository(async () =>

@@ -1,6 +1,6 @@
 import { findBarcodeDigits, formatGtin, listGtins } from '@/domain/barcode';
 
-test.each(['051000012517', '0051000012517', '00051000012517'])('%s is one number', (digits) => {
+test.each(['051000012517', '0051000012517', '00051000012517'])('%s is the same GTIN', (digits) => {
   expect(listGtins(digits)).toEqual(['00051000012517']);
 });
 
@@ -18,7 +18,7 @@ test('an EAN-8 is padded', () => {
   expect(listGtins('96385074')).toEqual(['00000096385074']);
 });
 
-test('a wrong check digit gives no number', () => {
+test('a wrong check digit gives no GTIN', () => {
   expect(listGtins('051000012518')).toEqual([]);
 });
 

@@ -28,14 +28,17 @@ test.each([
   ['atLeast', 1499, 'notMet', '1 mg to go'],
   ['atLeast', 1500, 'met', 'Reached'],
   ['atLeast', 1501, 'met', 'Reached'],
-])('%s 1,500 mg with a total of %d is %s and reads "%s"', (mode, totalMg, state, caption) => {
-  const target = { mode, valueMg: 1500 };
+])(
+  '%s 1,500 mg with a total of %d has the state %s and the caption "%s"',
+  (mode, totalMg, state, caption) => {
+    const target = { mode, valueMg: 1500 };
 
-  expect(summarizeTotal(totalMg, target).state).toBe(state);
-  expect(formatTargetCaption(totalMg, target)).toBe(caption);
-});
+    expect(summarizeTotal(totalMg, target).state).toBe(state);
+    expect(formatTargetCaption(totalMg, target)).toBe(caption);
+  },
+);
 
-test("a logged day is met exactly when its total is on the target's side", () => {
+test("a logged day is met exactly when its total is within the target's bound", () => {
   assertProperty(
     { totalMg: totalArbitrary, target: activeTargetArbitrary },
     ({ totalMg, target }) => {
@@ -51,7 +54,7 @@ test('a day with no entries has the state empty', () => {
   });
 });
 
-test('a logged day without a target has no verdict and no fill', () => {
+test('a logged day without a target has the state noTarget and no fill', () => {
   assertProperty({ totalMg: totalArbitrary }, ({ totalMg }) => {
     const day = summarizeTotal(totalMg, { mode: 'none' });
     expect([day.state, calculateRingFill(day)]).toEqual(['noTarget', 0]);

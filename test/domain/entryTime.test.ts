@@ -59,7 +59,7 @@ test('an edit across a clock change takes the offset in force at the new time', 
   );
 });
 
-test('an edit that leaves the time alone keeps the second instant of a repeated hour', () => {
+test('an edit that leaves the time unchanged keeps the second instant of a repeated hour', () => {
   setTimeZone('Europe/Berlin');
   const loggedAt = '2026-10-25T02:30:00.000+01:00';
 

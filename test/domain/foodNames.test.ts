@@ -27,6 +27,6 @@ test.each([
     ['Homemade chicken soup with rice', 'Tea'],
     ['Homemade chicken soup with rice', 'Tea'],
   ],
-])('tells %j apart', (names, expectedNames) => {
+])('abbreviates %j to distinct names', (names, expectedNames) => {
   expect(names.map((name) => abbreviateAmong(name, names))).toEqual(expectedNames);
 });

@@ -42,11 +42,11 @@ test.each([
   ['1,2,3', /such as/],
   ['some', /such as/],
   ['100001', /up to 100,000/],
-])('"%s" is refused with its reason', (text, reason) => {
+])('"%s" is rejected with its reason', (text, reason) => {
   expect(parseQuantity(text)).toEqual({ isValid: false, message: expect.stringMatching(reason) });
 });
 
-test('a formatted quantity is read back', () => {
+test('a formatted quantity parses to the same value', () => {
   assertProperty(
     {
       numerator: fc.integer({ min: 1, max: 5000 }),

@@ -32,7 +32,7 @@ test.each([
   ['08:30', 9, 'Toast'],
   ['08:30', 10, 'Soup'],
   ['23:30', 0, 'Toast'],
-])('with toast at %s and two soups at 18:00, hour %d leads with %s', (time, hour, name) => {
+])('with toast at %s and two soups at 18:00, hour %d ranks %s first', (time, hour, name) => {
   const entries = [
     buildEntry({ nameSnapshot: 'Soup', loggedAt: '2026-05-05T18:00:00.000-04:00' }),
     buildEntry({ nameSnapshot: 'Soup', loggedAt: '2026-05-04T18:00:00.000-04:00' }),

@@ -25,7 +25,7 @@ describe('mg of sodium', () => {
     });
   });
 
-  test('a number with one or two decimals is refused', () => {
+  test('a number with one or two decimals is rejected', () => {
     assertProperty(
       { whole: fc.nat(20_000), separator: separatorArbitrary, decimals: fc.nat(99) },
       ({ whole, separator, decimals }) => {
@@ -35,7 +35,7 @@ describe('mg of sodium', () => {
   });
 
   test.each(['', '-1', '20001', '1.500', '0,500', '1,50,0', '1e3', '0x10', '<5', '5 g', '1 2'])(
-    '"%s" is refused',
+    '"%s" is rejected',
     (text) => expect(parseSodiumMg(text).isValid).toBe(false),
   );
 });
@@ -51,7 +51,7 @@ describe('grams of salt', () => {
     );
   });
 
-  test.each(['1,500', '1.500', '12,000'])('"%s" is refused as a possible value in mg', (text) => {
+  test.each(['1,500', '1.500', '12,000'])('"%s" is rejected as a possible value in mg', (text) => {
     expect(parseSaltGrams(text).message).toMatch(/could be a figure in mg/);
   });
 
@@ -64,7 +64,7 @@ describe('grams of salt', () => {
     expect(parseSaltGrams(text)).toEqual({ isValid: true, sodiumMg });
   });
 
-  test.each(['', '.', '-1', '50.01', '1.2.3', '5 mg', 'trace'])('"%s" is refused', (text) => {
+  test.each(['', '.', '-1', '50.01', '1.2.3', '5 mg', 'trace'])('"%s" is rejected', (text) => {
     expect(parseSaltGrams(text).isValid).toBe(false);
   });
 
@@ -98,7 +98,7 @@ test.each(['١٢٠٠', '۱۲۰۰', '๑๒๐๐', '１，２００'])('"%s" is 
   expect(parseSodiumMg(text).sodiumMg).toBe(1200);
 });
 
-test('Arabic digits and their decimal separator are read as grams of salt', () => {
+test('Arabic digits and their decimal separator are parsed as grams of salt', () => {
   expect(parseSaltGrams('١٫٢').sodiumMg).toBe(480);
 });
 
@@ -110,6 +110,6 @@ test('a stored value survives a switch of unit exactly', () => {
   });
 });
 
-test('"<0.01" grams of salt is read as its upper bound', () => {
+test('"<0.01" grams of salt is parsed as its upper bound', () => {
   expect(parseSaltGrams('<0.01 g')).toEqual({ isValid: true, sodiumMg: 4 });
 });

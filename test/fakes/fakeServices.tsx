@@ -82,7 +82,6 @@ export function createFakeServices({
     playHaptic: jest.fn(),
     reloadApp: jest.fn().mockResolvedValue(undefined),
     logError: jest.fn(),
-
     DateTimePicker: FakeDateTimePicker,
   };
 }

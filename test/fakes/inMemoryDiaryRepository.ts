@@ -25,7 +25,7 @@ import {
   sortUserFoods,
 } from './inMemoryQueries';
 
-/** Refuses the same records as the database's constraints, by way of the backup schemas. */
+/** Rejects the same records as the database's constraints, by way of the backup schemas. */
 export function createInMemoryDiaryRepository(): DiaryRepository {
   let diary: DiarySnapshot = {
     entries: [],

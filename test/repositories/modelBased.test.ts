@@ -116,7 +116,6 @@ const PARAMETERS_BY_METHOD = {
   getLoggedDateRange: [],
   listDayTotals: [range],
   listLatestDayTotals: [date, limit],
-
   listSodiumSources: [range],
   getUserFood: [foodId],
   findUserFoodByBarcode: [barcode],

@@ -12,7 +12,7 @@ import {
 import { REPOSITORY_FACTORIES } from '../repositoryFactories';
 
 // The in-memory repository validates with the backup schemas, so this suite also shows that a
-// backup file accepts and refuses the same records as the database.
+// backup file accepts and rejects the same records as the database.
 describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, createRepository) => {
   test.each([
     { id: '' },
@@ -39,7 +39,7 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { loggedAt: '2026-05-06T12:00:00.000' },
     { loggedAt: '0026-05-06T12:00:00.000Z' },
     { loggedAt: '2026-05-06' },
-  ])('refuses an entry with %j', async (fields) => {
+  ])('rejects an entry with %j', async (fields) => {
     await expect(addEntries(createRepository(), [buildBundledEntry(fields)])).rejects.toThrow();
   });
 
@@ -56,7 +56,7 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { barcode: '123' },
     { createdAt: 'yesterday' },
     { updatedAt: '' },
-  ])('refuses a user food with %j', async (fields) => {
+  ])('rejects a user food with %j', async (fields) => {
     await expect(addUserFood(createRepository(), buildUserFood(fields))).rejects.toThrow();
   });
 
@@ -68,7 +68,7 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { mode: 'exactly' },
     { effectiveFrom: '2026-02-29' },
     { effectiveFrom: '2026-5-6' },
-  ])('refuses a target with %j', async (fields) => {
+  ])('rejects a target with %j', async (fields) => {
     const snapshot = buildSnapshot({ targets: [buildTarget(fields)] });
     await expect(createRepository().mergeSnapshot(snapshot)).rejects.toThrow();
   });
@@ -78,7 +78,7 @@ describe.each(REPOSITORY_FACTORIES)('constraints of the %s repository', (_, crea
     { isTargetBannerDismissed: 1 },
     { lastBackupDate: '2026-13-01' },
     { backupPromptDismissedDate: 5 },
-  ])('refuses the setting %j', async (changes) => {
+  ])('rejects the setting %j', async (changes) => {
     await expect(createRepository().updateSettings(changes)).rejects.toThrow();
   });
 

@@ -105,7 +105,7 @@ describe.each(REPOSITORY_FACTORIES)('entries in the %s repository', (_, createRe
     expect(await repository.readSnapshot()).toMatchObject({ entries: [entry], userFoods: [food] });
   });
 
-  test('does not add the user food if its entry is refused', async () => {
+  test('does not add the user food if its entry is rejected', async () => {
     const write = addEntryWithUserFood(repository, buildEntry({ baseMg: -1 }), buildUserFood());
     await expect(write).rejects.toThrow();
     expect(await repository.listUserFoods()).toEqual([]);

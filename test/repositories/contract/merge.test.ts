@@ -84,7 +84,7 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
     expect(await repository.readSnapshot()).toEqual(SNAPSHOT);
   });
 
-  test('merges a re-created food, and points the restored entries at it', async () => {
+  test('merges a re-created food, and remaps the restored entries to its id', async () => {
     const [deviceFood, fileFood] = [buildUserFood({ name: 'soup  x' }), buildUserFood()];
     await addUserFood(repository, deviceFood);
     await repository.mergeSnapshot(
@@ -104,7 +104,7 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
     expect(await repository.previewMerge(backup)).toEqual(EMPTY_SUMMARY);
   });
 
-  test('does not let a record that cleared nothing cancel a restored target', async () => {
+  test('drops a leading none record that would end a restored target', async () => {
     await repository.mergeSnapshot(
       buildSnapshot({ targets: [buildTarget({ effectiveFrom: '2026-01-01', mode: 'none' })] }),
     );
@@ -112,14 +112,14 @@ describe.each(REPOSITORY_FACTORIES)('merging into the %s repository', (_, create
     expect(await repository.listTargets()).toEqual(SNAPSHOT.targets);
   });
 
-  test('brings back an entry that was deleted', async () => {
+  test('restores an entry that was deleted', async () => {
     await repository.mergeSnapshot(SNAPSHOT);
     await deleteEntry(repository, SNAPSHOT.entries[0].id);
     await repository.mergeSnapshot(SNAPSHOT);
     expect(await repository.countEntries()).toBe(2);
   });
 
-  test('adds nothing if one record is refused', async () => {
+  test('adds nothing if one record is rejected', async () => {
     const entries = [...SNAPSHOT.entries, buildEntry({ baseMg: -1 })];
     await expect(repository.mergeSnapshot({ ...SNAPSHOT, entries })).rejects.toThrow();
     expect(await repository.readSnapshot()).toEqual(buildSnapshot());

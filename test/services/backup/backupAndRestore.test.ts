@@ -78,7 +78,7 @@ test('a recipe keeps its ingredients through backup and restore', async () => {
   expect(await newPhone.listUserFoods()).toEqual(userFoods);
 });
 
-test('a backup of 40 years with 5,500 own foods fits the restore limit', () => {
+test('a backup of 40 years with 5,500 user foods fits the restore limit', () => {
   const diary = createDemoDiary('many-foods', NOW);
   const entries = Array(4).fill(diary.entries).flat();
   const { text } = createBackupFile({ ...diary, entries }, NOW);

@@ -19,7 +19,7 @@ function editBackup(edit) {
   return JSON.stringify(backup);
 }
 
-async function expectRefusal(file, expectedText) {
+async function expectRejection(file, expectedText) {
   const result = await readBackupFile(typeof file === 'string' ? createPickedFile(file) : file);
   expect(result).toMatchObject({ isValid: false, message: expect.stringContaining(expectedText) });
 }
@@ -36,7 +36,7 @@ test.each([
   );
 });
 
-describe('refuses', () => {
+describe('rejects', () => {
   test.each([
     ['an empty file', '', 'is empty'],
     ['a truncated file', BACKUP_TEXT.slice(0, -1), 'incomplete'],
@@ -47,7 +47,7 @@ describe('refuses', () => {
     ['the CSV export', CSV_TEXT, 'CSV export'],
     ['the CSV export saved with semicolons', CSV_TEXT.replaceAll(',', ';'), 'CSV export'],
     ['a newer format version', '{"format":"sodiary-backup","version":3}', 'newer version'],
-  ])('%s', (_, text, expectedText) => expectRefusal(text, expectedText));
+  ])('%s', (_, text, expectedText) => expectRejection(text, expectedText));
 
   test.each([
     ['entries', 1, { baseMg: 20_001 }, 'entry 2 has a sodium amount that is not a whole number'],
@@ -67,7 +67,7 @@ describe('refuses', () => {
     ['targets', 2, { effectiveFrom: '2026-02-30' }, 'target 3 has a date'],
   ])('%s[%i] with %j', (listName, index, fields, expectedText) => {
     const text = editBackup((backup) => Object.assign(backup[listName][index], fields));
-    return expectRefusal(text, expectedText);
+    return expectRejection(text, expectedText);
   });
 
   test.each([
@@ -77,7 +77,7 @@ describe('refuses', () => {
     [{ entries: [null] }, 'entry 1 has no details'],
     [{ settings: { weekStart: 'sat' } }, 'settings'],
   ])('a backup with %j', (fields, expectedText) => {
-    return expectRefusal(
+    return expectRejection(
       editBackup((backup) => Object.assign(backup, fields)),
       expectedText,
     );
@@ -89,28 +89,28 @@ describe('refuses', () => {
     ['targets', 'target 4 repeats'],
   ])('a duplicate in %s', (listName, expectedText) => {
     const text = editBackup((backup) => backup[listName].push(backup[listName][0]));
-    return expectRefusal(text, expectedText);
+    return expectRejection(text, expectedText);
   });
 
   test('a recipe whose sodiumMgPerServing does not follow from its ingredients', () => {
     const food = buildRecipeFood({ sodiumMgPerServing: 1 });
     const text = editBackup((backup) => (backup.userFoods = [food]));
-    return expectRefusal(text, 'food 1 has a recipe that is not valid');
+    return expectRejection(text, 'food 1 has a recipe that is not valid');
   });
 
   test('a file above 128 MB without reading it', async () => {
     const readText = jest.fn();
-    await expectRefusal({ sizeBytes: MAX_BYTES + 1, readText }, 'larger than 128 MB');
+    await expectRejection({ sizeBytes: MAX_BYTES + 1, readText }, 'larger than 128 MB');
     expect(readText).not.toHaveBeenCalled();
   });
 
   test('a file above 128 MB whose size is not reported', () => {
     const readText = async () => BACKUP_TEXT.padEnd(MAX_BYTES + 1);
-    return expectRefusal({ sizeBytes: 0, readText }, 'larger than 128 MB');
+    return expectRejection({ sizeBytes: 0, readText }, 'larger than 128 MB');
   });
 
   test('a file that cannot be read', () => {
     const readText = () => Promise.reject(new Error('Not UTF-8'));
-    return expectRefusal({ sizeBytes: 10, readText }, "couldn't be read");
+    return expectRejection({ sizeBytes: 10, readText }, "couldn't be read");
   });
 });

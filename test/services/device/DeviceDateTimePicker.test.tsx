@@ -61,13 +61,13 @@ if (Platform.OS === 'android') {
     expect(props.onDismiss).toHaveBeenCalledTimes(1);
   });
 } else {
-  test('shows wheels with the value and its upper limit', async () => {
+  test('shows a spinner with the value and its upper limit', async () => {
     await render(<DeviceDateTimePicker {...props} />);
 
     expect(screen.root.props).toMatchObject({ ...options, display: 'spinner' });
   });
 
-  test('reports each value that the wheels stop on', async () => {
+  test('reports each value that the spinner stops on', async () => {
     await render(<DeviceDateTimePicker {...props} />);
 
     await fireEvent(screen.root, 'valueChange', {}, PICKED_DATE);

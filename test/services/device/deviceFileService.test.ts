@@ -191,7 +191,7 @@ describe('pickFile', () => {
     expect(contentByUri.size).toBe(1);
   });
 
-  test("leaves the user's original file alone on Android", async () => {
+  test("does not move the user's original file on Android", async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     await pickFileAt('content://downloads/1');
     await pickFileAt('content://downloads/2');

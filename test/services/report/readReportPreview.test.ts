@@ -21,7 +21,7 @@ test('lists the logged days with fewer than half the usual entries', async () =>
   expect(await listSparseDates([8, 8, 8, 8, 1, 4, 3, 0, 8])).toEqual(['2026-05-07']);
 });
 
-test('takes the usual number from earlier days too', async () => {
+test('takes usualEntryCount from earlier days too', async () => {
   expect(await listSparseDates([8, 8, 8, 8, 8, 1, 1])).toEqual(['2026-05-07', '2026-05-06']);
 });
 
