@@ -180,3 +180,22 @@ test('an amount is repeated after its food has gained a weight', () => {
     servingTextSnapshot: '3 × slice (90 g)',
   });
 });
+
+test.each(['12 oz mug', '100 g bar', '8 oz cup', '1 lb 4 oz'])(
+  'two of "%s" keep that text whole',
+  (text) => {
+    expect(formatAmount({ quantity: 2, unit: createUnit(text, 100) })).toBe(`2 × ${text}`);
+  },
+);
+
+test('a sum of two volumes gives no other volume', () => {
+  expect(listMeasures([createUnit('1 tbsp + 1 tsp', 100)])).toEqual([]);
+});
+
+test.each([
+  ['1 dash (0,125 g)', 0.125],
+  ['1 pot (1,250 g)', 1250],
+  ['1 BAR (40 G)', 40],
+])('"%s" has the size %d', (text, size) => {
+  expect(createUnit(text, 100).size).toBe(size);
+});

@@ -28,6 +28,23 @@ test.each([
   ['1 cup 2% milk', '2% milk', 1, 'cup'],
   ['7 up 12 oz', '7 up', 12, 'oz'],
   ['٢ eggs', 'eggs', 2, null],
+  ['three quarters cup milk', 'milk', 0.75, 'cup'],
+  ['two thirds of a cup of rice', 'rice', 2 / 3, 'cup'],
+  ['a third cup rice', 'rice', 1 / 3, 'cup'],
+  ['two hundred grams rice', 'rice', 200, 'g'],
+  ['half a dozen eggs', 'eggs', 6, null],
+  ['2 dozen oysters', 'oysters', 24, null],
+  ['2 8 oz steaks', 'steaks', 16, 'oz'],
+  ['1 steak (8 oz)', 'steak', 8, 'oz'],
+  ['1 lb 4 oz beef', 'beef', 20, 'oz'],
+  ['1 can beans (400 g)', 'beans', 400, 'g'],
+  ['2 slices bread (56 g)', 'bread', 2, 'slice'],
+  ['2 slices 5 cheese bread', '5 cheese bread', 2, 'slice'],
+  ['2 quarter pounders', 'quarter pounders', 2, null],
+  ['2 half and half', 'half and half', 2, null],
+  ['33 cl beer', 'beer', 330, 'ml'],
+  ['2 dl milk', 'milk', 200, 'ml'],
+  ['2 rashers bacon', 'bacon', 2, 'slice'],
 ])('"%s" is "%s" at %d %s', (text, foodText, quantity, unitName) => {
   expect(splitSearchText(text)).toMatchObject({ foodText, amount: { quantity, unitName } });
 });
@@ -85,15 +102,21 @@ test.each([
   );
 });
 
-test.each(['20 olives', '2 cans olives', '30 cups olives'])(
-  '"%s" leaves a food with only a cup at its default',
-  (text) => {
-    expect(getRow(text, buildUserFood({ servingText: '1 cup' }))).toMatchObject({
-      isTypedAmountIgnored: true,
-      draft: { baseMg: 800 },
-    });
-  },
-);
+test.each([
+  '20 olives',
+  '2 cans olives',
+  '30 cups olives',
+  '1 pint soup',
+  '20 kcal soup',
+  '2 soup 8 oz',
+  '1 tbsp 1 tsp soup',
+  'two hundred and fifty grams soup',
+])('"%s" leaves a food with only a cup at its default', (text) => {
+  expect(getRow(text, buildUserFood({ servingText: '1 cup' }))).toMatchObject({
+    isTypedAmountIgnored: true,
+    draft: { baseMg: 800 },
+  });
+});
 
 test.each([
   ['3 soup x', '2 capsules', 1200],

@@ -30,6 +30,10 @@ export interface AmountServing {
 export type AmountResult =
   { isValid: true; serving: AmountServing } | { isValid: false; message: string };
 
+/** Two of a "12 oz mug" are not a "24 oz mug". */
+const PACKAGING_QUALIFIER =
+  /^ (mug|cup|pot|bowl|bar|bag|pack|packet|box|jar|tub|tin|carton|pouch|sachet)$/;
+
 /** A product such as 2.05 × 10 is just below 20.5 in binary, and must still round up. */
 const ROUNDING_TOLERANCE_MG = 1e-9;
 
@@ -64,9 +68,11 @@ export function formatAmount({ quantity, unit }: Amount): string {
   const size = unit.size && unit.size * quantity;
   const isNumericNote = note !== null && /^(about )?\d/.test(note);
 
-  if (measure === null) {
+  if (measure === null || PACKAGING_QUALIFIER.test(qualifier)) {
     const unitName =
-      count === 1 ? name.replace(/^Typical/, 'typical') : `${formatQuantity(count)} ${name}`;
+      count === 1 && measure === null
+        ? name.replace(/^Typical/, 'typical')
+        : `${formatQuantity(count)} ${name}`;
     return appendSize(
       `${formatQuantity(quantity)} × ${unitName}`,
       size,

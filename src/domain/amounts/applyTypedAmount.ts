@@ -18,13 +18,14 @@ const MAX_FEW_PIECE_COUNT = 4;
 const PRODUCE_CATEGORIES: (FoodCategory | null)[] = ['Vegetables', 'Fruit'];
 const SLICE_PATTERN = /slice|ring|wedge/;
 
-/** Returns `input` at the typed amount, or null if the food has no such unit or the result is too large. */
+/** Returns `input` at the typed amount, or null if that is ambiguous, too large or in a unit that the food lacks. */
 export function applyTypedAmount(
   forms: FoodForms,
   input: AmountInput,
   { foodText, amount }: SearchText,
 ): AmountInput | null {
   if (!amount) return input;
+  if (amount.quantity === null) return null;
   const { food } = getSelection(forms, input);
   const units = listMatchingUnits(food, amount.unitName, foodText);
   const unit =

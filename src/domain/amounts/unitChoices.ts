@@ -7,7 +7,7 @@ import type { LoggableFood } from './loggableFood';
 import { isMetricMeasure, isWeightMeasure, parseUnitText } from './unitText';
 
 const MAX_COMMON_SERVING_COUNT = 3;
-const ODD_SERVING_PATTERN = /(cubic|surface) inch|as prepared|\blb\b/;
+const UNUSUAL_SERVING_PATTERN = /(cubic|surface) inch|as prepared|\blb\b/;
 const LIQUID_CATEGORIES: (FoodCategory | null)[] = ['Drinks', 'Soups'];
 
 export interface UnitChoice {
@@ -55,7 +55,7 @@ export function isMetricUnit(unit: FoodUnit): boolean {
 
 function markCommonServings(servings: FoodUnit[]): UnitChoice[] {
   const commonServings = servings.filter(
-    ({ text }, index) => index === 0 || !ODD_SERVING_PATTERN.test(text),
+    ({ text }, index) => index === 0 || !UNUSUAL_SERVING_PATTERN.test(text),
   );
   // Hiding a single serving would save no space.
   const commonCount =

@@ -30,21 +30,24 @@ export interface UnitText {
   sizeUnit: 'g' | 'ml';
 }
 
-const SIZE_PATTERN = /(?: ?\(|, )(\d[\d,]*(?:\.\d+)?) ?(g|ml)\)$/;
+const SIZE_PATTERN = /(?: ?\(|, )(\d[\d,]*(?:\.\d+)?) ?(g|ml)\)$/i;
 const NOTE_PATTERN = / \(([^()]*)\)$/;
 const COUNT_PATTERN = /^((?:\d+ )?\d+\/\d+|(?:\d+ ?)?[¼-¾⅐-⅞]|\d*\.?\d+)(?: |(?=g\b|ml\b|oz\b))/;
 const MEASURE_PATTERN = /^(g or ml|g|ml|oz|lb|tsp|tbsp|fl oz|cup)s?(?=$|[, ])/i;
 
 const CONTAINER_PATTERN = /^[^,]* (package|serving|glass|can|bottle|container|yields)\b/;
+/** Matches a sum of measures, such as "1 lb 4 oz" and "1 tbsp + 1 tsp", which is counted as a whole. */
+const SUM_PATTERN = /^\S+ ?(lb|oz|tbsp|cup)s? ?(\+|plus|and|&)? ?[\d¼-¾][\d/.]* ?(oz|tsp|tbsp)\b/i;
+const THOUSANDS_SEPARATOR = /(?<=^[1-9][\d,]*),(?=\d{3})/g;
 
 export function parseUnitText(text: string): UnitText {
   const sizeMatch = SIZE_PATTERN.exec(text);
   const body = text
     .replace(/^half (an? )?(?!and|&)/i, '½ ')
     .replace(SIZE_PATTERN, (suffix) => (suffix.startsWith(',') ? ')' : ''));
-  const count = parseQuantity(COUNT_PATTERN.exec(body)?.[1] ?? '');
+  const count = parseQuantity((!SUM_PATTERN.test(body) && COUNT_PATTERN.exec(body)?.[1]) || '');
   const name = (count.isValid ? body.replace(COUNT_PATTERN, '') : body).replace(NOTE_PATTERN, '');
-  const size = parseQuantity(sizeMatch?.[1]!.replace(/,(?=\d{3})/g, '') ?? '');
+  const size = parseQuantity(sizeMatch?.[1]!.replace(THOUSANDS_SEPARATOR, '') ?? '');
   // In "8 oz glass" the measure gives the size of a container, which is what is counted.
   const measureMatch = CONTAINER_PATTERN.test(name) ? null : MEASURE_PATTERN.exec(name);
   const measure = (measureMatch?.[1]!.toLowerCase() as Measure | undefined) ?? null;
@@ -55,12 +58,16 @@ export function parseUnitText(text: string): UnitText {
     qualifier: name.replace(MEASURE_PATTERN, ''),
     note: NOTE_PATTERN.exec(body)?.[1] ?? null,
     size: size.isValid ? size.quantity : null,
-    sizeUnit: (sizeMatch?.[2] ?? measure) === 'ml' ? 'ml' : 'g',
+    sizeUnit: (sizeMatch?.[2]?.toLowerCase() ?? measure) === 'ml' ? 'ml' : 'g',
   };
 }
 
 export function isWeightMeasure(measure: Measure | null): measure is WeightMeasure {
   return measure !== null && measure in GRAMS_PER_MEASURE;
+}
+
+export function isMeasureName(name: string | null): boolean {
+  return name !== null && (name in GRAMS_PER_MEASURE || name in MILLILITRES_PER_MEASURE);
 }
 
 export function isMetricMeasure(measure: Measure | null): boolean {
