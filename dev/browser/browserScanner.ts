@@ -5,7 +5,7 @@ import { BrowserBarcodeCamera } from './BrowserBarcodeCamera';
 export const CAMERA_ACCESS_STATES: readonly CameraAccess[] = [
   'granted',
   'undetermined',
-  'refused',
+  'denied',
   'unavailable',
 ];
 
@@ -19,7 +19,7 @@ export function createBrowserScanner(initialAccess: CameraAccess): ScannerServic
     },
     /** Acts as a user who allows the camera in the system's settings. */
     async openSettings() {
-      if (access === 'refused') access = 'granted';
+      if (access === 'denied') access = 'granted';
     },
     Camera: BrowserBarcodeCamera,
   };

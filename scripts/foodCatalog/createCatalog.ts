@@ -25,7 +25,7 @@ export function createCatalog(
 ): BundledFoodCatalog {
   const usableRecords = records.filter(
     (record): record is UsdaRecordWithSodium =>
-      record.sodiumMgPer100Grams !== undefined &&
+      record.sodiumMgPer100g !== undefined &&
       !isInfantFood(record) &&
       listServings(record).length > 0,
   );
@@ -41,7 +41,7 @@ export function createCatalog(
     const defaultServing = selectDefaultServing(servings, record, expectedGrams);
     const synonyms = listSynonyms(record.additionalDescriptions, name);
     const ingredientReportCount =
-      record.dataset === 'srLegacy' && reportCountByIngredientCode.get(record.ingredientCode);
+      record.dataset === 'srLegacy' ? reportCountByIngredientCode.get(record.ingredientCode) : 0;
 
     // JSON omits the fields that are undefined.
     return {
@@ -49,7 +49,7 @@ export function createCatalog(
       fdcId: record.fdcId,
       name,
       category: getFoodCategory(record),
-      sodiumMgPer100g: record.sodiumMgPer100Grams,
+      sodiumMgPer100g: record.sodiumMgPer100g,
       ...defaultServing,
       defaultQuantity: getDefaultQuantity(record, expectedGrams),
       reportCount: record.reportCount || undefined,

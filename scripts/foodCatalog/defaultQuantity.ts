@@ -21,6 +21,6 @@ export function getDefaultQuantity(
     DIVISIBLE_QUANTITY.test(description) &&
     (grams >= expectedGrams * MIN_EXPECTED_WEIGHT_RATIO ||
       PRESERVED_NAME.test(record.description)) &&
-    (record.sodiumMgPer100Grams * grams) / 100 > HIGH_SODIUM_MG;
+    (record.sodiumMgPer100g * grams) / 100 > HIGH_SODIUM_MG;
   return isOversized ? 0.25 : undefined;
 }

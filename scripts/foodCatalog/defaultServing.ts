@@ -30,7 +30,7 @@ const TYPICAL_WEIGHT_TOLERANCE = 0.06;
 const WEIGHT_DOUBLING_PENALTY = 1.2;
 
 /** Geometric measures, yields, pounds and whole items that serve many. */
-const ODD_UNIT =
+const UNUSUAL_UNIT =
   /(cubic|surface|linear) inch|as prepared|\(from |^1 oz,? (raw|dry)|\blbs?\b|^1 (\w+ )?loaf|^1 (roast|quart|gallon|recipe)\b|^1 (\w+ )?(pie|cake)\b.*(across|diameter)|^1 (small|medium|large|extra.large) (pizza|pot) \(/;
 
 /** WWEIA's nuggets, nuts, chips, popcorn, pretzels, crackers, dried fruit, fries and olives. */
@@ -77,16 +77,16 @@ export function selectDefaultServing(
   );
 }
 
-/** Returns `servings` by descending score, with those that match ODD_UNIT last. */
+/** Returns `servings` by descending score, with those that match UNUSUAL_UNIT last. */
 export function sortServings(
   servings: Serving[],
   record: UsdaRecord,
   expectedGrams: number,
 ): Serving[] {
-  const getOddRank = ({ servingText }: Serving) => Number(ODD_UNIT.test(servingText));
+  const getUnusualRank = ({ servingText }: Serving) => Number(UNUSUAL_UNIT.test(servingText));
   return [...servings].sort(
     (first, second) =>
-      getOddRank(first) - getOddRank(second) ||
+      getUnusualRank(first) - getUnusualRank(second) ||
       scoreServing(second, record, expectedGrams) - scoreServing(first, record, expectedGrams),
   );
 }

@@ -2,7 +2,7 @@ import { splitWords } from '@/domain/words';
 
 import { getFoodCategory } from './categories';
 import { selectDefaultServing } from './defaultServing';
-import { groupBy } from './groupBy';
+import { groupBy } from '../support/groupBy';
 import { getTypicalGrams, listServings } from './servings';
 import type { UnsaltedPair } from './unsaltedPairs';
 import type { UsdaRecord } from './usdaRecord';
@@ -33,7 +33,7 @@ function calculateMedianWeights(records: UsdaRecord[], getKey: (record: UsdaReco
 
 /**
  * Returns a function that gives the weight in which a food is usually eaten. SR Legacy has no
- * typical weights, so a record borrows that of its salted form, or else the median of similar
+ * typical weights, so a record uses that of its salted form, or else the median of similar
  * Survey foods. The weight only chooses among published servings and is never shown.
  */
 export function createWeightEstimator(

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { groupBy } from './groupBy';
+import { groupBy } from '../support/groupBy';
 import { readCsvTable } from './readCsvTable';
 import type { UsdaPortion, UsdaRecord } from './usdaRecord';
 
@@ -68,7 +68,7 @@ function readSharedFields(directory: string, dataset: UsdaRecord['dataset']) {
       fdcId,
       description: row.description,
       categoryId: Number(row.food_category_id),
-      sodiumMgPer100Grams: sodiumAmount ? Number(sodiumAmount) : undefined,
+      sodiumMgPer100g: sodiumAmount ? Number(sodiumAmount) : undefined,
       portions: portionsByFdcId.get(fdcId) ?? [],
     };
   });

@@ -80,26 +80,31 @@ const FIT_RULES: [score: number, matches: (candidate: Candidate) => boolean][] =
       return brand !== undefined && !description.includes(brand);
     },
   ],
+  // A spoonful of a cooked food is no portion.
   [
     PENALTY,
     ({ servingText, description }) =>
       servingText.startsWith('1 tbsp') && /\b(cooked|boiled|prepared)\b/.test(description),
   ],
+  // Meat and fish are served by the piece or by weight.
   [
     PENALTY,
     ({ servingText, category }) =>
       WHOLE_CUP.test(servingText) && ['Meat', 'Seafood'].includes(category),
   ],
+  // Bread, pie and cake are sliced.
   [
     PENALTY,
     ({ servingText, description }) =>
       WHOLE_CUP.test(servingText) && /^(Bread|Pie|Cake),(?!.*(stuffing|crumbs))/.test(description),
   ],
+  // A mashed food is no longer counted.
   [
     STRONG_PENALTY,
     ({ servingText, description, foodWord }) =>
       servingText.startsWith(`1 ${foodWord}`) && /\bmashed\b/.test(description),
   ],
+  // A drink is served by the glass or the container.
   [
     PENALTY,
     ({ servingText, category }) => servingText.startsWith('1 fl oz') && category === 'Drinks',

@@ -23,8 +23,8 @@ export function getTypicalGrams(record: UsdaRecord): number | undefined {
 
 /** Returns the usable servings in USDA's order, each with a text that is unique in the record. */
 export function listServings(record: UsdaRecord): Serving[] {
-  const { portions, sodiumMgPer100Grams } = record;
-  if (sodiumMgPer100Grams === undefined) return [];
+  const { portions, sodiumMgPer100g } = record;
+  if (sodiumMgPer100g === undefined) return [];
 
   const usablePortions = portions.filter(
     ({ description, grams }) => grams > 0 && !UNUSABLE_DESCRIPTION.test(description),
@@ -38,7 +38,7 @@ export function listServings(record: UsdaRecord): Serving[] {
     .map((portion) => ({
       servingText: formatServingText(portion, record),
       servingGrams: portion.grams,
-      sodiumMgPerServing: Math.round((sodiumMgPer100Grams * portion.grams) / 100),
+      sodiumMgPerServing: Math.round((sodiumMgPer100g * portion.grams) / 100),
     }))
     .filter((serving) => serving.sodiumMgPerServing <= MAX_SERVING_MG)
     .filter(

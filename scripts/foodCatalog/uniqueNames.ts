@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { groupBy } from '../support/groupBy';
 import { rewordName, rewordNameInFull } from './rewording';
 import type { UsdaRecordWithSodium } from './usdaRecord';
 
@@ -10,7 +10,7 @@ const UNSALTED_SUFFIX = ', no salt added';
 const SALT_MENTION = /salt/i;
 
 function differsMaterially(first: UsdaRecordWithSodium, second: UsdaRecordWithSodium): boolean {
-  const amounts = [first.sodiumMgPer100Grams, second.sodiumMgPer100Grams];
+  const amounts = [first.sodiumMgPer100g, second.sodiumMgPer100g];
   const [lowerMg, higherMg] = [Math.min(...amounts), Math.max(...amounts)];
   return (
     higherMg - lowerMg >= MATERIAL_DIFFERENCE_MG && higherMg >= lowerMg * MATERIAL_DIFFERENCE_RATIO
@@ -39,9 +39,9 @@ export function assignUniqueNames(
     }
     if (unsaltedFdcIds.has(record.fdcId) && !SALT_MENTION.test(name)) name += UNSALTED_SUFFIX;
 
-    const namesake = recordByLowerCaseName.get(name.toLowerCase());
-    if (namesake && record.dataset === 'srLegacy') {
-      if (!differsMaterially(record, namesake)) continue;
+    const sameNameRecord = recordByLowerCaseName.get(name.toLowerCase());
+    if (sameNameRecord && record.dataset === 'srLegacy') {
+      if (!differsMaterially(record, sameNameRecord)) continue;
       name += SR_LEGACY_SUFFIX;
     }
     if (recordByLowerCaseName.has(name.toLowerCase())) {

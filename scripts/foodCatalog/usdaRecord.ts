@@ -12,7 +12,7 @@ export interface UsdaRecord {
   description: string;
   categoryId: number;
   /** Undefined when USDA publishes no value, which is not the same as 0. */
-  sodiumMgPer100Grams: number | undefined;
+  sodiumMgPer100g: number | undefined;
   /** In USDA's display order. */
   portions: UsdaPortion[];
   additionalDescriptions: string[];
@@ -21,4 +21,4 @@ export interface UsdaRecord {
   reportCount: number;
 }
 
-export type UsdaRecordWithSodium = UsdaRecord & { sodiumMgPer100Grams: number };
+export type UsdaRecordWithSodium = UsdaRecord & { sodiumMgPer100g: number };

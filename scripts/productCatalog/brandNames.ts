@@ -1,6 +1,6 @@
 import { createBrandKey } from '@/domain/productTerms';
 
-import { groupBy } from '../foodCatalog/groupBy';
+import { groupBy } from '../support/groupBy';
 import type { BrandedRecord } from './readBrandedRecords';
 
 const PLACEHOLDER = /^(no manufacturer|not a branded item|no brand|unbranded|none|n\/?a|null)$/i;

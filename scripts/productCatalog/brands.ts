@@ -2,7 +2,7 @@ import type { BundledFood } from '@/domain/bundledFood';
 import { createBrandKey, listProductTerms } from '@/domain/productTerms';
 import { listBrandWords } from '@/services/foodSearch/brandWords';
 
-import { groupBy } from '../foodCatalog/groupBy';
+import { groupBy } from '../support/groupBy';
 import type { PackGroup } from './packs';
 
 export type EverydayFood = Pick<BundledFood, 'name' | 'synonyms'>;

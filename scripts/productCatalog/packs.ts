@@ -1,4 +1,4 @@
-import { groupBy } from '../foodCatalog/groupBy';
+import { groupBy } from '../support/groupBy';
 import type { CatalogProduct } from './catalogProduct';
 import { isToddlerServing } from './householdText';
 

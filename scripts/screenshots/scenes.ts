@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import {
   chooseBackupFile,
+  ENTRY_ROW_NAME,
   fillField,
   pressButton,
   pressRadio,
@@ -24,7 +25,7 @@ export interface Scene {
 const BACKUP_FIXTURE_PATH = path.join(__dirname, '../../test/fixtures/version1/backup.json');
 const FOREIGN_FILE_PATH = path.join(__dirname, '../../package.json');
 
-const openFirstEntry = pressButton(/ mg, .*[AP]M$/);
+const openFirstEntry = pressButton(ENTRY_ROW_NAME);
 const openWhiteBread = runSteps(searchFoods('bread'), pressButton(/^Bread, white, 1/));
 const openQuickAdd = pressButton('Quick add');
 const saveForm = pressButton('Save');
@@ -88,7 +89,7 @@ export const SCENES: Record<string, Scene> = {
   'search-packaged-error': { url: '/search?products=failing', prepare: searchFoods('bread') },
   'search-barcode': { url: '/search', prepare: searchFoods('051000012517') },
   'scan-asking': { url: '/scan' },
-  'scan-refused': { url: '/scan?camera=refused' },
+  'scan-denied': { url: '/scan?camera=denied' },
   'scan-no-camera': { url: '/scan?camera=unavailable' },
   scan: { url: '/scan?camera=granted' },
   'scan-misread': {

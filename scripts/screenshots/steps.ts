@@ -2,6 +2,12 @@ import type { Page } from '@playwright/test';
 
 export type Step = (page: Page) => Promise<unknown>;
 
+export const ENTRY_ROW_NAME = / mg, .*[AP]M$/;
+/** A sheet has opened by then, and its content can scroll. */
+const SCROLL_DELAY_MS = 500;
+/** Lies on the scrolling content of every screen size. */
+const SCROLL_POINT = { x: 160, y: 280 };
+
 export function runSteps(...steps: Step[]): Step {
   return async (page) => {
     for (const step of steps) await step(page);
@@ -37,8 +43,8 @@ export function searchFoods(text: string): Step {
 
 export function scrollBy(distance: number): Step {
   return async (page) => {
-    await page.waitForTimeout(500);
-    await page.mouse.move(160, 280);
+    await page.waitForTimeout(SCROLL_DELAY_MS);
+    await page.mouse.move(SCROLL_POINT.x, SCROLL_POINT.y);
     await page.mouse.wheel(0, distance);
   };
 }
@@ -54,7 +60,7 @@ export function chooseBackupFile(filePath: string): Step {
 }
 
 export async function swipeFirstEntry(page: Page): Promise<void> {
-  const row = page.getByRole('button', { name: / mg, .*[AP]M$/ }).first();
+  const row = page.getByRole('button', { name: ENTRY_ROW_NAME }).first();
   await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   const box = await row.boundingBox();
   if (!box) throw new Error('The first entry row has no bounding box');

@@ -50,7 +50,7 @@ export interface DateTimePickerProps {
 }
 
 /** `refused` means that only the system's settings can grant access. */
-export type CameraAccess = 'undetermined' | 'granted' | 'refused' | 'unavailable';
+export type CameraAccess = 'undetermined' | 'granted' | 'denied' | 'unavailable';
 
 export interface BarcodeCameraProps {
   isTorchOn: boolean;

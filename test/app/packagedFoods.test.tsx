@@ -133,7 +133,7 @@ describe('the camera', () => {
   });
 
   test("starts after access is granted in the system's settings", async () => {
-    const { scanner } = await renderApp({ url: '/scan', cameraAccess: 'refused' });
+    const { scanner } = await renderApp({ url: '/scan', cameraAccess: 'denied' });
     await pressButton('Open Settings');
     scanner.getAccess.mockResolvedValue('granted');
 

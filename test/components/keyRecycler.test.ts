@@ -1,13 +1,13 @@
 import { createKeyRecycler } from '@/components/search/keyRecycler';
 
 describe('createKeyRecycler', () => {
-  it('keeps the key of an id that moves', () => {
+  test('keeps the key of an id that moves', () => {
     const assignKeys = createKeyRecycler();
     assignKeys(['a', 'b']);
     expect(assignKeys(['b', 'a'])).toEqual([1, 0]);
   });
 
-  it('gives new ids the keys of removed ids before it creates keys', () => {
+  test('gives new ids the keys of removed ids before it creates keys', () => {
     const assignKeys = createKeyRecycler();
     assignKeys(['a', 'b']);
     expect(assignKeys(['b', 'c', 'd'])).toEqual([1, 0, 2]);

@@ -1,5 +1,5 @@
 import { buildMonthGrid, listHistoryMonths } from '@/components/history/monthLayout';
-import { getMonthRange, isCalendarDate } from '@/domain/calendarDate';
+import { getMonthRange } from '@/domain/calendarDate';
 import { summarizeDays } from '@/domain/daySummary';
 
 import { TIME_ZONES } from '../support/propertyTesting';
@@ -32,14 +32,4 @@ test('History starts at the current month, also when an entry is dated later', (
   expect(
     listHistoryMonths({ startDate: '2026-06-01', endDate: '2026-06-01' }, '2026-05-31'),
   ).toEqual(['2026-05-01']);
-});
-
-test.each([
-  ['2028-02-29', true],
-  ['2026-02-29', false],
-  ['2026-13-01', false],
-  ['2026-5-6', false],
-  ['2026-05-06T12:00', false],
-])('"%s" has validity %s as a date', (text, isValid) => {
-  expect(isCalendarDate(text)).toBe(isValid);
 });

@@ -33,7 +33,7 @@ export function ScanScreen({ destination }: { destination: Destination }) {
         'Sodiary uses the camera only to read barcodes. No picture is stored, and nothing leaves your phone.',
       action: { label: 'Continue', onPress: request.submit },
     },
-    refused: {
+    denied: {
       title: 'Camera access is off',
       message: 'Turn it on in your phone’s settings, or type the digits under the barcode.',
       action: {

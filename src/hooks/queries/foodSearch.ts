@@ -1,20 +1,21 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/services';
-import { splitSearchText, type TypedAmount } from '@/domain/amounts/typedAmount';
+import type { TypedAmount } from '@/domain/amounts/amountPhrase';
+import { splitSearchText } from '@/domain/amounts/typedAmount';
 import type { Food } from '@/domain/food';
 import type { FoodCategory } from '@/domain/foodCategory';
 import type { AppServices } from '@/services/appServices';
 import { readSearchContext, type SearchContext } from '@/services/diaryQueries/readSearchContext';
 import type { DiaryResource } from '@/services/diaryWrite';
 import {
+  listOtherCategoryFoods,
   loadFoodCatalog,
   queryFoodCatalog,
   searchPackagedFoods,
   type FoodSearchResults,
   type PackagedResults,
 } from '@/services/foodSearch';
-import { listOtherCategoryFoods } from '@/services/foodSearch/otherCategories';
 
 import { toQueryState, useScreenQueryOptions, type QueryState } from './screenQuery';
 import { getUserFoodsQueryOptions } from './userFoods';

@@ -1,8 +1,9 @@
 import { useServices } from '@/contexts/services';
 import type { FoodForms } from '@/domain/amounts/loggableFood';
 import type { Entry } from '@/domain/entry';
+import { FOOD_USAGE_ENTRY_LIMIT } from '@/domain/limits';
 import { lookUpBarcode } from '@/services/diaryQueries/lookUpBarcode';
-import { FOOD_USAGE_ENTRY_LIMIT, readFoodForms } from '@/services/diaryQueries/readFoodForms';
+import { readFoodForms } from '@/services/diaryQueries/readFoodForms';
 
 import { useFormQuery, useScreenQuery } from './screenQuery';
 

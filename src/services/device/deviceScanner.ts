@@ -12,7 +12,7 @@ import { loadExpoCamera } from './loadExpoCamera';
  */
 function getCameraAccess({ granted, canAskAgain }: PermissionResponse): CameraAccess {
   if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'refused';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export const deviceScanner: ScannerService = {

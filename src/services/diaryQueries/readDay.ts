@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  DAYS_PER_WEEK,
   getLatestTravelDate,
   getWeekRange,
   type CalendarDate,
@@ -59,7 +60,7 @@ export async function readDay(
   const isYesterdayMissed =
     lastTotal !== undefined &&
     lastTotal.date < yesterday &&
-    lastTotal.date >= addCalendarDays(yesterday, -7);
+    lastTotal.date >= addCalendarDays(yesterday, -DAYS_PER_WEEK);
   return {
     summary: week.find((day) => day.date === date)!,
     week,

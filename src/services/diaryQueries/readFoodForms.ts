@@ -4,9 +4,6 @@ import type { DiaryRepository } from '@/repositories/diaryRepository';
 import type { ProductRepository } from '@/repositories/productRepository';
 import { findBundledFood, listFoodForms, loadFoodCatalog } from '@/services/foodSearch';
 
-/** The `entryLimit` of `listFoodUsage`: about 100 days at ten entries a day. */
-export const FOOD_USAGE_ENTRY_LIMIT = 1000;
-
 /** Resolves to null if no food has `foodId`. Without `products`, a packaged food is not looked up. */
 export async function readFoodForms(
   repository: DiaryRepository,

@@ -1,10 +1,9 @@
 import { parseFdcId } from '@/domain/bundledFood';
 import { getOpenedFoodId, type Entry } from '@/domain/entry';
+import { FOOD_USAGE_ENTRY_LIMIT } from '@/domain/limits';
 import type { UserFood } from '@/domain/userFood';
 import type { AppServices } from '@/services/appServices';
 import { findBundledFood, loadFoodCatalog, type FoodQuery } from '@/services/foodSearch';
-
-import { FOOD_USAGE_ENTRY_LIMIT } from './readFoodForms';
 
 /** The user's inputs to search. */
 export interface SearchContext extends Omit<FoodQuery, 'text' | 'category'> {

@@ -1,11 +1,11 @@
 export { findBundledFood, listFoodForms, loadFoodCatalog, type FoodCatalog } from './foodCatalog';
 export {
+  MAX_RESULT_COUNT,
   queryFoodCatalog,
   type BundledMatch,
   type FoodQuery,
   type FoodSearchResults,
 } from './queryFoodCatalog';
-
 export { filterUserFoods } from './userFoodSearch';
 export { searchPackagedFoods, type PackagedResults } from './packagedFoods';
 export {
@@ -16,4 +16,4 @@ export {
   type FoodMatch,
   type SearchSection,
 } from './searchSections';
-export { MAX_RESULT_COUNT } from './queryFoodCatalog';
+export { listOtherCategoryFoods } from './otherCategories';

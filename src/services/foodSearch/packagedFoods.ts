@@ -175,7 +175,7 @@ function isBetterMatch(
 function filterLoggedProducts({ loggedProducts, category }: FoodQuery, terms: QueryTerm[]) {
   const matchers = terms
     .filter(({ role }) => role !== 'optional')
-    .map(({ word }) => createTermMatcher(word));
+    .flatMap(({ word }) => word.split(' ').map(createTermMatcher));
   return loggedProducts.filter((product) => {
     const words = listMatchableWords(formatProductName(product));
     return (

@@ -103,8 +103,13 @@ export const FINISHED_WORD_PREFIX_PENALTY = 60;
 export const INFLECTION_MATCH_PENALTY = 1;
 /** For a variant that joins, splits or replaces a word. */
 export const REWRITTEN_TERM_PENALTY = 8;
-/** A slip is a missing letter or two swapped ones. `firstLetter` adds to the others. */
-export const SPELLING_PENALTIES = { slip: 30, wrongLetter: 45, twoEdits: 60, firstLetter: 30 };
+/** `firstLetter` adds to the others. */
+export const SPELLING_PENALTIES = {
+  omissionOrSwap: 30,
+  wrongLetter: 45,
+  twoEdits: 60,
+  firstLetter: 30,
+};
 /** For a word that names the food in only one of the query and the name. */
 export const ROLE_MISMATCH_PENALTY = 90;
 export const CLASS_MATCH_BONUS = 40;

@@ -157,7 +157,10 @@ export function scoreFoods(index: SearchIndex, terms: InterpretedTerm[]): Scored
   applyClasses(scored, index, terms);
 
   // A word that no food has, such as a brand, must not cost every food its bonus.
-  const mainMask = createTermMask(terms, ({ role }, at) => role === 'main' && matchCounts[at]! > 0);
+  const mainMask = createTermMask(
+    terms,
+    ({ role }, termIndex) => role === 'main' && matchCounts[termIndex]! > 0,
+  );
   const requiredMask = createTermMask(terms, ({ role }) => role !== 'optional');
   const { foodIndexes, scores, termMasks } = scored;
   for (let offset = 0; offset < foodIndexes.length; offset++) {

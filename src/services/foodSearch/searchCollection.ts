@@ -113,6 +113,8 @@ export function searchCollection<Item extends Food>(
   const missingMask = bestIndexes.length > 0 ? ~termMasks[bestIndexes[0]!]! : 0;
   return {
     foods: Array.from(foodIndexes, (foodIndex) => foods[foodIndex]!),
-    unmatchedTerms: terms.filter(({ role }, at) => role !== 'optional' && missingMask & (1 << at)),
+    unmatchedTerms: terms.filter(
+      ({ role }, termIndex) => role !== 'optional' && missingMask & (1 << termIndex),
+    ),
   };
 }

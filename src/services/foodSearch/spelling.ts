@@ -30,11 +30,12 @@ function calculatePenalty(typedWord: string, word: string): number | null {
   const startPenalty = isSameStart ? 0 : SPELLING_PENALTIES.firstLetter;
   if (editCount === 2) {
     // Levenshtein distance counts swapped letters as two edits, but they are one typing error.
-    if (sortLetters(typedWord) === sortLetters(word)) return SPELLING_PENALTIES.slip + startPenalty;
+    if (sortLetters(typedWord) === sortLetters(word))
+      return SPELLING_PENALTIES.omissionOrSwap + startPenalty;
     const isLong = typedWord.length >= MIN_TWO_EDIT_LENGTH;
     return isLong && isSameStart ? SPELLING_PENALTIES.twoEdits : null;
   }
-  if (word.length > typedWord.length) return SPELLING_PENALTIES.slip + startPenalty;
+  if (word.length > typedWord.length) return SPELLING_PENALTIES.omissionOrSwap + startPenalty;
   if (typedWord.length < MIN_SUBSTITUTION_LENGTH) return null;
   return SPELLING_PENALTIES.wrongLetter + startPenalty;
 }
@@ -45,7 +46,7 @@ function findRespellings({ words, postings }: SearchIndex, typedWord: string): R
   const candidates: (Respelling & { foodCount: number })[] = [];
   for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
     const word = words[wordIndex]!;
-    // Edit distance is too slow for every word, and a slip at the start leaves the ending.
+    // Edit distance is too slow for every word, and an error at the start leaves the ending.
     if (word.length > length + 2 || word.length < length - 2) continue;
     if (word[0] !== firstLetter && !word.endsWith(ending)) continue;
     const penalty = calculatePenalty(typedWord, word);

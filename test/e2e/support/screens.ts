@@ -14,7 +14,7 @@ export const LOADED_TEXT_BY_SCENE = {
   'search-results': 'Everyday foods',
   'picker-salt-choice': /over by/,
   'picker-product': 'My label differs',
-  'scan-refused': 'Open Settings',
+  'scan-denied': 'Open Settings',
   'picker-other-amount': 'Add 581 mg',
   'quick-add-label': '492 mg sodium',
   'quick-add-salt-and-food': 'Serving',

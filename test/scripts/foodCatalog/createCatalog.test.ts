@@ -18,7 +18,7 @@ function createNames(recordOverrides, unsaltedPairs) {
 
 describe('selection', () => {
   test.each([
-    ['unknown sodium', { sodiumMgPer100Grams: undefined }],
+    ['unknown sodium', { sodiumMgPer100g: undefined }],
     ['no usable serving', { portions: { 'Guideline amount per sandwich': 10 } }],
     ['an infant category in Survey', { categoryId: 9402 }],
     ['the baby food category in SR Legacy', { dataset: 'srLegacy', categoryId: 3 }],
@@ -27,7 +27,7 @@ describe('selection', () => {
   });
 
   test('keeps a food with 0 mg', () => {
-    expect(createFoods([{ sodiumMgPer100Grams: 0 }])).toMatchObject([{ sodiumMgPerServing: 0 }]);
+    expect(createFoods([{ sodiumMgPer100g: 0 }])).toMatchObject([{ sodiumMgPerServing: 0 }]);
   });
 
   test('refuses a USDA category that has no everyday category', () => {
@@ -39,12 +39,12 @@ describe('selection', () => {
 
 describe('names', () => {
   test('keeps only the Survey record of a shared name with similar sodium', () => {
-    const foods = createFoods([{}, { dataset: 'srLegacy', sodiumMgPer100Grams: 190 }]);
+    const foods = createFoods([{}, { dataset: 'srLegacy', sodiumMgPer100g: 190 }]);
     expect(foods).toMatchObject([{ fdcId: 1 }]);
   });
 
   test('keeps both records of a shared name with different sodium, under different names', () => {
-    expect(createNames([{}, { dataset: 'srLegacy', sodiumMgPer100Grams: 19 }])).toEqual([
+    expect(createNames([{}, { dataset: 'srLegacy', sodiumMgPer100g: 19 }])).toEqual([
       'Rice, cooked',
       'Rice, cooked (2018 data)',
     ]);
@@ -75,15 +75,15 @@ describe('added salt', () => {
 
 describe('unsalted pairs', () => {
   const salted = { recipe: [TABLE_SALT_CODE] };
-  const unsalted = { dataset: 'srLegacy', sodiumMgPer100Grams: 1, description: 'Rice, white' };
+  const unsalted = { dataset: 'srLegacy', sodiumMgPer100g: 1, description: 'Rice, white' };
 
   test('link the salted food to the unsalted record', () => {
     expect(createFoods([salted, unsalted], [[1, 2]])[0].unsaltedFdcId).toBe(2);
   });
 
-  test('name an unsalted namesake for what it is', () => {
-    const namesake = { ...unsalted, description: 'Rice, cooked' };
-    expect(createNames([salted, namesake], [[1, 2]])[1]).toBe('Rice, cooked, no salt added');
+  test('name an unsalted record of the same name as unsalted', () => {
+    const sameNameRecord = { ...unsalted, description: 'Rice, cooked' };
+    expect(createNames([salted, sameNameRecord], [[1, 2]])[1]).toBe('Rice, cooked, no salt added');
   });
 
   test.each([
@@ -105,12 +105,12 @@ describe('unsalted pairs', () => {
   });
 
   test.each([
-    ['is not in the catalog', { sodiumMgPer100Grams: undefined }, 'must be in the catalog'],
+    ['is not in the catalog', { sodiumMgPer100g: undefined }, 'must be in the catalog'],
     ['is cooked with salt', { description: 'Rice, with salt' }, 'salted or uncooked'],
     ['is raw', { description: 'Rice, raw' }, 'salted or uncooked'],
     ['is in another category', { categoryId: 11 }, 'different categories'],
     ['is another food', { description: 'Barley, cooked' }, 'name different foods'],
-    ['has too much sodium', { sodiumMgPer100Grams: 150 }, 'must have under 135 mg'],
+    ['has too much sodium', { sodiumMgPer100g: 150 }, 'must have under 135 mg'],
   ])('are refused when the unsalted record %s', (_, overrides, expectedMessage) => {
     const records = [salted, { ...unsalted, ...overrides }];
     expect(() => createFoods(records, [[1, 2]])).toThrow(expectedMessage);

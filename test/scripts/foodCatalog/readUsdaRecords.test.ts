@@ -7,15 +7,15 @@ function readRecord(fdcId, tableOverrides) {
 }
 
 test('selects sodium among several Survey nutrients by nutrient number 307', () => {
-  expect(readRecord(2001).sodiumMgPer100Grams).toBe(450);
+  expect(readRecord(2001).sodiumMgPer100g).toBe(450);
 });
 
 test('selects sodium among several SR Legacy nutrients by nutrient id 1093', () => {
-  expect(readRecord(1001).sodiumMgPer100Grams).toBe(38758);
+  expect(readRecord(1001).sodiumMgPer100g).toBe(38758);
 });
 
 test('reads a food with other nutrients but no sodium row as unknown', () => {
-  expect(readRecord(2002).sodiumMgPer100Grams).toBeUndefined();
+  expect(readRecord(2002).sodiumMgPer100g).toBeUndefined();
 });
 
 test.each([
@@ -27,7 +27,7 @@ test.each([
     [2001, 307, amount],
   ];
   const record = readRecord(2001, { 'survey/food_nutrient.csv': rows });
-  expect(record.sodiumMgPer100Grams).toBe(expectedMg);
+  expect(record.sodiumMgPer100g).toBe(expectedMg);
 });
 
 test('orders portions by numeric seq_num', () => {

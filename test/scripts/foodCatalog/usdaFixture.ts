@@ -94,7 +94,7 @@ export function buildRecord({ portions = { '1 cup': 100 }, ...overrides } = {}) 
     ingredientCode: `code-${overrides.fdcId ?? 1}`,
     description: 'Rice, cooked',
     categoryId: overrides.dataset === 'srLegacy' ? 20 : 4002,
-    sodiumMgPer100Grams: 200,
+    sodiumMgPer100g: 200,
     portions: Object.entries(portions).map(([description, grams]) => ({ description, grams })),
     additionalDescriptions: [],
     recipe: [],

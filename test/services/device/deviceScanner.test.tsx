@@ -52,7 +52,7 @@ describe.each([
     ['undetermined', true, 'undetermined'],
     // Android asks again after the first refusal.
     ['denied', true, 'undetermined'],
-    ['denied', false, 'refused'],
+    ['denied', false, 'denied'],
   ])('maps status %s with canAskAgain %s to %s', async (status, canAskAgain, expectedAccess) => {
     libraryMethod.mockResolvedValueOnce({ status, canAskAgain, granted: status === 'granted' });
 
