@@ -36,6 +36,10 @@ export const SCENES: Record<string, Scene> = {
   'today-under-exceeded': { url: '/?demo=under-exceeded' },
   'today-at-least-not-met': { url: '/?demo=at-least' },
   'today-at-least-reached': { url: '/?demo=at-least-reached' },
+  'today-salt': {
+    url: '/?demo=under',
+    prepare: runSteps(openQuickAdd, pressRadio('g salt'), pressButton('Close')),
+  },
   'today-no-target': { url: '/?demo=no-target' },
   'today-extremes': { url: '/?demo=extremes' },
   'today-extremes-entries': { url: '/?demo=extremes', prepare: scrollBy(520) },
@@ -47,7 +51,6 @@ export const SCENES: Record<string, Scene> = {
   'database-unopenable': { url: '/?storage=unopenable' },
   'database-newer': { url: '/?storage=newer' },
   'day-detail': { url: '/day/2027-01-05?demo=under' },
-
   'today-empty-yesterday': { url: '/?demo=empty-yesterday' },
   'day-partial': { url: '/day/2027-01-02?demo=under', prepare: scrollBy(600) },
   'day-note': { url: '/day-note?date=2027-01-02&demo=under' },

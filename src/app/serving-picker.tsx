@@ -4,6 +4,7 @@ import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
 import { ServingSheet } from '@/components/entry/ServingSheet';
 import { getInitialAmountInput } from '@/domain/amounts/amountInput';
+import { findUnit } from '@/domain/amounts/derivedUnits';
 import { usePickedFood } from '@/hooks/queries/foods';
 import type { ServingPickerParams } from '@/hooks/ui/navigation';
 import { useDestinationParams, usePrefersUnsalted } from '@/hooks/ui/useDestinationParams';
@@ -27,12 +28,14 @@ export default function ServingPickerRoute() {
   if (query.data === undefined) return null;
   if (!query.data) return <NotFoundScreen subject="food" />;
   const { forms, lastEntry } = query.data;
+  // A quantity has no meaning if an edit has removed its unit.
+  const unit = unitText && findUnit(forms[0].servings, unitText);
   return (
     <ServingSheet
       forms={forms}
       initialAmount={
-        unitText
-          ? { foodId: formId ?? foodId, unitText, quantityText, multiplier: 1 }
+        unit
+          ? { foodId: formId ?? foodId, unitText: unit.text, quantityText, multiplier: 1 }
           : getInitialAmountInput(forms, destination.into ? undefined : lastEntry, prefersUnsalted)
       }
       destination={destination}

@@ -53,6 +53,8 @@ export function formatQuantity(quantity: number): string {
     ([fraction]) => Math.abs(whole + fraction - quantity) < 1e-9,
   )?.[1];
   if (glyph) return `${whole || ''}${glyph}`;
+  // A pinch has no glyph.
+  if (quantity === 1 / 16) return '1/16';
   const text = String(Number(quantity.toFixed(4)));
   return THOUSANDS_OR_DECIMAL.test(text) ? `${text}0` : text;
 }

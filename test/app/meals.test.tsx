@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { addCalendarDays } from '@/domain/calendarDate';
+
 import { buildEntry } from '../support/factories';
 import { renderApp, TODAY, YESTERDAY } from '../support/renderApp';
 import { getButton, getHeading, listEntryLabels, queryButton } from '../support/screenQueries';
@@ -76,6 +78,37 @@ test.each([
 ])('no meal is offered when %s', async (_name, entries) => {
   await renderMorning(entries);
   expect(queryButton(/^Log again: Yesterday/)).toBeNull();
+});
+
+describe('on a past day', () => {
+  const EARLIER_DATE = addCalendarDays(YESTERDAY, -1);
+  const entries = ['07:30', '07:31', '19:00', '19:01'].map((time) =>
+    buildMealEntry(`Food at ${time}`, EARLIER_DATE, time),
+  );
+
+  test('the usual meal is logged in the chosen part', async () => {
+    const { repository } = await renderApp({ url: `/day/${YESTERDAY}`, entries });
+    await selectOption('Morning');
+
+    await pressButton(/^Log again: \w+ morning/);
+
+    expect(
+      await repository.listEntries({ startDate: YESTERDAY, endDate: YESTERDAY }),
+    ).toMatchObject([
+      { nameSnapshot: 'Food at 07:30', loggedAt: expect.stringContaining('T08:00') },
+      { nameSnapshot: 'Food at 07:31' },
+    ]);
+  });
+
+  test('the next part offers its own meal', async () => {
+    await renderApp({ url: `/day/${YESTERDAY}`, entries });
+    await selectOption('Morning');
+    await pressButton(/^Log again: \w+ morning/);
+
+    await selectOption('Evening');
+
+    expect(getButton(/^Log again: \w+ evening/)).toBeOnTheScreen();
+  });
 });
 
 test('"Save as a recipe" starts from the foods of the meal', async () => {

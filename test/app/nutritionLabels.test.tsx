@@ -72,7 +72,7 @@ describe('a label per 100 g that is saved as a food', () => {
   test('is logged again at the amount eaten', async () => {
     await saveBeans();
     await pressButton(/^Log again: Beans/);
-    expect(getRingLabel()).toBe('984 mg sodium so far');
+    expect(getRingLabel()).toBe('984 mg sodium so far, 2.46 g of salt');
   });
 
   test('has an entry whose amount can be changed without a confirmation', async () => {
@@ -80,7 +80,7 @@ describe('a label per 100 g that is saved as a food', () => {
     await pressButton(/^Beans, 492 mg/);
     await enterText('I had', '100');
     await pressButton('Save');
-    expect(getRingLabel()).toBe('240 mg sodium so far');
+    expect(getRingLabel()).toBe('240 mg sodium so far, 0.6 g of salt');
   });
 });
 

@@ -243,3 +243,27 @@ test("a product's entry is repeated, edited and exported without the product fil
       .sort(),
   ).toEqual(['1680,bundled,2775416', '840,bundled,2775416']);
 });
+
+describe('"My label differs" after another amount', () => {
+  async function correctLabel(fields) {
+    await renderWithProducts();
+    await scanFromToday(SOUP_BARCODE);
+    await pressButton('Other amount');
+    await enterText('Amount', '3');
+    await pressButton('My label differs');
+    await fillFields({ 'Sodium in mg': '660', ...fields });
+    await pressButton('Save');
+  }
+
+  test('keeps that amount', async () => {
+    await correctLabel({});
+
+    expect(getButton('Add 1,980 mg')).toBeOnTheScreen();
+  });
+
+  test('drops it if the corrected food lacks its unit', async () => {
+    await correctLabel({ Serving: '1 sachet' });
+
+    expect(getButton('1 serving, 660 mg')).toBeOnTheScreen();
+  });
+});

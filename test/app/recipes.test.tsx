@@ -137,6 +137,32 @@ test('a duplicate leaves the original as it is', async () => {
   expect(await getSavedFood(app, 'Chicken soup (copy)')).toMatchObject({ sodiumMgPerServing: 440 });
 });
 
+test('a duplicate takes the unsaved changes', async () => {
+  const app = await renderSoupEditor();
+  await enterText('Servings', '4');
+  await pressButton('Duplicate recipe');
+
+  await pressButton('Save recipe');
+
+  expect(await getSavedFood(app, 'Chicken soup (copy)')).toMatchObject({ sodiumMgPerServing: 440 });
+});
+
+test('beans of unstated origin keep their salt as an ingredient', async () => {
+  await renderApp({ url: '/search?into=recipe' });
+
+  await enterText('Search foods', 'black beans');
+
+  expect(getButton('Add 401 mg: Black beans')).toBeOnTheScreen();
+});
+
+test('an ingredient that has no unsalted form says that it includes salt', async () => {
+  await renderApp({ url: '/search?into=recipe' });
+
+  await enterText('Search foods', 'scrambled eggs');
+
+  expect(listButtons(/^Egg omelet or scrambled egg/)[0]).toHaveTextContent(/includes salt/);
+});
+
 test('leaving with a changed ingredient asks first', async () => {
   await renderSoupEditor();
   await pressButton(/^Salt, table/);

@@ -27,6 +27,27 @@ import {
 const YESTERDAY_BANNER = 'Nothing logged yesterday';
 const TARGET_BANNER = 'Set a target (optional)';
 
+describe('for a user of salt labels', () => {
+  const renderWithUnit = (sodiumUnit) =>
+    renderApp({
+      settings: { sodiumUnit },
+      entries: [buildEntry({ baseMg: 1240, sodiumMg: 1240 })],
+      targets: [buildTarget({ mode: 'under', valueMg: 2400 })],
+    });
+
+  test('the total and the target are also in grams of salt', async () => {
+    await renderWithUnit('gramsSalt');
+
+    expect(getRing()).toHaveTextContent(/3\.1 g salt.*6 g salt/);
+  });
+
+  test('they are not, once the unit is mg again', async () => {
+    await renderWithUnit('mgSodium');
+
+    expect(getRing()).not.toHaveTextContent(/salt/);
+  });
+});
+
 describe('the ring', () => {
   test.each([
     ['under', 500, '1,500 mg left', 0.25, 'metFill'],

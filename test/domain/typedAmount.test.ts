@@ -69,7 +69,7 @@ test.each([
   'v8',
   '1,500 g rice',
 ])('"%s" is a name', (text) => {
-  expect(splitSearchText(text)).toEqual({ foodText: text, amount: null });
+  expect(splitSearchText(text)).toMatchObject({ foodText: text, amount: null });
 });
 
 test("the name of a user's food keeps its number", () => {
@@ -92,6 +92,9 @@ test.each([
   ['12 oz coffee', 2710375, '12 fl oz (360 g)'],
   ['two eggs', 2707154, '2 × egg (100 g)'],
   ['2 large slices bread', 2707598, '2 × large or thick slice (86 g)'],
+  ['pinch salt', 173468, '1/16 tsp (0.38 g)'],
+  ['large bread', 2707598, '1 large or thick slice (43 g)'],
+  ['small milk', 2705386, '1 cup (244 g)'],
   ['1 onion', 2709795, '1 whole (148 g)'],
   ['2 cloves garlic', 2709786, '2 × clove (6 g)'],
   ['10 almonds', 2707489, '10 × nut (12 g)'],
@@ -122,6 +125,7 @@ test.each([
   ['3 soup x', '2 capsules', 1200],
   ['3 capsules soup x', '2 capsules', 1200],
   ['1 biscuit soup x', '2 biscuits', 400],
+  ['2 slices soup x', '1 piece', 1600],
   ['1 can soup x', 'half can', 1600],
   ['2 soup x', '11 chips', 1600],
 ])('"%s" of a food with 800 mg in "%s" is %d mg', (text, servingText, baseMg) => {

@@ -6,19 +6,26 @@ import { isGtin } from '@/domain/barcode';
 import { FOOD_CATEGORIES } from '@/domain/foodCategory';
 import { parseSodiumMg } from '@/domain/sodiumInput';
 import type { UserFood, UserFoodFields } from '@/domain/userFood';
-import { getNewRecipeHref, replaceWithServingPicker } from '@/hooks/ui/navigation';
+import {
+  getNewRecipeHref,
+  replaceWithServingPicker,
+  type PickerAmountParams,
+} from '@/hooks/ui/navigation';
 import { useDestinationParams } from '@/hooks/ui/useDestinationParams';
 
 /** The parameters prefill the form. With `next`, the Serving Picker opens on the saved food. */
-type NewFoodParams = Partial<Record<keyof UserFoodFields, string>> & { next?: 'log' };
+type NewFoodParams = Partial<Record<keyof UserFoodFields, string>> &
+  PickerAmountParams & { next?: 'log' };
 
 export default function NewFoodRoute() {
   const params = useLocalSearchParams<NewFoodParams>();
+  const { unitText, quantityText } = params;
   const destination = useDestinationParams();
   if (!destination) return <NotFoundScreen subject="day" />;
 
   const offersRecipe = !destination.into && !params.barcode && !params.sodiumMgPerServing;
-  const openPicker = ({ id }: UserFood) => replaceWithServingPicker(id, destination);
+  const openPicker = ({ id }: UserFood) =>
+    replaceWithServingPicker({ foodId: id, unitText, quantityText, ...destination });
   return (
     <FoodForm
       initialFields={parseInitialFields(params)}

@@ -15,7 +15,7 @@ export default function NewRecipeRoute() {
   if (!destination) return <NotFoundScreen subject="day" />;
   if (!template) return <QueryFallbackScreen title="New recipe" errorCount={errorCount} />;
 
-  const openPicker = ({ id }: UserFood) => replaceWithServingPicker(id, destination);
+  const openPicker = ({ id }: UserFood) => replaceWithServingPicker({ foodId: id, ...destination });
   return (
     <RecipeForm template={template} onSaved={params.next === 'log' ? openPicker : undefined} />
   );

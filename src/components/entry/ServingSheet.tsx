@@ -63,7 +63,7 @@ export function ServingSheet({ forms, initialAmount, destination, barcode }: Ser
     router.replace(
       getNewFoodHref(
         { ...copyDraftToFood(createServingDraft(food, servingUnit, 1)), barcode },
-        { ...entryTime, into },
+        { ...entryTime, into, ...(quantityText && { unitText: unit.text, quantityText }) },
       ),
     );
 

@@ -90,7 +90,11 @@ function TextResults({
   category: FoodCategory | null;
   destination: Destination;
 }) {
-  const { data: results, errorCount } = useFoodSearch(text, category);
+  const { data: results, errorCount } = useFoodSearch(
+    text,
+    category,
+    destination.into === 'recipe',
+  );
   if (!results) return <QueryFallback errorCount={errorCount} />;
   return <SearchResultList results={results} destination={destination} />;
 }

@@ -22,7 +22,7 @@ import { listFoodForms, type FoodMatch } from '@/services/foodSearch';
 import { RowAddButton } from './RowAddButton';
 
 interface SearchResultRowProps extends FoodMatch {
-  /** Null unless an amount was typed, so that other keystrokes leave an unchanged row alone. */
+  /** Null unless an amount or a size was typed, so that other keystrokes leave an unchanged row alone. */
   searchText: SearchText | null;
   lastEntry: Entry | undefined;
   prefersUnsalted: boolean;
@@ -31,7 +31,7 @@ interface SearchResultRowProps extends FoodMatch {
   isLast: boolean;
 }
 
-const NO_SEARCH_TEXT = { foodText: '', amount: null };
+const NO_SEARCH_TEXT = { foodText: '', amount: null, sizeWord: null };
 
 /** Each query returns new product objects, so the props are compared by value. */
 export const SearchResultRow = memo(ResultRow, isDeepEqual);
@@ -52,11 +52,12 @@ function ResultRow({
     getInitialAmountInput(forms, lastEntry, prefersUnsalted),
     searchText ?? NO_SEARCH_TEXT,
   );
-  const { product, saltForm } = getSelection(forms, input).food;
+  const { product, saltForm, hasAddedSalt } = getSelection(forms, input).food;
   const { title, qualifiers } = product
     ? { title: product.name, qualifiers: '' }
     : splitEntryName(draft);
-  const servingText = `${draft.servingTextSnapshot}${saltForm === 'salted' ? ' · includes salt' : ''}`;
+  const includesSalt = saltForm === 'salted' || (prefersUnsalted && hasAddedSalt);
+  const servingText = `${draft.servingTextSnapshot}${includesSalt ? ' · includes salt' : ''}`;
   const detail = isTypedAmountIgnored
     ? 'Not the amount you typed'
     : matchedSynonym

@@ -21,14 +21,14 @@ import { SearchResultRow } from './SearchResultRow';
 /** Returns the keyed elements of each row: the food, and the header, notes and button beside it. */
 export function useSectionRows(
   sections: SearchSection[],
-  { text, amount, category, context }: SearchResults,
+  { text, searchText, category, context }: SearchResults,
   destination: Destination,
   maxCount = MAX_RESULT_COUNT,
 ): ReactNode[][] {
   const prefersUnsalted = usePrefersUnsalted(destination);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const [assignKeys] = useState(createKeyRecycler);
-  const searchText = amount && { foodText: text, amount };
+  const hasAmount = searchText.amount !== null || searchText.sizeWord !== null;
   const cutSection =
     countMatches(sections) >= maxCount &&
     sections.reduce((longest, section) =>
@@ -61,7 +61,7 @@ export function useSectionRows(
           key={rowKeys[index]}
           food={food}
           matchedSynonym={matchedSynonym}
-          searchText={searchText}
+          searchText={hasAmount ? searchText : null}
           lastEntry={destination.into ? undefined : context.lastEntryByFoodId.get(food.id)}
           prefersUnsalted={prefersUnsalted}
           destination={destination}

@@ -62,6 +62,11 @@ export function toAmountInput(draft: EntryDraft, foodId: string): AmountInput {
   };
 }
 
+/** Canned beans are salted whatever the cook adds. */
+function isOftenCanned({ category, name }: LoggableFood): boolean {
+  return category === 'Beans & nuts' && !/dried|mature seeds/.test(name);
+}
+
 /** Returns what a food's row shows and its sheet opens on: the last choice, if it is still possible. */
 export function getInitialAmountInput(
   forms: FoodForms,
@@ -69,7 +74,9 @@ export function getInitialAmountInput(
   prefersUnsalted: boolean,
 ): AmountInput {
   const food =
-    (prefersUnsalted && forms.find(({ saltForm }) => saltForm === 'unsalted')) ||
+    (prefersUnsalted &&
+      !isOftenCanned(forms[0]) &&
+      forms.find(({ saltForm }) => saltForm === 'unsalted')) ||
     (forms.find(({ id }) => id === lastEntry?.foodRef) ?? forms[0]);
   const defaultInput = {
     foodId: food.id,

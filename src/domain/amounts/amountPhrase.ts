@@ -6,7 +6,6 @@ export interface TypedAmount {
   quantity: number | null;
   /** A measure, the singular word for another unit, or null for a bare number. */
   unitName: string | null;
-  sizeWord: string | null;
 }
 
 /** One number with its unit, such as "2 large slices". */
@@ -43,6 +42,7 @@ const UNIT_SPELLINGS: [pattern: string, unitName: string, factor?: number][] = [
   ...SERVING_WORDS.map((word): [string, string] => [`${word}(?:e?s)?`, word]),
 ];
 
+export const SIZE_WORDS = ['small', 'medium', 'large'];
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 /** These words multiply a number before them, as in "three quarters" and "2 dozen". */
 const FACTOR_BY_WORD = { half: 1 / 2, third: 1 / 3, quarter: 1 / 4, dozen: 12, hundred: 100 };
@@ -57,12 +57,13 @@ const QUANTITY_BY_WORD = new Map<string, number>([
 
 const NUMBER = '(?:\\d+ (?:and )?)?\\d+/\\d+|(?:\\d+ ?)?[¼-¾⅐-⅞]|\\d*[.,]?\\d+';
 const QUANTITY = `(${NUMBER}|(?:an? )?(?:${[...QUANTITY_BY_WORD.keys()].join('|')})\\b)( and a half)?(?: (?:of )?an?\\b)?`;
-const SIZE = '(small|medium|large)';
+const SIZE = `(?:${SIZE_WORDS.join('|')})`;
 const UNIT = `(${UNIT_SPELLINGS.map(([pattern]) => pattern).join('|')})\\.?`;
-/** Each pattern captures the quantity, "and a half", the size and the unit, in that order. */
+/** Each pattern captures the quantity, "and a half" and the unit, in that order. */
 const PHRASE_PATTERNS = [
   `^${QUANTITY}(?: ?[x×](?= ))?(?: ${SIZE})?(?: ?${UNIT})?(?: of)?(?: |$)`,
   `^()()(?:${SIZE} )?${UNIT} of `,
+  '^()()(pinch|handful) ',
   `(?:[,:]? (?:- )?| ?\\()${QUANTITY}(?: ${SIZE})? ?${UNIT}\\)?$`,
   `(?: [x×] ?|(?<=s) )(${NUMBER})$`,
 ].map((pattern) => new RegExp(pattern, 'i'));
@@ -82,7 +83,7 @@ export function findAmountPhrase(text: string): AmountPhrase | null {
     (candidate) => candidate && !isPartOfName(candidate, text),
   );
   if (!match) return null;
-  const [phrase, quantityText = '', half, sizeWord, unitText = ''] = match;
+  const [phrase, quantityText = '', half, unitText = ''] = match;
   const quantity = parseQuantityText(quantityText);
   if (quantity === undefined) return null;
 
@@ -91,7 +92,6 @@ export function findAmountPhrase(text: string): AmountPhrase | null {
     amount: {
       quantity: (quantity + (half ? 0.5 : 0)) * (unit?.factor ?? 1),
       unitName: unit?.unitName ?? null,
-      sizeWord: sizeWord?.toLowerCase() ?? null,
     },
     isLeading: match.index === 0,
     remainder: (text.slice(0, match.index) + text.slice(match.index + phrase.length)).trim(),
@@ -102,7 +102,7 @@ export function startsWithFactorWord(text: string): boolean {
   return LEADING_FACTOR.test(text);
 }
 
-function isPartOfName({ 0: phrase, 4: unitText, index }: RegExpExecArray, text: string): boolean {
+function isPartOfName({ 0: phrase, 3: unitText, index }: RegExpExecArray, text: string): boolean {
   const remainder = text.slice(phrase.length);
   // A lone word such as "a" or "quarter" may be the start of a name that is still being typed.
   return index === 0 && !unitText && (remainder === '' || NAME_CONTINUATION.test(remainder));

@@ -18,19 +18,30 @@ const MAX_FEW_PIECE_COUNT = 4;
 const PRODUCE_CATEGORIES: (FoodCategory | null)[] = ['Vegetables', 'Fruit'];
 const SLICE_PATTERN = /slice|ring|wedge/;
 
+/** The pinch of a set of measuring spoons. */
+const TEASPOONS_PER_PINCH = 1 / 16;
+
 /** Returns `input` at the typed amount, or null if that is ambiguous, too large or in a unit that the food lacks. */
 export function applyTypedAmount(
   forms: FoodForms,
   input: AmountInput,
-  { foodText, amount }: SearchText,
+  { foodText, amount, sizeWord }: SearchText,
 ): AmountInput | null {
-  if (!amount) return input;
-  if (amount.quantity === null) return null;
   const { food } = getSelection(forms, input);
+  const findSized = (units: FoodUnit[]) =>
+    units.find(({ text }) => splitWords(text)[1] === sizeWord);
+  if (!amount) {
+    const serving = findSized(food.servings);
+    return serving ? { ...input, unitText: serving.text, quantityText: null } : input;
+  }
+  if (amount.quantity === null) return null;
+
   const units = listMatchingUnits(food, amount.unitName, foodText);
-  const unit =
-    units.find(({ text }) => amount.sizeWord && splitWords(text)[1] === amount.sizeWord) ??
-    units[0];
+  const unit = findSized(units) ?? units[0];
+  if (!unit && amount.unitName === 'pinch') {
+    const teaspoons = { unitName: 'tsp', quantity: amount.quantity * TEASPOONS_PER_PINCH };
+    return applyTypedAmount(forms, input, { foodText, sizeWord, amount: teaspoons });
+  }
   if (!unit) return null;
 
   const isOneServing = amount.quantity === 1 && food.servings.includes(unit);
@@ -67,8 +78,10 @@ function listMatchingUnits(
       splitWords(parseUnitText(text).name).some((word) => words.includes(word)),
     );
   const pieces = countableUnits.filter(({ text }) => !BULK_PATTERN.test(text));
-  if (unitName !== null)
-    return [...selectNamed(listInflections(unitName)), ...(unitName === 'piece' ? pieces : [])];
+  if (unitName === 'piece') return [...selectNamed(['piece']), ...pieces];
+  // USDA calls a slice of pizza or cake a piece.
+  if (unitName === 'slice') return [...selectNamed(['slice']), ...selectNamed(['piece'])];
+  if (unitName !== null) return selectNamed(listInflections(unitName));
 
   // "20 grapes" counts pieces and must never become 20 cups, whereas "2 coffee" counts servings.
   const foodWords = splitWords(foodText);

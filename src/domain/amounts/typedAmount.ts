@@ -4,6 +4,7 @@ import { listInflections, splitWords } from '@/domain/words';
 
 import {
   findAmountPhrase,
+  SIZE_WORDS,
   startsWithFactorWord,
   type AmountPhrase,
   type TypedAmount,
@@ -13,6 +14,8 @@ import { isMeasureName } from './unitText';
 export interface SearchText {
   foodText: string;
   amount: TypedAmount | null;
+  /** Selects the serving of that size, as in "small fries". */
+  sizeWord: string | null;
 }
 
 const CONTINUED_NUMBER = /^(and |(twen|thir|for|fif|six|seven|eigh|nine)ty\b)/i;
@@ -21,14 +24,15 @@ const CONTINUED_NUMBER = /^(and |(twen|thir|for|fif|six|seven|eigh|nine)ty\b)/i;
 export function splitSearchText(input: string, userFoods: UserFood[] = []): SearchText {
   const text = normalizeNumberText(input);
   const phrase = findAmountPhrase(text);
+  const sizeWord = splitWords(text).find((word) => SIZE_WORDS.includes(word)) ?? null;
   const startsName = ({ name }: UserFood) => name.toLowerCase().startsWith(text.toLowerCase());
-  if (!phrase || userFoods.some(startsName)) return { foodText: input, amount: null };
+  if (!phrase || userFoods.some(startsName)) return { foodText: input, amount: null, sizeWord };
 
   const { foodText, amount } = mergeNextPhrase(phrase);
   const [firstWord = '', ...nameWords] = foodText.toLowerCase().split(' ');
   return amount.unitName === null && isOwnUnit(firstWord, nameWords.join(' '), userFoods)
-    ? { foodText: nameWords.join(' '), amount: { ...amount, unitName: firstWord } }
-    : { foodText, amount };
+    ? { foodText: nameWords.join(' '), amount: { ...amount, unitName: firstWord }, sizeWord }
+    : { foodText, amount, sizeWord };
 }
 
 /** Reads the second phrase of an amount such as "2 8 oz", "three quarters cup" or "1 lb 4 oz". */

@@ -1,14 +1,14 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/services';
-import type { TypedAmount } from '@/domain/amounts/amountPhrase';
-import { splitSearchText } from '@/domain/amounts/typedAmount';
+import { splitSearchText, type SearchText } from '@/domain/amounts/typedAmount';
 import type { Food } from '@/domain/food';
 import type { FoodCategory } from '@/domain/foodCategory';
 import type { AppServices } from '@/services/appServices';
 import { readSearchContext, type SearchContext } from '@/services/diaryQueries/readSearchContext';
 import type { DiaryResource } from '@/services/diaryWrite';
 import {
+  getImpliedForm,
   listOtherCategoryFoods,
   loadFoodCatalog,
   queryFoodCatalog,
@@ -23,7 +23,7 @@ import { getUserFoodsQueryOptions } from './userFoods';
 export interface SearchResults {
   /** The text without its amount. */
   text: string;
-  amount: TypedAmount | null;
+  searchText: SearchText;
   otherCategoryFoods: Food[];
   category: FoodCategory | null;
   context: SearchContext;
@@ -52,13 +52,14 @@ function getPackagedQueryOptions(
 export function useFoodSearch(
   typedText: string,
   category: FoodCategory | null,
+  isIngredient: boolean,
 ): QueryState<SearchResults> {
   const services = useServices();
   // An added entry leaves the shown rows in their order, for the next tap.
   const options = useScreenQueryOptions(['userFoods']);
   const result = useQuery({
     ...options,
-    queryKey: ['foodSearch', typedText, category],
+    queryKey: ['foodSearch', typedText, category, isIngredient],
     gcTime: 0,
     structuralSharing: false,
     async queryFn({ client }): Promise<SearchResults> {
@@ -70,12 +71,18 @@ export function useFoodSearch(
         meta: { resources: SEARCH_RESOURCES },
         structuralSharing: false,
       });
-      const { foodText: text, amount } = splitSearchText(typedText, context.userFoods);
-      const query = { ...context, text, category };
+      const searchText = splitSearchText(typedText, context.userFoods);
+      const text = searchText.foodText;
+      const query = {
+        ...context,
+        text,
+        category,
+        isImpliedForm: getImpliedForm(searchText, isIngredient),
+      };
       const everyday = queryFoodCatalog(loadFoodCatalog(), query);
       const results = {
         text,
-        amount,
+        searchText,
         category,
         context,
         everyday,

@@ -21,19 +21,21 @@ export function getServingPickerHref(params: ServingPickerParams & Destination):
   return { pathname: '/serving-picker', params: omitEmptyParams(params) };
 }
 
-/** Replaces the editor that has saved `foodId`, so that Back does not return to it. */
-export function replaceWithServingPicker(foodId: string, destination: Destination): void {
-  router.replace(getServingPickerHref({ foodId, ...destination }));
+/** Replaces the editor that has saved the food, so that Back does not return to it. */
+export function replaceWithServingPicker(params: ServingPickerParams & Destination): void {
+  router.replace(getServingPickerHref(params));
 }
 
 function omitEmptyParams(params: object): Record<string, string | number> {
   return Object.fromEntries(Object.entries(params).filter(([, value]) => value != null));
 }
 
+export type PickerAmountParams = Pick<ServingPickerParams, 'unitText' | 'quantityText'>;
+
 /** Opens the Food Editor on `fields`. With `destination`, the Serving Picker follows the save. */
 export function getNewFoodHref(
   fields: Partial<Omit<UserFoodFields, 'recipe'>>,
-  destination?: Destination,
+  destination?: Destination & PickerAmountParams,
 ): Href {
   return {
     pathname: '/food/new',

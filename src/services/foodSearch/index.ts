@@ -17,3 +17,4 @@ export {
   type SearchSection,
 } from './searchSections';
 export { listOtherCategoryFoods } from './otherCategories';
+export { getImpliedForm } from './impliedForm';

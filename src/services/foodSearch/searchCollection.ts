@@ -2,9 +2,12 @@ import type { Food } from '@/domain/food';
 import type { FoodCategory } from '@/domain/foodCategory';
 
 import { visitSubstringMatches, type FoodCollection } from './foodCollection';
+import type { FoodPredicate } from './impliedForm';
 import type { InterpretedTerm } from './interpretQuery';
 import {
+  IMPLIED_FORM_BONUS,
   MAX_CLOSEST_MATCH_DEFICIT,
+  MAX_RAISED_FOOD_DEFICIT,
   scoreLogHistory,
   TYPED_SODIUM_CLAIM_BONUS,
 } from './rankingSignals';
@@ -16,6 +19,8 @@ export interface CollectionQuery {
   text: string;
   category: FoodCategory | null;
   logCountByFoodId: ReadonlyMap<string, number>;
+  /** Raises the close matches that are in this form, without requiring it. */
+  isImpliedForm?: FoodPredicate;
 }
 
 export interface SearchOptions {
@@ -65,7 +70,7 @@ function listCandidates(
  */
 export function searchCollection<Item extends Food>(
   collection: FoodCollection<Item>,
-  { text, category, logCountByFoodId }: CollectionQuery,
+  { text, category, logCountByFoodId, isImpliedForm }: CollectionQuery,
   options: SearchOptions,
 ): CollectionResults<Item> {
   const { foods, index, foodIndexById } = collection;
@@ -88,11 +93,18 @@ export function searchCollection<Item extends Food>(
     (best, foodIndex) => Math.max(best, scores[foodIndex]!),
     -Infinity,
   );
+  function raiseCloseMatch(foodIndex: number, points: number) {
+    if (bestScore - scores[foodIndex]! <= MAX_RAISED_FOOD_DEFICIT) scores[foodIndex]! += points;
+  }
   logCountByFoodId.forEach((logCount, foodId) => {
     const foodIndex = foodIndexById.get(foodId);
-    if (foodIndex !== undefined)
-      scores[foodIndex]! += scoreLogHistory(logCount, bestScore - scores[foodIndex]!);
+    if (foodIndex !== undefined) raiseCloseMatch(foodIndex, scoreLogHistory(logCount));
   });
+  if (isImpliedForm) {
+    for (const foodIndex of candidates) {
+      if (isImpliedForm(foods[foodIndex]!)) raiseCloseMatch(foodIndex, IMPLIED_FORM_BONUS);
+    }
+  }
 
   const bestIndexes = selectBest(candidates, scores, limit);
   if (!terms.some(({ word }) => isSodiumClaim(word))) {

@@ -59,6 +59,7 @@ const QUERY_EXPANSIONS: Record<string, string[]> = {
   decaf: ['decaffeinated'],
   'digestive biscuit': ['cookie digestive', 'graham crackers'],
   donut: ['doughnut'],
+  'egg noodle': ['noodles cooked'],
   filet: ['fillet'],
   frank: ['hot dog'],
   garbanzo: ['chickpeas'],
