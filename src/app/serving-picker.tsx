@@ -3,23 +3,20 @@ import { useLocalSearchParams } from 'expo-router';
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { QueryFallbackScreen } from '@/components/app/QueryFallbackScreen';
 import { ServingSheet } from '@/components/entry/ServingSheet';
-import { getInitialAmountInput } from '@/domain/amounts/amountInput';
+import { getInitialAmountInput, type AmountInput } from '@/domain/amounts/amountInput';
+import { applyTypedAmount } from '@/domain/amounts/applyTypedAmount';
 import { findUnit } from '@/domain/amounts/derivedUnits';
+import type { FoodForms } from '@/domain/amounts/loggableFood';
+import { splitSearchText } from '@/domain/amounts/typedAmount';
 import { usePickedFood } from '@/hooks/queries/foods';
 import type { ServingPickerParams } from '@/hooks/ui/navigation';
 import { useDestinationParams, usePrefersUnsalted } from '@/hooks/ui/useDestinationParams';
 
 export default function ServingPickerRoute() {
-  const {
-    foodId = '',
-    barcode,
-    formId,
-    unitText,
-    quantityText = null,
-  } = useLocalSearchParams<ServingPickerParams>();
+  const params = useLocalSearchParams<ServingPickerParams>();
   const destination = useDestinationParams();
   const prefersUnsalted = usePrefersUnsalted(destination ?? {});
-  const query = usePickedFood(foodId);
+  const query = usePickedFood(params.foodId ?? '');
 
   if (!destination) return <NotFoundScreen subject="day" />;
   if (query.errorCount > 0)
@@ -28,18 +25,29 @@ export default function ServingPickerRoute() {
   if (query.data === undefined) return null;
   if (!query.data) return <NotFoundScreen subject="food" />;
   const { forms, lastEntry } = query.data;
-  // A quantity has no meaning if an edit has removed its unit.
-  const unit = unitText && findUnit(forms[0].servings, unitText);
+  const usualAmount = getInitialAmountInput(
+    forms,
+    destination.into ? undefined : lastEntry,
+    prefersUnsalted,
+  );
   return (
     <ServingSheet
       forms={forms}
-      initialAmount={
-        unit
-          ? { foodId: formId ?? foodId, unitText: unit.text, quantityText, multiplier: 1 }
-          : getInitialAmountInput(forms, destination.into ? undefined : lastEntry, prefersUnsalted)
-      }
+      initialAmount={parseAmountParams(forms, usualAmount, params) ?? usualAmount}
       destination={destination}
-      barcode={barcode}
+      barcode={params.barcode}
     />
   );
+}
+
+/** Returns null if the parameters have no amount, or one in a unit that the food lacks. */
+function parseAmountParams(
+  forms: FoodForms,
+  usualAmount: AmountInput,
+  { foodId, formId = foodId, unitText, quantityText, typedText }: ServingPickerParams,
+): AmountInput | null {
+  if (typedText) return applyTypedAmount(forms, usualAmount, splitSearchText(typedText));
+  const unit = unitText && findUnit(forms[0].servings, unitText);
+  if (!unit) return null;
+  return { foodId: formId, unitText: unit.text, quantityText: quantityText ?? null, multiplier: 1 };
 }

@@ -198,3 +198,24 @@ describe('Entry Edit', () => {
     expect(entry.sodiumMg).toBe(581);
   });
 });
+
+test('a food that is served as several pieces counts single ones', async () => {
+  const food = buildUserFood({ id: 'snack', servingText: '20 pretzels', sodiumMgPerServing: 200 });
+  await renderApp({ url: '/serving-picker?foodId=snack', userFoods: [food] });
+
+  await chooseAmount('30');
+
+  expect(getButton('Add 300 mg')).toBeOnTheScreen();
+});
+
+test('a food that is saved from Search opens on the amount typed there', async () => {
+  await renderApp({ url: '/search' });
+  await enterText('Search foods', '300 ml Zzyzx');
+  await pressButton(/^No match/);
+  await selectOption('100 g or ml');
+  await enterText('Sodium in mg', '200');
+
+  await pressButton('Save');
+
+  expect(getButton('Add 600 mg')).toBeOnTheScreen();
+});

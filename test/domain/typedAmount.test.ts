@@ -44,6 +44,8 @@ test.each([
   ['2 half and half', 'half and half', 2, null],
   ['33 cl beer', 'beer', 330, 'ml'],
   ['2 dl milk', 'milk', 200, 'ml'],
+  ['whole tin of beans', 'beans', 1, 'can'],
+  ['2 whole wheat rolls', 'whole wheat rolls', 2, null],
   ['2 rashers bacon', 'bacon', 2, 'slice'],
 ])('"%s" is "%s" at %d %s', (text, foodText, quantity, unitName) => {
   expect(splitSearchText(text)).toMatchObject({ foodText, amount: { quantity, unitName } });
@@ -130,4 +132,11 @@ test.each([
   ['2 soup x', '11 chips', 1600],
 ])('"%s" of a food with 800 mg in "%s" is %d mg', (text, servingText, baseMg) => {
   expect(getRow(text, buildUserFood({ servingText })).draft.baseMg).toBe(baseMg);
+});
+
+test.each([
+  ['2 salt tablets', 173468],
+  ['2 rice', 2708408],
+])('"%s" counts no serving of food %d', (text, fdcId) => {
+  expect(getRow(text, findBundledFood(loadFoodCatalog(), fdcId)).isTypedAmountIgnored).toBe(true);
 });

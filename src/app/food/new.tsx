@@ -19,13 +19,13 @@ type NewFoodParams = Partial<Record<keyof UserFoodFields, string>> &
 
 export default function NewFoodRoute() {
   const params = useLocalSearchParams<NewFoodParams>();
-  const { unitText, quantityText } = params;
+  const { unitText, quantityText, typedText } = params;
   const destination = useDestinationParams();
   if (!destination) return <NotFoundScreen subject="day" />;
 
   const offersRecipe = !destination.into && !params.barcode && !params.sodiumMgPerServing;
   const openPicker = ({ id }: UserFood) =>
-    replaceWithServingPicker({ foodId: id, unitText, quantityText, ...destination });
+    replaceWithServingPicker({ foodId: id, unitText, quantityText, typedText, ...destination });
   return (
     <FoodForm
       initialFields={parseInitialFields(params)}

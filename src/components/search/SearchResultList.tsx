@@ -29,7 +29,7 @@ interface SearchResultListProps {
 }
 
 export function SearchResultList({ results, destination }: SearchResultListProps) {
-  const { text, category, everyday, packaged, otherCategoryFoods } = results;
+  const { typedText, text, category, everyday, packaged, otherCategoryFoods } = results;
   const sections = buildSearchSections(text, everyday, packaged);
   const freeCount = MAX_RESULT_COUNT - countMatches(sections);
   const otherSection = {
@@ -39,7 +39,7 @@ export function SearchResultList({ results, destination }: SearchResultListProps
   const rows = useSectionRows([...sections, otherSection], results, destination);
   const name = text.trim();
   const openFoodEditor = useStableCallback(() =>
-    router.navigate(getNewFoodHref({ name, category }, destination)),
+    router.navigate(getNewFoodHref({ name, category }, { ...destination, typedText })),
   );
 
   const header = sections.length === 0 && (

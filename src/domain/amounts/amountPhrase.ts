@@ -61,8 +61,8 @@ const SIZE = `(?:${SIZE_WORDS.join('|')})`;
 const UNIT = `(${UNIT_SPELLINGS.map(([pattern]) => pattern).join('|')})\\.?`;
 /** Each pattern captures the quantity, "and a half" and the unit, in that order. */
 const PHRASE_PATTERNS = [
-  `^${QUANTITY}(?: ?[x×](?= ))?(?: ${SIZE})?(?: ?${UNIT})?(?: of)?(?: |$)`,
-  `^()()(?:${SIZE} )?${UNIT} of `,
+  `^${QUANTITY}(?: ?[x×](?= ))?(?: ${SIZE})?(?: ?(?:whole )?${UNIT})?(?: of)?(?: |$)`,
+  `^()()(?:${SIZE} |whole )?${UNIT} of `,
   '^()()(pinch|handful) ',
   `(?:[,:]? (?:- )?| ?\\()${QUANTITY}(?: ${SIZE})? ?${UNIT}\\)?$`,
   `(?: [x×] ?|(?<=s) )(${NUMBER})$`,

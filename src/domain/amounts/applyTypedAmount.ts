@@ -16,6 +16,7 @@ const BULK_PATTERN = /typical|serving|bag|package|container|bowl|inch|pot\b/i;
 const MAX_FEW_PIECE_COUNT = 4;
 /** "1 onion" is a whole one, although its usual serving is a slice. */
 const PRODUCE_CATEGORIES: (FoodCategory | null)[] = ['Vegetables', 'Fruit'];
+const PILL_PATTERN = /\b(tablet|capsule|pill)s?\b/i;
 const SLICE_PATTERN = /slice|ring|wedge/;
 
 /** The pinch of a set of measuring spoons. */
@@ -36,7 +37,10 @@ export function applyTypedAmount(
   }
   if (amount.quantity === null) return null;
 
-  const units = listMatchingUnits(food, amount.unitName, foodText);
+  const units =
+    amount.unitName === null
+      ? listCountedUnits(food, amount.quantity, foodText)
+      : listNamedUnits(food, amount.unitName);
   const unit = findSized(units) ?? units[0];
   if (!unit && amount.unitName === 'pinch') {
     const teaspoons = { unitName: 'tsp', quantity: amount.quantity * TEASPOONS_PER_PINCH };
@@ -53,12 +57,8 @@ export function applyTypedAmount(
   return parseAmountInput(forms, typedInput).isValid ? typedInput : null;
 }
 
-/** Best first. */
-function listMatchingUnits(
-  { servings, category }: LoggableFood,
-  unitName: string | null,
-  foodText: string,
-): FoodUnit[] {
+/** Returns the units that `unitName` can mean, best first. */
+function listNamedUnits({ servings, category }: LoggableFood, unitName: string): FoodUnit[] {
   if (unitName === 'serving' || unitName === 'portion') return servings;
   const units = listUnits(servings);
   const selectMeasures = (...measures: string[]) =>
@@ -67,40 +67,59 @@ function listMatchingUnits(
   if (unitName === 'oz')
     return category === 'Drinks' ? selectMeasures('fl oz', 'oz') : selectMeasures('oz', 'fl oz');
   if (unitName === 'g' || unitName === 'ml') return selectMeasures(unitName, 'g or ml');
-  if (unitName !== null && unitName in MILLILITRES_PER_MEASURE) return selectMeasures(unitName);
+  if (unitName in MILLILITRES_PER_MEASURE) return selectMeasures(unitName);
 
-  const countableUnits = units.filter(({ text }) => {
-    const { count, measure } = parseUnitText(text);
-    return count === 1 && measure === null;
-  });
-  const selectNamed = (words: string[]) =>
-    countableUnits.filter(({ text }) =>
-      splitWords(parseUnitText(text).name).some((word) => words.includes(word)),
-    );
-  const pieces = countableUnits.filter(({ text }) => !BULK_PATTERN.test(text));
-  if (unitName === 'piece') return [...selectNamed(['piece']), ...pieces];
+  const namedUnits = selectNamed(units, listInflections(unitName));
+  if (unitName === 'piece') return [...namedUnits, ...units.filter(isPiece)];
   // USDA calls a slice of pizza or cake a piece.
-  if (unitName === 'slice') return [...selectNamed(['slice']), ...selectNamed(['piece'])];
-  if (unitName !== null) return selectNamed(listInflections(unitName));
+  return unitName === 'slice' ? [...namedUnits, ...selectNamed(units, ['piece'])] : namedUnits;
+}
 
-  // "20 grapes" counts pieces and must never become 20 cups, whereas "2 coffee" counts servings.
+/** Returns the units that a number without a unit can count, best first. */
+function listCountedUnits(
+  { servings, category, source }: LoggableFood,
+  quantity: number,
+  foodText: string,
+): FoodUnit[] {
+  const [serving] = servings;
+  const units = listUnits(servings);
+  const pieces = units.filter(isPiece);
   const foodWords = splitWords(foodText);
-  const namedPieces = selectNamed(foodWords.flatMap(listInflections)).filter((unit) =>
-    pieces.includes(unit),
-  );
-  const countsPieces = /[^s]s$/.test(foodWords.at(-1) ?? '') && category !== 'Drinks';
-  const defaultServings = countsPieces && !pieces.includes(servings[0]) ? [] : [servings[0]];
-  const { count, measure } = parseUnitText(servings[0].text);
+  const namedPieces = selectNamed(pieces, foodWords.flatMap(listInflections));
+  // "2 salt tablets" are not two dashes of salt.
+  if (source === 'bundled' && PILL_PATTERN.test(foodText)) return namedPieces;
+
+  const { count, measure } = parseUnitText(serving.text);
   const isFewPieces = measure === null && count > 1 && count <= MAX_FEW_PIECE_COUNT;
+  const isSlicedProduce = PRODUCE_CATEGORIES.includes(category) && SLICE_PATTERN.test(serving.text);
+  // "20 grapes" and "2 weetabix" must never become cups, whereas "2 coffee" counts servings.
+  const isPlural = /[^s]s$/.test(foodWords.at(-1) ?? '');
+  const isLiquid = category === 'Soups' || servings.some(({ text }) => text.includes('fl oz'));
+  const isMeasuredSolid = source === 'bundled' && measure !== null && quantity > 1 && !isLiquid;
+  const countsServings = category === 'Drinks' || !(isPlural || isMeasuredSolid);
   return [
-    ...(PRODUCE_CATEGORIES.includes(category) && SLICE_PATTERN.test(servings[0].text)
-      ? selectNamed(['whole'])
-      : []),
-    ...(isFewPieces ? deriveSinglePiece(servings[0]) : []),
-    ...(pieces.includes(servings[0]) ? [servings[0]] : []),
+    ...(isSlicedProduce ? selectNamed(units, ['whole']) : []),
+    ...(isFewPieces ? deriveSinglePiece(serving) : []),
+    ...(isPiece(serving) ? [serving] : []),
     ...namedPieces,
-    ...(countsPieces ? pieces : []),
-    ...defaultServings,
+    ...(countsServings ? [serving] : []),
     ...pieces,
   ];
+}
+
+function isCountable({ text }: FoodUnit): boolean {
+  const { count, measure } = parseUnitText(text);
+  return count === 1 && measure === null;
+}
+
+function isPiece(unit: FoodUnit): boolean {
+  return isCountable(unit) && !BULK_PATTERN.test(unit.text);
+}
+
+function selectNamed(units: FoodUnit[], words: string[]): FoodUnit[] {
+  return units.filter(
+    (unit) =>
+      isCountable(unit) &&
+      splitWords(parseUnitText(unit.text).name).some((word) => words.includes(word)),
+  );
 }

@@ -2,7 +2,7 @@ import type { FoodCategory } from '@/domain/foodCategory';
 
 import type { FoodUnit } from './amount';
 import type { AmountInput } from './amountInput';
-import { getUnitMeasure, listUnits } from './derivedUnits';
+import { deriveSinglePiece, getUnitMeasure, listUnits } from './derivedUnits';
 import type { LoggableFood } from './loggableFood';
 import { isMetricMeasure, isWeightMeasure, parseUnitText } from './unitText';
 
@@ -80,16 +80,19 @@ export function toServingInput(food: LoggableFood, input: AmountInput): AmountIn
   };
 }
 
-/** Switches `input` to a typed quantity. For "100 g", which is no such unit, that is grams. */
+/** Switches `input` to a typed quantity, which counts grams for "100 g" and single ones for "19 pretzels". */
 export function toOtherAmountInput(food: LoggableFood, input: AmountInput): AmountInput {
   const choices = listUnitChoices(food);
   const measure = parseUnitText(input.unitText).measure;
   const measureChoices = choices.filter(({ unit }) => getUnitMeasure(unit) === measure);
+  const [piece] = food.servings
+    .filter(({ text }) => text === input.unitText)
+    .flatMap(deriveSinglePiece);
   return {
     ...input,
     quantityText: '',
     multiplier: 1,
-    unitText: keepUnitText([...measureChoices, ...choices], input),
+    unitText: piece?.text ?? keepUnitText([...measureChoices, ...choices], input),
   };
 }
 

@@ -21,7 +21,8 @@ import { toQueryState, useScreenQueryOptions, type QueryState } from './screenQu
 import { getUserFoodsQueryOptions } from './userFoods';
 
 export interface SearchResults {
-  /** The text without its amount. */
+  typedText: string;
+  /** `typedText` without its amount. */
   text: string;
   searchText: SearchText;
   otherCategoryFoods: Food[];
@@ -81,6 +82,7 @@ export function useFoodSearch(
       };
       const everyday = queryFoodCatalog(loadFoodCatalog(), query);
       const results = {
+        typedText,
         text,
         searchText,
         category,

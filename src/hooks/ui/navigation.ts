@@ -15,6 +15,8 @@ export type ServingPickerParams = {
   formId?: string;
   unitText?: string;
   quantityText?: string;
+  /** The text in Search that led to a new food. Its amount applies. */
+  typedText?: string;
 };
 
 export function getServingPickerHref(params: ServingPickerParams & Destination): Href {
@@ -30,7 +32,10 @@ function omitEmptyParams(params: object): Record<string, string | number> {
   return Object.fromEntries(Object.entries(params).filter(([, value]) => value != null));
 }
 
-export type PickerAmountParams = Pick<ServingPickerParams, 'unitText' | 'quantityText'>;
+export type PickerAmountParams = Pick<
+  ServingPickerParams,
+  'unitText' | 'quantityText' | 'typedText'
+>;
 
 /** Opens the Food Editor on `fields`. With `destination`, the Serving Picker follows the save. */
 export function getNewFoodHref(

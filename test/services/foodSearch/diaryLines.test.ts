@@ -76,6 +76,9 @@ describe.each([
       ['skimmed milk', /^Milk, fat free/],
       ['digestive biscuit', /^Graham crackers|digestive/i],
       ['courgette', /^Summer squash/],
+      ['back bacon', /^Canadian bacon/],
+      ['cottage pie', /^Shepherd's pie/],
+      ['oven chips', /french fries/],
     ],
   ],
 ])('with %s', (_, cases) => {
