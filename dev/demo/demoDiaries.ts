@@ -1,6 +1,7 @@
 import type { DiarySnapshot } from '@/domain/diarySnapshot';
 
 import { buildDemoDiary } from './buildDemoDiary';
+import { DEMO_USER_FOODS } from './demoFoods';
 import { createMeal, EVERYDAY_ENTRY_COUNT } from './demoMeals';
 import {
   addTodayMeal,
@@ -66,8 +67,10 @@ export function createDemoDiary(name: DemoDiaryName, now: Date): DiarySnapshot {
     }
     case 'extremes':
       return buildDemoDiary(createExtremesPlan(), now);
-    case 'first-week':
-      return buildDemoDiary({ ...createUninterruptedPlan(2), targets: [] }, now);
+    case 'first-week': {
+      const diary = buildDemoDiary({ ...createUninterruptedPlan(2), targets: [] }, now);
+      return { ...diary, userFoods: DEMO_USER_FOODS };
+    }
   }
 }
 
