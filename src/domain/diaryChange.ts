@@ -1,3 +1,4 @@
+import type { CalendarDate } from './calendarDate';
 import type { Entry } from './entry';
 import type { UserFood } from './userFood';
 
@@ -25,16 +26,17 @@ export function invertChange({ before, after }: DiaryChange): DiaryChange {
 }
 
 /** Returns the keys under which `change` counts as unsaved: each entry's date and each food's id. */
-export function listUnsavedKeys({ before, after }: DiaryChange): string[] {
-  const keys = [before, after].flatMap(({ entries, userFoods }) => [
-    ...entries.map(({ date }) => date),
-    ...userFoods.map(({ id }) => id),
-  ]);
-  return [...new Set(keys)];
+export function listUnsavedKeys(change: DiaryChange): string[] {
+  const foodIds = [...change.before.userFoods, ...change.after.userFoods].map(({ id }) => id);
+  return [...new Set([...listChangedDates(change), ...foodIds])];
 }
 
 export function listChangedIds({ before, after }: DiaryChange): string[] {
   return [before, after].flatMap(({ entries, userFoods }) =>
     [...entries, ...userFoods].map(({ id }) => id),
   );
+}
+
+export function listChangedDates({ before, after }: DiaryChange): CalendarDate[] {
+  return [...before.entries, ...after.entries].map(({ date }) => date);
 }

@@ -45,6 +45,17 @@ test('a tab that was hidden during a write shows no total until it has read agai
   expect(getButton('Wednesday, May 6, 2026, 300 mg so far, no target')).toBeOnTheScreen();
 });
 
+test('History does not read a month again for an entry of another month', async () => {
+  const app = await renderApp({ url: '/history', entries: [buildEntry({ date: '2026-04-10' })] });
+  await openTab('Today');
+  await addQuickEntry('200');
+  app.faults.delay(/^listDayTotals/, SLOW_READ_MS);
+
+  await openTab('History');
+
+  expect(getButton('Friday, April 10, 2026, 100 mg, no target')).toBeOnTheScreen();
+});
+
 test("Day Detail never shows one day's entries under another day's heading", async () => {
   const app = await renderApp({
     url: `/day/${YESTERDAY}`,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
@@ -26,12 +26,13 @@ export function UserFoodList({ foods }: { foods: UserFood[] }) {
   const listRef = useRef<FlatList<UserFood>>(null);
   const [savedFoodId, setSavedFoodId] = useState<string | null>(null);
   const [text, setText] = useState('');
+  const filterText = useDeferredValue(text).trim();
   const [foodToDelete, setFoodToDelete] = useState<UserFood | null>(null);
   // The food that was saved last is listed first, so that it is in view in a list of any length.
   const savedFoods = foods.filter(({ id }) => id === savedFoodId);
   const matchingFoods = [
     ...savedFoods,
-    ...filterUserFoods(foods, text).filter(({ id }) => id !== savedFoodId),
+    ...filterUserFoods(foods, filterText).filter(({ id }) => id !== savedFoodId),
   ];
 
   function changeText(nextText: string) {
@@ -57,16 +58,18 @@ export function UserFoodList({ foods }: { foods: UserFood[] }) {
         ListFooterComponent={KeyboardSpacer}
         ref={listRef}
         data={matchingFoods}
-        keyExtractor={(food) => food.id}
+        // A keystroke then updates the rows, which is faster than mounting their gestures again.
+        keyExtractor={(_food, index) => String(index)}
+        windowSize={2}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === matchingFoods.length - 1}>
-            <UserFoodRow food={item} onDelete={() => setFoodToDelete(item)} />
+            <UserFoodRow food={item} onDelete={setFoodToDelete} />
           </RowGroupItem>
         )}
         ListEmptyComponent={
           <NoMatchRow
-            name={text.trim()}
-            onPress={() => router.navigate(getNewFoodHref({ name: text.trim() }))}
+            name={filterText}
+            onPress={() => router.navigate(getNewFoodHref({ name: filterText }))}
           />
         }
       />
@@ -84,10 +87,11 @@ export function UserFoodList({ foods }: { foods: UserFood[] }) {
   );
 }
 
-function UserFoodRow({ food, onDelete }: { food: UserFood; onDelete(): void }) {
+function UserFoodRow({ food, onDelete }: { food: UserFood; onDelete(food: UserFood): void }) {
   const isPending = useIsWritePending([food.id]);
+  const handleDelete = () => onDelete(food);
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={handleDelete}>
       <ListRow
         label={`${food.name}, ${food.servingText}, ${formatMg(food.sodiumMgPerServing)}`}
         title={food.name}
@@ -101,7 +105,7 @@ function UserFoodRow({ food, onDelete }: { food: UserFood; onDelete(): void }) {
         accessoryIcon="chevron-forward"
         isBusy={isPending}
         onPress={() => router.navigate({ pathname: '/food/[id]', params: { id: food.id } })}
-        {...getDeleteActionProps(onDelete)}
+        {...getDeleteActionProps(handleDelete)}
       />
     </SwipeToDelete>
   );

@@ -33,7 +33,7 @@ export function TrendsList({ pages, onEndReached }: { pages: WeeksPage[]; onEndR
       }
       strictMode
       initialNumToRender={6}
-      windowSize={5}
+      windowSize={3}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
     />

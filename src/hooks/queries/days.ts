@@ -18,8 +18,11 @@ export function useDay(date: CalendarDate) {
 }
 
 export function useDaySummaries(range: DateRange) {
-  return useScreenQuery(['daySummaries', range], ['entries', 'targets', 'dayNotes'], (repository) =>
-    readDaySummaries(repository, range),
+  return useScreenQuery(
+    ['daySummaries', range],
+    ['entries', 'targets', 'dayNotes'],
+    (repository) => readDaySummaries(repository, range),
+    range,
   );
 }
 

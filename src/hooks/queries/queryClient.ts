@@ -6,6 +6,8 @@ import {
   type Query,
 } from '@tanstack/react-query';
 
+import { isDateInRange, type DateRange } from '@/domain/calendarDate';
+import { listChangedDates } from '@/domain/diaryChange';
 import type { AppServices } from '@/services/appServices';
 import { hasCommonKey, type DiaryResource, type DiaryWrite } from '@/services/diaryWrite';
 import { discardFailedWrites } from '@/stores/failedWriteStore';
@@ -13,7 +15,8 @@ import { withdrawUndoOffers } from '@/stores/undoStore';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { resources: DiaryResource[] };
+    /** With `range`, a change to entries of other dates leaves the query as it is. */
+    queryMeta: { resources: DiaryResource[]; range?: DateRange };
   }
 }
 
@@ -42,7 +45,7 @@ export function createQueryClient({ repository, playHaptic, logError }: AppServi
     mutationFn: (write: DiaryWrite) => write.execute(repository),
     async onSuccess(_result, write) {
       // The write stays pending until the visible screens show its result.
-      await invalidateResources(queryClient, write.resources);
+      await invalidateQueries(queryClient, write);
       discardFailedWrites(write.recordKeys);
       withdrawUndoOffers(write.recordKeys);
       if (write.hasHaptic) playHaptic();
@@ -53,8 +56,11 @@ export function createQueryClient({ repository, playHaptic, logError }: AppServi
 }
 
 /** Visible screens read again now. Hidden ones lose their results, and read again when shown. */
-function invalidateResources(queryClient: QueryClient, resources: DiaryResource[]) {
-  const predicate = ({ meta }: Query) => hasCommonKey(meta?.resources ?? [], resources);
+function invalidateQueries(queryClient: QueryClient, { resources, change }: DiaryWrite) {
+  const changesRange = (range: DateRange | undefined) =>
+    !range || !change || listChangedDates(change).some((date) => isDateInRange(date, range));
+  const predicate = ({ meta }: Query) =>
+    hasCommonKey(meta?.resources ?? [], resources) && changesRange(meta?.range);
   queryClient.removeQueries({ predicate, type: 'inactive' });
   // A first read that is still running may predate the write, and invalidation alone would keep it.
   void queryClient.cancelQueries({ predicate });

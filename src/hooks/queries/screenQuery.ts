@@ -9,6 +9,7 @@ import { use, useId } from 'react';
 
 import { ScreenVisibilityContext } from '@/contexts/screenVisibility';
 import { useServices } from '@/contexts/services';
+import type { DateRange } from '@/domain/calendarDate';
 import type { DiaryRepository } from '@/repositories/diaryRepository';
 import type { DiaryResource } from '@/services/diaryWrite';
 
@@ -22,9 +23,9 @@ export interface QueryState<Data> {
 }
 
 /** A hidden screen does not subscribe, so a write neither reads for it nor renders it. */
-export function useScreenQueryOptions(resources: DiaryResource[]) {
+export function useScreenQueryOptions(resources: DiaryResource[], range?: DateRange) {
   return {
-    meta: { resources },
+    meta: { resources, range },
     subscribed: use(ScreenVisibilityContext),
     placeholderData: keepPreviousData,
   };
@@ -42,9 +43,10 @@ export function useScreenQuery<Data>(
   queryKey: QueryKey,
   resources: DiaryResource[],
   read: DiaryReader<Data>,
+  range?: DateRange,
 ): QueryState<Data> {
   const { repository } = useServices();
-  const options = useScreenQueryOptions(resources);
+  const options = useScreenQueryOptions(resources, range);
   return toQueryState(useQuery({ ...options, queryKey, queryFn: () => read(repository) }));
 }
 

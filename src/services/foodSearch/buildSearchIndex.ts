@@ -1,5 +1,6 @@
 import type { BundledFood } from '@/domain/bundledFood';
 import type { FoodCategory } from '@/domain/foodCategory';
+import { isStopWord, listInflections } from '@/domain/words';
 
 import { listOneWordBrands } from './brandWords';
 import { findDuplicateRecords } from './generalRecords';
@@ -18,9 +19,8 @@ import {
 import { encodePosting, HEAD_NOUN_FLAG, INCIDENTAL_FLAG } from './scoreFoods';
 import type { SearchIndex } from './searchIndex';
 import { findGroupPhrases } from './synonyms';
-import { listMatchableWords, splitSearchWords } from './termMatcher';
+import { getNameWords, splitSearchWords } from './termMatcher';
 import { createVariantReportCounter } from './variantReports';
-import { isStopWord, listInflections } from '@/domain/words';
 
 export type SearchableFood = Pick<
   BundledFood,
@@ -163,7 +163,7 @@ export function buildSearchIndex(foods: readonly SearchableFood[]): SearchIndex 
 export function buildNameIndex(foods: readonly { name: string }[]): SearchIndex {
   const postingsByWord = new Map<string, number[]>();
   const baseScores = foods.map(({ name }, foodIndex) => {
-    const words = listMatchableWords(name);
+    const words = getNameWords(name);
     const posting = encodePosting(foodIndex, USER_FOOD_WORD_PENALTY);
     for (const word of words) addPosting(postingsByWord, word, posting);
     return -USER_FOOD_WORD_PENALTY * words.length;

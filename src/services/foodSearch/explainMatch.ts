@@ -1,12 +1,9 @@
 import type { BundledFood } from '@/domain/bundledFood';
 
 import type { InterpretedTerm, TermVariant } from './interpretQuery';
-import { createTermMatcher, listMatchableWords } from './termMatcher';
+import { createTermMatcher, getNameWords, listMatchableWords } from './termMatcher';
 
 type TextMatcher = (words: string[]) => boolean;
-
-/** The same rows come back on keystroke after keystroke. Only catalog texts are keys. */
-const wordsByText = new Map<string, string[]>();
 
 function createVariantMatcher(variant: TermVariant): TextMatcher {
   const matchers = variant.words.map(createTermMatcher);
@@ -14,8 +11,7 @@ function createVariantMatcher(variant: TermVariant): TextMatcher {
 }
 
 function listUnmatched(text: string, matchers: TextMatcher[]): TextMatcher[] {
-  const words = wordsByText.get(text) ?? listMatchableWords(text);
-  wordsByText.set(text, words);
+  const words = getNameWords(text);
   return matchers.filter((matcher) => !matcher(words));
 }
 

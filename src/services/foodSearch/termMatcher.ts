@@ -21,6 +21,15 @@ export function listMatchableWords(text: string): string[] {
   return words.concat(findGroupPhrases(words).map(({ key }) => key));
 }
 
+const wordsByName = new Map<string, string[]>();
+
+/** Caches `listMatchableWords` for the names of foods, which recur in each query and index. */
+export function getNameWords(name: string): string[] {
+  const words = wordsByName.get(name) ?? listMatchableWords(name);
+  wordsByName.set(name, words);
+  return words;
+}
+
 /** Applies the rule of findWordMatches to single words, for rows that are already ranked. */
 export function createTermMatcher(term: string): (word: string) => boolean {
   const inflections = listInflections(term);
