@@ -19,7 +19,7 @@ const config: ExpoConfig = {
   name: 'Sodiary',
   slug: 'sodiary',
   scheme: 'sodiary',
-  version: '1.1.0',
+  version: '1.1.1',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -30,7 +30,7 @@ const config: ExpoConfig = {
   // view then follows the system scheme until the app sets its token through expo-system-ui.
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '2',
+    buildNumber: '3',
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
@@ -45,7 +45,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 2,
+    versionCode: 3,
     backgroundColor: LIGHT_COLORS.background,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
