@@ -155,6 +155,14 @@ test('beans of unstated origin keep their salt as an ingredient', async () => {
   expect(getButton('Add 401 mg: Black beans')).toBeOnTheScreen();
 });
 
+test('an unsalted ingredient does not say that it includes salt', async () => {
+  await renderApp({ url: '/search?into=recipe' });
+
+  await enterText('Search foods', 'rice');
+
+  expect(listButtons(/^Rice, .*no salt added/)[0]).not.toHaveTextContent(/includes salt/);
+});
+
 test('an ingredient that has no unsalted form says that it includes salt', async () => {
   await renderApp({ url: '/search?into=recipe' });
 

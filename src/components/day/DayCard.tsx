@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_COLORS } from '@/constants/dayStateColors';
 import { SPACING } from '@/constants/spacing';
+import type { TextVariant } from '@/constants/typography';
 import { createStylesHook, useTheme } from '@/contexts/theme';
 import { formatMg } from '@/domain/amountText';
 import type { CalendarDate } from '@/domain/calendarDate';
@@ -16,7 +17,6 @@ import { useSettings } from '@/hooks/queries/settings';
 import { SodiumRing } from './SodiumRing';
 import { WeekStrip } from './WeekStrip';
 
-/** A longer caption is set smaller, so that it stays on one line. */
 const MAX_TITLE_LENGTH = 14;
 
 interface DayCardProps {
@@ -75,7 +75,8 @@ function TargetSummary({ day, target, today, showsSalt }: TargetSummaryProps) {
       {caption && (
         <View style={styles.remainder}>
           <Text
-            variant={showsIconTiles && caption.length <= MAX_TITLE_LENGTH ? 'title' : 'control'}
+            variant={selectCaptionVariant(caption, showsIconTiles)}
+            weight="semibold"
             color={DAY_STATE_COLORS[day.state].text}
           >
             {caption}
@@ -89,6 +90,12 @@ function TargetSummary({ day, target, today, showsSalt }: TargetSummaryProps) {
       )}
     </View>
   );
+}
+
+/** A long caption, or one on a narrow screen, is set smaller, so that it stays on one line. */
+function selectCaptionVariant(caption: string, isScreenWide: boolean): TextVariant {
+  if (!isScreenWide) return 'body';
+  return caption.length <= MAX_TITLE_LENGTH ? 'title' : 'control';
 }
 
 function describeRing(day: DaySummary, today: CalendarDate, showsSalt: boolean): string {

@@ -10,6 +10,9 @@ import { setBackfillTime } from '@/stores/backfillStore';
 /** The time that an entry gets when only the part of its day is chosen. */
 const DAY_PART_TIMES = { Morning: '08:00', Afternoon: '13:00', Evening: '19:00' };
 
+/** Keeps the control on one line, because Search shows it together with the keyboard. */
+const MAX_TEXT_SCALE = 1.3;
+
 export function DayPartControl({
   time,
   onChange,
@@ -23,7 +26,13 @@ export function DayPartControl({
     value: part === selectedPart ? time : partTime,
   }));
   return (
-    <SegmentedControl label="Part of the day" options={options} value={time} onChange={onChange} />
+    <SegmentedControl
+      label="Part of the day"
+      options={options}
+      value={time}
+      onChange={onChange}
+      maxTextScale={MAX_TEXT_SCALE}
+    />
   );
 }
 

@@ -35,6 +35,7 @@ export function MultiplierButtons({
 }: MultiplierButtonsProps) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const textAlign = isLargeText ? undefined : 'center';
   const isChoice = selectedMultiplier !== undefined;
   return (
     <View style={[styles.buttons, !isLargeText && styles.horizontal]}>
@@ -70,13 +71,11 @@ export function MultiplierButtons({
               {formatMultiplier(multiplier)}
             </Text>
             <View style={isLargeText ? styles.wideTexts : styles.narrowTexts}>
-              <Text variant="control">{formatMg(sodiumMg)}</Text>
+              <Text variant="control" align={textAlign}>
+                {formatMg(sodiumMg)}
+              </Text>
               {caption && (
-                <Text
-                  variant="caption"
-                  color="textMuted"
-                  align={isLargeText ? undefined : 'center'}
-                >
+                <Text variant="caption" color="textMuted" align={textAlign}>
                   {caption}
                 </Text>
               )}

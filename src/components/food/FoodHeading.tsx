@@ -29,7 +29,7 @@ export function FoodHeading({ food }: { food: LoggableFood }) {
         >
           {name}
         </Text>
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary" color="textMuted" maxScale={1.3}>
           {[product?.brand, fdcId === null ? ownKind : `USDA FoodData Central · ${fdcId}`]
             .filter(Boolean)
             .join(' · ')}

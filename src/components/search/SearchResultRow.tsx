@@ -56,7 +56,7 @@ function ResultRow({
   const { title, qualifiers } = product
     ? { title: product.name, qualifiers: '' }
     : splitEntryName(draft);
-  const includesSalt = saltForm === 'salted' || (prefersUnsalted && hasAddedSalt);
+  const includesSalt = saltForm ? saltForm === 'salted' : prefersUnsalted && hasAddedSalt;
   const servingText = `${draft.servingTextSnapshot}${includesSalt ? ' · includes salt' : ''}`;
   const detail = isTypedAmountIgnored
     ? 'Not the amount you typed'

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { createStylesHook } from '@/contexts/theme';
+import { createStylesHook, useTheme } from '@/contexts/theme';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -20,15 +20,18 @@ export const EMPTY_STATE_ICON_SIZE = 28;
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.container}>
-      <View style={styles.badge}>
-        {typeof icon === 'string' ? (
-          <Icon name={icon as IconName} size={EMPTY_STATE_ICON_SIZE} color="accent" />
-        ) : (
-          icon
-        )}
-      </View>
+      {!isLargeText && (
+        <View style={styles.badge}>
+          {typeof icon === 'string' ? (
+            <Icon name={icon as IconName} size={EMPTY_STATE_ICON_SIZE} color="accent" />
+          ) : (
+            icon
+          )}{' '}
+        </View>
+      )}
       <Text role="heading" variant="amount" align="center">
         {title}
       </Text>

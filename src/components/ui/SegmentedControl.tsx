@@ -13,6 +13,7 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
   /** Dims the control and ignores taps while a change is being saved. */
   isBusy?: boolean;
+  maxTextScale?: number;
 }
 
 export function SegmentedControl<Value>({
@@ -21,6 +22,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   isBusy = false,
+  maxTextScale,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
@@ -52,6 +54,7 @@ export function SegmentedControl<Value>({
                   weight="semibold"
                   color={isSelected ? 'text' : 'textMuted'}
                   align="center"
+                  maxScale={maxTextScale}
                 >
                   {option.label}
                 </Text>

@@ -18,7 +18,7 @@ interface SwitchRowProps {
 
 /** The whole row is the control, so that it is easy to hit and is read as one element. */
 export function SwitchRow({ label, icon, isOn, isBusy, onChange }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   return (
     <Pressable
       role="switch"
@@ -29,14 +29,14 @@ export function SwitchRow({ label, icon, isOn, isBusy, onChange }: SwitchRowProp
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      {isBusy ? <Spinner /> : <Icon name={icon} />}
+      {isBusy ? <Spinner /> : !isLargeText && <Icon name={icon} />}
       <Text style={styles.label}>{label}</Text>
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={isOn}
           trackColor={{ false: colors.textMuted, true: colors.accent }}
           ios_backgroundColor={colors.textMuted}
-          thumbColor={isOn ? colors.onAccent : colors.surface}
+          thumbColor={colors.switchThumb}
         />
       </View>
     </Pressable>
