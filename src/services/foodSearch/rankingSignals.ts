@@ -149,9 +149,9 @@ export function scoreTerm(term: InterpretedTerm, foodShare: number): number {
 const LOGGED_FOOD_BONUS = 30;
 const LOG_COUNT_WEIGHT = 25;
 
-export const IMPLIED_FORM_BONUS = 100;
 /** A food that is further below the best match is another food: a logged dressing is no "cheese". */
-export const MAX_RAISED_FOOD_DEFICIT = 80;
+export const MAX_LOGGED_FOOD_DEFICIT = 80;
+export const IMPLIED_FORM_BONUS = 100;
 
 export function scoreLogHistory(logCount: number): number {
   return logCount > 0 ? Math.round(LOGGED_FOOD_BONUS + LOG_COUNT_WEIGHT * Math.log1p(logCount)) : 0;

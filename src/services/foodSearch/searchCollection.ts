@@ -7,7 +7,7 @@ import type { InterpretedTerm } from './interpretQuery';
 import {
   IMPLIED_FORM_BONUS,
   MAX_CLOSEST_MATCH_DEFICIT,
-  MAX_RAISED_FOOD_DEFICIT,
+  MAX_LOGGED_FOOD_DEFICIT,
   scoreLogHistory,
   TYPED_SODIUM_CLAIM_BONUS,
 } from './rankingSignals';
@@ -19,7 +19,7 @@ export interface CollectionQuery {
   text: string;
   category: FoodCategory | null;
   logCountByFoodId: ReadonlyMap<string, number>;
-  /** Raises the close matches that are in this form, without requiring it. */
+  /** Raises the matches that are in this form, without requiring it. */
   isImpliedForm?: FoodPredicate;
 }
 
@@ -93,16 +93,14 @@ export function searchCollection<Item extends Food>(
     (best, foodIndex) => Math.max(best, scores[foodIndex]!),
     -Infinity,
   );
-  function raiseCloseMatch(foodIndex: number, points: number) {
-    if (bestScore - scores[foodIndex]! <= MAX_RAISED_FOOD_DEFICIT) scores[foodIndex]! += points;
-  }
   logCountByFoodId.forEach((logCount, foodId) => {
     const foodIndex = foodIndexById.get(foodId);
-    if (foodIndex !== undefined) raiseCloseMatch(foodIndex, scoreLogHistory(logCount));
+    if (foodIndex !== undefined && bestScore - scores[foodIndex]! <= MAX_LOGGED_FOOD_DEFICIT)
+      scores[foodIndex]! += scoreLogHistory(logCount);
   });
   if (isImpliedForm) {
     for (const foodIndex of candidates) {
-      if (isImpliedForm(foods[foodIndex]!)) raiseCloseMatch(foodIndex, IMPLIED_FORM_BONUS);
+      if (isImpliedForm(foods[foodIndex]!)) scores[foodIndex]! += IMPLIED_FORM_BONUS;
     }
   }
 
