@@ -105,9 +105,12 @@ async function findProducts(
   const { terms, corrections, correctedText } = everyday;
   // "No nitrates, sea salt" has the words of "no salt".
   const hasClaim = terms.some(({ word }) => isSodiumClaim(word));
+  // A claim filters the products, and an unmatched term reorders them by name.
+  const limit =
+    hasClaim || everyday.unmatchedTerms.length > 0 ? CANDIDATE_COUNT : MAX_PRODUCT_COUNT;
   const search = async (searchedTerms: QueryTerm[]) => {
     const text = searchedTerms.map((term) => corrections.get(term.word) ?? term.text).join(' ');
-    const products = await repository.searchProducts({ text, category, limit: CANDIDATE_COUNT });
+    const products = await repository.searchProducts({ text, category, limit });
     return products.filter(({ name }) => !hasClaim || listMatchableWords(name).some(isSodiumClaim));
   };
 
