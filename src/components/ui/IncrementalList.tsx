@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useKeyboardHeight } from '@/hooks/ui/useKeyboardHeight';
+
 import { KeyboardSpacer } from './KeyboardSpacer';
 import { SCREEN_SCROLL_PROPS } from './ScreenScrollView';
 
@@ -27,7 +29,8 @@ interface IncrementalListProps {
  */
 export function IncrementalList({ resetKey, header, footer, children }: IncrementalListProps) {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const screenRowCount = countScreenRows(children, useWindowDimensions().height - CHROME_HEIGHT);
+  const visibleHeight = useWindowDimensions().height - useKeyboardHeight() - CHROME_HEIGHT;
+  const screenRowCount = countScreenRows(children, visibleHeight);
   const [scrolled, setScrolled] = useState({ resetKey, screenCount: 0 });
   const screenCount = scrolled.resetKey === resetKey ? scrolled.screenCount : 0;
 

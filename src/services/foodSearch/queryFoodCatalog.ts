@@ -77,7 +77,10 @@ export function queryFoodCatalog(
     .slice(0, MAX_RESULT_COUNT - recentFoods.length - userFoods.length)
     .map((food) => ({
       food,
-      matchedSynonym: (food.synonyms && findSynonym(food).synonym) || null,
+      // A getter, because this tokenizes the food's texts and only a few of the rows are shown.
+      get matchedSynonym() {
+        return (terms.length > 0 && food.synonyms && findSynonym(food).synonym) || null;
+      },
     }));
 
   const [firstFood] = bundled.foods;
