@@ -37,6 +37,17 @@ export interface SearchResults {
 const PACKAGED_TIMEOUT_MS = 100;
 const SEARCH_RESOURCES: DiaryResource[] = ['entries', 'userFoods'];
 
+function getContextQueryOptions(services: AppServices) {
+  return queryOptions({
+    queryKey: ['searchContext'],
+    // The user's foods and their index outlast an added entry.
+    queryFn: async ({ client }) =>
+      readSearchContext(services, await client.fetchQuery(getUserFoodsQueryOptions(services))),
+    meta: { resources: SEARCH_RESOURCES },
+    structuralSharing: false,
+  });
+}
+
 function getPackagedQueryOptions(
   { products }: AppServices,
   { text, category, context, everyday }: Omit<SearchResults, 'packaged'>,
@@ -64,14 +75,7 @@ export function useFoodSearch(
     gcTime: 0,
     structuralSharing: false,
     async queryFn({ client }): Promise<SearchResults> {
-      const context = await client.fetchQuery({
-        queryKey: ['searchContext'],
-        // The user's foods and their index outlast an added entry.
-        queryFn: async () =>
-          readSearchContext(services, await client.fetchQuery(getUserFoodsQueryOptions(services))),
-        meta: { resources: SEARCH_RESOURCES },
-        structuralSharing: false,
-      });
+      const context = await client.fetchQuery(getContextQueryOptions(services));
       const searchText = splitSearchText(typedText, context.userFoods);
       const text = searchText.foodText;
       const query = {

@@ -64,24 +64,15 @@ function listCandidates(
   return complete.concat(partial.filter((foodIndex) => scores[foodIndex]! >= minScore));
 }
 
-/**
- * Returns the `limit` best foods: the word matches by score, then the plain substring matches in
- * list order. Empty text is a substring of every name.
- */
-export function searchCollection<Item extends Food>(
-  collection: FoodCollection<Item>,
-  { text, category, logCountByFoodId, isImpliedForm }: CollectionQuery,
-  options: SearchOptions,
-): CollectionResults<Item> {
-  const { foods, index, foodIndexById } = collection;
-  const { terms, limit } = options;
-  const isInCategory = (foodIndex: number) => !category || foods[foodIndex]!.category === category;
-
-  const scored = scoreFoods(index, terms);
-  const { scores, termMasks } = scored;
-  if (category) scored.foodIndexes = scored.foodIndexes.filter(isInCategory);
-  const candidates = listCandidates(scored, options);
-
+/** Adds the points that the index cannot hold: the claim as typed, the log history and the implied form. */
+function addQueryBonuses(
+  collection: FoodCollection<Food>,
+  { logCountByFoodId, isImpliedForm }: CollectionQuery,
+  terms: InterpretedTerm[],
+  candidates: number[],
+  scores: Int16Array,
+): void {
+  const { foods, foodIndexById } = collection;
   const claim = terms.find(({ word }) => word === 'lowsodium');
   if (claim) {
     visitSubstringMatches(collection, claim.text, (foodIndex) => {
@@ -103,6 +94,27 @@ export function searchCollection<Item extends Food>(
       if (isImpliedForm(foods[foodIndex]!)) scores[foodIndex]! += IMPLIED_FORM_BONUS;
     }
   }
+}
+
+/**
+ * Returns the `limit` best foods: the word matches by score, then the plain substring matches in
+ * list order. Empty text is a substring of every name.
+ */
+export function searchCollection<Item extends Food>(
+  collection: FoodCollection<Item>,
+  query: CollectionQuery,
+  options: SearchOptions,
+): CollectionResults<Item> {
+  const { foods, index } = collection;
+  const { text, category, logCountByFoodId } = query;
+  const { terms, limit } = options;
+  const isInCategory = (foodIndex: number) => !category || foods[foodIndex]!.category === category;
+
+  const scored = scoreFoods(index, terms);
+  const { scores, termMasks } = scored;
+  if (category) scored.foodIndexes = scored.foodIndexes.filter(isInCategory);
+  const candidates = listCandidates(scored, options);
+  addQueryBonuses(collection, query, terms, candidates, scores);
 
   const bestIndexes = selectBest(candidates, scores, limit);
   if (!terms.some(({ word }) => isSodiumClaim(word))) {
