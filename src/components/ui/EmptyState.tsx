@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
             <Icon name={icon as IconName} size={EMPTY_STATE_ICON_SIZE} color="accent" />
           ) : (
             icon
-          )}{' '}
+          )}
         </View>
       )}
       <Text role="heading" variant="amount" align="center">
