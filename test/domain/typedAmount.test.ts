@@ -44,9 +44,9 @@ test.each([
   ['2 half and half', 'half and half', 2, null],
   ['33 cl beer', 'beer', 330, 'ml'],
   ['2 dl milk', 'milk', 200, 'ml'],
-  ['whole tin of beans', 'beans', 1, 'can'],
+  ['whole tin of beans', 'beans', 1, 'tin'],
   ['2 whole wheat rolls', 'whole wheat rolls', 2, null],
-  ['2 rashers bacon', 'bacon', 2, 'slice'],
+  ['2 rashers bacon', 'bacon', 2, 'rasher'],
 ])('"%s" is "%s" at %d %s', (text, foodText, quantity, unitName) => {
   expect(splitSearchText(text)).toMatchObject({ foodText, amount: { quantity, unitName } });
 });
@@ -127,6 +127,9 @@ test.each([
   ['3 soup x', '2 capsules', 1200],
   ['3 capsules soup x', '2 capsules', 1200],
   ['1 biscuit soup x', '2 biscuits', 400],
+  ['3 rashers soup x', '2 rashers', 1200],
+  ['3 rashers soup x', '1 slice', 2400],
+  ['1 tin soup x', 'half can', 1600],
   ['2 slices soup x', '1 piece', 1600],
   ['1 can soup x', 'half can', 1600],
   ['2 soup x', '11 chips', 1600],

@@ -20,7 +20,7 @@ export function MonthList({ loggedRange }: { loggedRange: DateRange }) {
       ListHeaderComponent={Legend}
       initialNumToRender={2}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={5}
     />
   );
 }

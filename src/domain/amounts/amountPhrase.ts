@@ -18,7 +18,7 @@ export interface AmountPhrase {
 
 /** These units apply only to a food that has a serving of that name. A pint differs by country. */
 const SERVING_WORDS =
-  `slice piece strip stick link clove capsule tablet sachet scoop can bottle glass mug bowl plate bag
+  `slice rasher piece strip stick link clove capsule tablet sachet scoop can tin bottle glass mug bowl plate bag
   packet pack container carton jar tub ladle spoonful spoon serving portion pinch dash handful pint
   quart gallon`.split(/\s+/);
 const UNIT_SPELLINGS: [pattern: string, unitName: string, factor?: number][] = [
@@ -34,8 +34,7 @@ const UNIT_SPELLINGS: [pattern: string, unitName: string, factor?: number][] = [
   ['tsps?|teaspoons?', 'tsp'],
   ['tbsps?|tbs|tablespoons?', 'tbsp'],
   ['cups?', 'cup'],
-  ['rashers?', 'slice'],
-  ['tins?', 'can'],
+
   // No food has these units, but their number must not count servings.
   ['k?cals?|calories|kj', 'kcal'],
   ['mg', 'mg'],

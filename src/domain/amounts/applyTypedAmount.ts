@@ -19,6 +19,13 @@ const PRODUCE_CATEGORIES: (FoodCategory | null)[] = ['Vegetables', 'Fruit'];
 const PILL_PATTERN = /\b(tablet|capsule|pill)s?\b/i;
 const SLICE_PATTERN = /slice|ring|wedge/;
 
+/** For a food that has no serving of the typed name. USDA calls a slice of pizza a piece. */
+const UNIT_SYNONYMS: Partial<Record<string, string[]>> = {
+  slice: ['piece', 'rasher'],
+  rasher: ['slice'],
+  can: ['tin'],
+  tin: ['can'],
+};
 /** The pinch of a set of measuring spoons. */
 const TEASPOONS_PER_PINCH = 1 / 16;
 
@@ -69,10 +76,10 @@ function listNamedUnits({ servings, category }: LoggableFood, unitName: string):
   if (unitName === 'g' || unitName === 'ml') return selectMeasures(unitName, 'g or ml');
   if (unitName in MILLILITRES_PER_MEASURE) return selectMeasures(unitName);
 
-  const namedUnits = selectNamed(units, listInflections(unitName));
-  if (unitName === 'piece') return [...namedUnits, ...units.filter(isPiece)];
-  // USDA calls a slice of pizza or cake a piece.
-  return unitName === 'slice' ? [...namedUnits, ...selectNamed(units, ['piece'])] : namedUnits;
+  const namedUnits = [unitName, ...(UNIT_SYNONYMS[unitName] ?? [])].flatMap((name) =>
+    selectNamed(units, listInflections(name)),
+  );
+  return unitName === 'piece' ? [...namedUnits, ...units.filter(isPiece)] : namedUnits;
 }
 
 /** Returns the units that a number without a unit can count, best first. */

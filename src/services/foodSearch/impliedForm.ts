@@ -22,7 +22,7 @@ export function getImpliedForm(
   { foodText, amount }: SearchText,
   isIngredient: boolean,
 ): FoodPredicate | undefined {
-  if (amount?.unitName === 'can') return isCanned;
+  if (amount?.unitName === 'can' || amount?.unitName === 'tin') return isCanned;
   const isWeighed = amount?.unitName === 'g' || amount?.unitName === 'oz';
   // For "beef" alone, the raw records with the shortest names are organs.
   const namesCut = splitWords(foodText).length > 1;
