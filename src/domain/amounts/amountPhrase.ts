@@ -18,9 +18,9 @@ export interface AmountPhrase {
 
 /** These units apply only to a food that has a serving of that name. A pint differs by country. */
 const SERVING_WORDS =
-  `slice rasher piece strip stick link clove capsule tablet sachet scoop can tin bottle glass mug bowl plate bag
-  packet pack container carton jar tub ladle spoonful spoon serving portion pinch dash handful pint
-  quart gallon`.split(/\s+/);
+  `slice rasher piece strip stick link clove capsule tablet sachet scoop can tin bottle glass mug
+  bowl plate bag packet pack container carton jar tub ladle spoonful spoon serving portion pinch
+  dash handful pint quart gallon`.split(/\s+/);
 const UNIT_SPELLINGS: [pattern: string, unitName: string, factor?: number][] = [
   ['fl\\.? ?oz|fluid ounces?', 'fl oz'],
   ['oz|ounces?', 'oz'],
