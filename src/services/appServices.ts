@@ -49,7 +49,7 @@ export interface DateTimePickerProps {
   onDismiss(): void;
 }
 
-/** `refused` means that only the system's settings can grant access. */
+/** `denied` means that only the system's settings can grant access. */
 export type CameraAccess = 'undetermined' | 'granted' | 'denied' | 'unavailable';
 
 export interface BarcodeCameraProps {

@@ -22,7 +22,7 @@ function sortLetters(word: string): string {
   return [...word].sort().join('');
 }
 
-/** Returns the penalty for variant `typedWord` as `word`, or null if they are too far apart. */
+/** Returns the penalty for respelling `typedWord` as `word`, or null if they are too far apart. */
 function calculatePenalty(typedWord: string, word: string): number | null {
   const editCount = distance(typedWord, word);
   if (editCount > 2) return null;
